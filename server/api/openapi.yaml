@@ -1,0 +1,926 @@
+openapi: 3.0.3
+info:
+  title: Tillbook API
+  version: 1.0.0
+  description: >
+    Orders, collections and expenses of one company. Checks run in this order:
+    401, a known idempotency key, 404 (not visible), 403, 409, 422. A request
+    that breaks this schema is 400, and one over the size limit is 413. A
+    successful GET carries an ETag and honours If-None-Match. An app sends its
+    version in X-App-Version. Every response carries X-Tillbook-Request-Id, by
+    which a client tells this API from a captive portal or a proxy.
+security:
+  - bearerAuth: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      security: []
+      responses:
+        '204': { description: The process is running. }
+        default: { $ref: '#/components/responses/Error' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      security: []
+      responses:
+        '204': { description: PostgreSQL is reachable. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/setup:
+    get:
+      operationId: getSetupStatus
+      security: []
+      responses:
+        '200':
+          description: Whether the installation has no user yet.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SetupStatus' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: runSetup
+      description: Creates the company and its first superadmin. 409 `already_exists` once a user exists.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SetupRequest' }
+      responses:
+        '201': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/login:
+    post:
+      operationId: logIn
+      description: 401 `invalid_credentials` or `account_disabled`; 429 `too_many_attempts`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LoginRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordResetRequest' }
+      responses:
+        '202':
+          { description: The same answer for a known and an unknown email. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/password:
+    post:
+      operationId: setPasswordWithCode
+      description: Redeems an invite or reset code. 422 `invalid_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordCodeRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/logout:
+    post:
+      operationId: logOut
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /me:
+    get:
+      operationId: getProfile
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProfile
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProfileUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Profile' }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    put:
+      operationId: changePassword
+      description: A wrong currentPassword is 422 with the field code `incorrect`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PasswordChangeRequest' }
+      responses:
+        '204': { description: The user's other sessions are revoked. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /users:
+    get:
+      operationId: listUsers
+      description: Sorted by name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Active'
+        - {
+            name: role,
+            in: query,
+            schema: { $ref: '#/components/schemas/Role' },
+          }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UserPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createUser
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserCreate' }
+      responses:
+        '201': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getUser
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateUser
+      description: 422 `last_superadmin` if no active superadmin would remain.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+  /users/{id}/invite:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: inviteUser
+      description: Replaces the user's invite code.
+      responses:
+        '200': { $ref: '#/components/responses/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /dealers:
+    get:
+      operationId: listDealers
+      description: Sorted by name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Active'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DealerPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createDealer
+      description: Name and region together are unique, ignoring case.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DealerCreate' }
+      responses:
+        '201': { $ref: '#/components/responses/Dealer' }
+        default: { $ref: '#/components/responses/Error' }
+  /dealers/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getDealer
+      responses:
+        '200': { $ref: '#/components/responses/Dealer' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateDealer
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DealerUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Dealer' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /products:
+    get:
+      operationId: listProducts
+      description: Sorted by name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Active'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProductPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createProduct
+      description: Name and unit together are unique, ignoring case.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProductCreate' }
+      responses:
+        '201': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getProduct
+      responses:
+        '200': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProduct
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ProductUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /orders:
+    get:
+      operationId: listOrders
+      description: Newest first by createdAt, to which `from` and `to` apply.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/OrderStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/OrderPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createOrder
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/OrderInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Order' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getOrder
+      responses:
+        '200': { $ref: '#/components/responses/Order' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateOrder
+      description: A rejected order stays rejected unless shouldSubmit is true.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/OrderInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Order' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteOrder
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /orders/{id}/transition:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: transitionOrder
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/Transition' }
+      responses:
+        '200': { $ref: '#/components/responses/Order' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /dashboard:
+    get:
+      operationId: getDashboard
+      responses:
+        '200':
+          description: Counts of the visible records that are still open.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    Id:
+      {
+        name: id,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/Id' },
+      }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      description: A repeat changes nothing. The same key with another request is 422 `idempotency_key_reused`.
+      schema: { type: string, minLength: 1, maxLength: 128 }
+    Query:
+      name: q
+      in: query
+      description: Substring match after NFKC, lower case and collapsed whitespace.
+      schema: { type: string, maxLength: 200 }
+    Active: { name: active, in: query, schema: { type: boolean } }
+    From:
+      name: from
+      in: query
+      description: Inclusive, in the company's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    To:
+      name: to
+      in: query
+      description: Inclusive, in the company's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    DealerId:
+      { name: dealerId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    CreatedBy:
+      {
+        name: createdBy,
+        in: query,
+        schema: { $ref: '#/components/schemas/Id' },
+      }
+    OrderStatuses:
+      name: status
+      in: query
+      description: Comma-separated.
+      explode: false
+      schema:
+        {
+          type: array,
+          maxItems: 8,
+          items: { $ref: '#/components/schemas/OrderStatus' },
+        }
+    Limit:
+      {
+        name: limit,
+        in: query,
+        schema: { type: integer, minimum: 1, maximum: 500, default: 30 },
+      }
+    Cursor:
+      { name: cursor, in: query, schema: { type: string, maxLength: 1000 } }
+
+  requestBodies:
+    OrderInput:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/OrderInput' }
+    Transition:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/TransitionRequest' }
+
+  responses:
+    Error:
+      description: The request failed and changed nothing.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    ReplayedWithoutRecord:
+      description: The Idempotency-Key is known, and its record is deleted or no longer visible.
+    Session:
+      description: A session token and its user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Session' }
+    Profile:
+      description: The signed-in user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Profile' }
+    User:
+      description: The user.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/User' }
+    Dealer:
+      description: The dealer.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Dealer' }
+    Product:
+      description: The product.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Product' }
+    Order:
+      description: The order.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Order' }
+
+  schemas:
+    Id: { type: string, format: uuid }
+    NullableId: { type: string, format: uuid, nullable: true }
+    Date: { type: string, format: date }
+    Name: { type: string, minLength: 1, maxLength: 120 }
+    Email: { type: string, minLength: 1, maxLength: 254 }
+    Password:
+      description: A new password is 8 characters to 72 bytes.
+      type: string
+      maxLength: 1000
+    Amount:
+      description: Money, with at most 2 decimal places.
+      type: number
+      x-go-type: decimal.Decimal
+      x-go-type-import: { path: github.com/shopspring/decimal }
+    NullableAmount:
+      type: number
+      nullable: true
+      x-go-type: decimal.Decimal
+      x-go-type-import: { path: github.com/shopspring/decimal }
+    Quantity:
+      description: At most 1,000,000, with at most 3 decimal places.
+      type: number
+      x-go-type: decimal.Decimal
+      x-go-type-import: { path: github.com/shopspring/decimal }
+    NextCursor:
+      { type: string, nullable: true, description: Null on the last page. }
+
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: >
+            400 invalid_request. 401 unauthenticated, invalid_credentials,
+            account_disabled. 403 forbidden, own_record. 404 not_found. 409
+            stale_record, already_exists. 413 too_large. 422 validation_failed,
+            price_changed, invalid_code, last_superadmin,
+            idempotency_key_reused. 429 too_many_attempts. 500 internal_error.
+            503 unavailable.
+        message:
+          {
+            type: string,
+            description: For developers. The app owns the wording that users see.,
+          }
+        fieldErrors:
+          { type: array, items: { $ref: '#/components/schemas/FieldError' } }
+        priceChanges:
+          description: With `price_changed`.
+          type: array
+          items: { $ref: '#/components/schemas/PriceChange' }
+    FieldError:
+      type: object
+      required: [field, code, message]
+      properties:
+        field:
+          { type: string, description: 'A dotted path, such as `lines.0.qty`.' }
+        code:
+          type: string
+          description: >
+            required, invalid, too_short, too_long, too_small, too_large,
+            too_many_decimals, not_found, inactive, duplicate, incorrect,
+            not_allowed.
+        message: { type: string }
+    PriceChange:
+      type: object
+      required: [productId, productName, previousPrice, currentPrice]
+      properties:
+        productId: { $ref: '#/components/schemas/Id' }
+        productName: { type: string }
+        previousPrice: { $ref: '#/components/schemas/Amount' }
+        currentPrice: { $ref: '#/components/schemas/Amount' }
+
+    SetupStatus:
+      type: object
+      required: [isSetupRequired]
+      properties:
+        isSetupRequired: { type: boolean }
+    SetupRequest:
+      type: object
+      additionalProperties: false
+      required: [name, email, password]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+        companyName: { $ref: '#/components/schemas/Name' }
+        currency:
+          {
+            type: string,
+            pattern: '^[A-Z]{3}$',
+            description: ISO 4217. INR if absent.,
+          }
+        timeZone:
+          {
+            type: string,
+            maxLength: 64,
+            description: IANA name. Asia/Kolkata if absent.,
+          }
+    LoginRequest:
+      type: object
+      additionalProperties: false
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/Password' }
+    PasswordResetRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    PasswordCodeRequest:
+      type: object
+      additionalProperties: false
+      required: [email, code, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code:
+          {
+            type: string,
+            maxLength: 64,
+            description: 'Case, spaces and hyphens are ignored.',
+          }
+        password: { $ref: '#/components/schemas/Password' }
+    PasswordChangeRequest:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/Password' }
+        newPassword: { $ref: '#/components/schemas/Password' }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/Profile' }
+    Company:
+      type: object
+      required: [name, currency, timeZone]
+      properties:
+        name: { type: string }
+        currency: { type: string }
+        timeZone: { type: string }
+    Profile:
+      allOf:
+        - $ref: '#/components/schemas/User'
+        - type: object
+          required: [company]
+          properties:
+            company: { $ref: '#/components/schemas/Company' }
+    ProfileUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+
+    Role: { type: string, enum: [rep, admin, superadmin, factory, dealer] }
+    User:
+      type: object
+      required:
+        [
+          id,
+          name,
+          email,
+          role,
+          dealerId,
+          dealerName,
+          canOrder,
+          canCollect,
+          active,
+          hasPassword,
+          createdAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        dealerId: { $ref: '#/components/schemas/NullableId' }
+        dealerName: { type: string, nullable: true }
+        canOrder:
+          { type: boolean, description: Applies to the dealer role only. }
+        canCollect:
+          { type: boolean, description: Applies to the dealer role only. }
+        active: { type: boolean }
+        hasPassword:
+          {
+            type: boolean,
+            description: False until the invite code is redeemed.,
+          }
+        createdAt: { type: string, format: date-time }
+        inviteCode:
+          { type: string, description: Only in the response that issues it. }
+    UserCreate:
+      type: object
+      additionalProperties: false
+      required: [name, email, role]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        email: { $ref: '#/components/schemas/Email' }
+        role: { $ref: '#/components/schemas/Role' }
+        dealerId: { $ref: '#/components/schemas/NullableId' }
+        canOrder: { type: boolean }
+        canCollect: { type: boolean }
+    UserUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        email: { $ref: '#/components/schemas/Email' }
+        role: { $ref: '#/components/schemas/Role' }
+        dealerId: { $ref: '#/components/schemas/NullableId' }
+        canOrder: { type: boolean }
+        canCollect: { type: boolean }
+        active: { type: boolean }
+    UserPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/User' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    Dealer:
+      type: object
+      required: [id, name, region, phone, repId, repName, creditLimit, active]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        region: { type: string }
+        phone: { type: string }
+        repId: { $ref: '#/components/schemas/NullableId' }
+        repName: { type: string, nullable: true }
+        creditLimit:
+          description: Null without a limit, and for a rep who is not this dealer's.
+          type: number
+          nullable: true
+          x-go-type: decimal.Decimal
+          x-go-type-import: { path: github.com/shopspring/decimal }
+        active: { type: boolean }
+    DealerCreate:
+      type: object
+      additionalProperties: false
+      required: [name, region]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        region: { $ref: '#/components/schemas/Name' }
+        phone: { type: string, maxLength: 30 }
+        repId: { $ref: '#/components/schemas/NullableId' }
+        creditLimit: { $ref: '#/components/schemas/NullableAmount' }
+    DealerUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        region: { $ref: '#/components/schemas/Name' }
+        phone: { type: string, maxLength: 30 }
+        repId: { $ref: '#/components/schemas/NullableId' }
+        creditLimit: { $ref: '#/components/schemas/NullableAmount' }
+        active: { type: boolean }
+    DealerPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Dealer' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    Unit: { type: string, enum: [kg, L, bag] }
+    Product:
+      type: object
+      required: [id, name, unit, unitPrice, active]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        unit: { $ref: '#/components/schemas/Unit' }
+        unitPrice: { $ref: '#/components/schemas/Amount' }
+        active: { type: boolean }
+    ProductCreate:
+      type: object
+      additionalProperties: false
+      required: [name, unit, unitPrice]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        unit: { $ref: '#/components/schemas/Unit' }
+        unitPrice: { $ref: '#/components/schemas/Amount' }
+    ProductUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        unit: { $ref: '#/components/schemas/Unit' }
+        unitPrice: { $ref: '#/components/schemas/Amount' }
+        active: { type: boolean }
+    ProductPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    EntityType: { type: string, enum: [order, collection, expense] }
+    Action:
+      description: >
+        What the caller may do now. `approve` confirms a collection, and
+        `advance` moves an order to its next production stage.
+      type: string
+      enum: [edit, delete, submit, approve, reject, advance]
+    StatusEvent:
+      type: object
+      required: [from, to, byUserId, byUserName, at, note]
+      properties:
+        from:
+          {
+            type: string,
+            description: Empty for the first event of a collection.,
+          }
+        to: { type: string }
+        byUserId: { $ref: '#/components/schemas/Id' }
+        byUserName: { type: string }
+        at: { type: string, format: date-time }
+        note:
+          {
+            type: string,
+            description: 'The reason of a rejection, or the note on a stage change.',
+          }
+    TransitionRequest:
+      type: object
+      additionalProperties: false
+      required: [to]
+      properties:
+        to: { type: string, maxLength: 30 }
+        reason:
+          description: Required for a rejection, 5 to 300 characters after trimming.
+          type: string
+          maxLength: 2000
+        version: { type: integer, minimum: 1, maximum: 2147483647 }
+
+    OrderStatus:
+      type: string
+      enum:
+        [
+          draft,
+          submitted,
+          approved,
+          rejected,
+          in_production,
+          ready,
+          dispatched,
+          delivered,
+        ]
+    OrderLine:
+      description: A factory manager receives no unitPrice and no lineTotal.
+      type: object
+      required: [productId, productName, unit, qty]
+      properties:
+        productId: { $ref: '#/components/schemas/Id' }
+        productName: { type: string }
+        unit: { $ref: '#/components/schemas/Unit' }
+        qty: { $ref: '#/components/schemas/Quantity' }
+        unitPrice: { $ref: '#/components/schemas/Amount' }
+        lineTotal: { $ref: '#/components/schemas/Amount' }
+    Order:
+      description: >
+        A factory manager receives no subtotal, and no status event from before
+        the approval, whose notes may name amounts. searchText is the number,
+        the dealer name and the product names, normalized and joined by line
+        feeds; it is not sent, since a client can derive it.
+      type: object
+      required:
+        [
+          id,
+          number,
+          dealerId,
+          dealerName,
+          createdBy,
+          createdByName,
+          lines,
+          status,
+          rejectionReason,
+          note,
+          approvedBy,
+          submittedAt,
+          approvedAt,
+          createdAt,
+          updatedAt,
+          version,
+          statusEvents,
+          allowedActions,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        number: { type: string, nullable: true, example: ORD-2027-00042 }
+        dealerId: { $ref: '#/components/schemas/Id' }
+        dealerName: { type: string }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdByName: { type: string }
+        lines:
+          { type: array, items: { $ref: '#/components/schemas/OrderLine' } }
+        subtotal: { $ref: '#/components/schemas/Amount' }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        rejectionReason: { type: string, nullable: true }
+        note: { type: string }
+        approvedBy: { $ref: '#/components/schemas/NullableId' }
+        submittedAt: { type: string, format: date-time, nullable: true }
+        approvedAt: { type: string, format: date-time, nullable: true }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+        version: { type: integer }
+        statusEvents:
+          { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
+        allowedActions:
+          { type: array, items: { $ref: '#/components/schemas/Action' } }
+    OrderLineInput:
+      type: object
+      additionalProperties: false
+      required: [productId, qty]
+      properties:
+        productId: { $ref: '#/components/schemas/Id' }
+        qty: { $ref: '#/components/schemas/Quantity' }
+        unitPrice:
+          description: The price that the user saw. The product's current price if absent.
+          type: number
+          x-go-type: decimal.Decimal
+          x-go-type-import: { path: github.com/shopspring/decimal }
+    OrderInput:
+      type: object
+      additionalProperties: false
+      required: [dealerId]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        dealerId: { $ref: '#/components/schemas/Id' }
+        lines:
+          {
+            type: array,
+            maxItems: 50,
+            items: { $ref: '#/components/schemas/OrderLineInput' },
+          }
+        note: { type: string, maxLength: 1000 }
+        shouldSubmit: { type: boolean }
+    OrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Order' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    StatusCount:
+      type: object
+      required: [status, count]
+      properties:
+        status: { type: string }
+        count: { type: integer }
+        amount: { $ref: '#/components/schemas/Amount' }
+    Dashboard:
+      description: >
+        One entry per visible status, zeros included, except the final ones
+        (delivered, confirmed, an approved or rejected expense). Each count
+        equals the length of the list filtered by that status. A factory
+        manager receives no amount.
+      type: object
+      required: [orders]
+      properties:
+        orders:
+          { type: array, items: { $ref: '#/components/schemas/StatusCount' } }
