@@ -478,6 +478,21 @@ components:
       nullable: true
       x-go-type: decimal.Decimal
       x-go-type-import: { path: github.com/shopspring/decimal }
+    ClearableId:
+      description: In a PATCH, null clears the value and absence keeps it.
+      type: string
+      format: uuid
+      nullable: true
+      x-go-type: nullable.Nullable[ID]
+      x-go-type-import: { path: github.com/oapi-codegen/nullable }
+      x-go-type-skip-optional-pointer: true
+    ClearableAmount:
+      description: In a PATCH, null clears the value and absence keeps it.
+      type: number
+      nullable: true
+      x-go-type: nullable.Nullable[Amount]
+      x-go-type-import: { path: github.com/oapi-codegen/nullable }
+      x-go-type-skip-optional-pointer: true
     Quantity:
       description: At most 1,000,000, with at most 3 decimal places.
       type: number
@@ -672,7 +687,7 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         email: { $ref: '#/components/schemas/Email' }
         role: { $ref: '#/components/schemas/Role' }
-        dealerId: { $ref: '#/components/schemas/NullableId' }
+        dealerId: { $ref: '#/components/schemas/ClearableId' }
         canOrder: { type: boolean }
         canCollect: { type: boolean }
         active: { type: boolean }
@@ -717,8 +732,8 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         region: { $ref: '#/components/schemas/Name' }
         phone: { type: string, maxLength: 30 }
-        repId: { $ref: '#/components/schemas/NullableId' }
-        creditLimit: { $ref: '#/components/schemas/NullableAmount' }
+        repId: { $ref: '#/components/schemas/ClearableId' }
+        creditLimit: { $ref: '#/components/schemas/ClearableAmount' }
         active: { type: boolean }
     DealerPage:
       type: object

@@ -1,0 +1,42 @@
+package database
+
+import (
+	"database/sql/driver"
+	"errors"
+	"io"
+	"net"
+	"strings"
+
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+// SQLSTATE codes and class prefixes.
+const (
+	uniqueViolation            = "23505"
+	connectionExceptionClass   = "08"
+	insufficientResourcesClass = "53"
+	operatorInterventionClass  = "57"
+)
+
+// IsUniqueViolation reports whether err is a violation of the unique constraint or index constraintName.
+func IsUniqueViolation(err error, constraintName string) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == uniqueViolation && postgresError.ConstraintName == constraintName
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return strings.HasPrefix(postgresError.Code, connectionExceptionClass) ||
+			strings.HasPrefix(postgresError.Code, insufficientResourcesClass) ||
+			strings.HasPrefix(postgresError.Code, operatorInterventionClass)
+	}
+	_, isNetworkError := errors.AsType[net.Error](err)
+	return isNetworkError ||
+		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, pgconn.ErrConnClosed) ||
+		errors.Is(err, io.ErrUnexpectedEOF)
+}
