@@ -1,0 +1,83 @@
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+const FALLBACK_FIELD_MESSAGE = 'Check this value';
+
+const MESSAGES = {
+  offline: "You're offline",
+  timeout: 'The server is taking too long. Please try again.',
+  unreachable: "Can't reach the server. Check your connection and try again.",
+  storage_failed: "Couldn't save on this phone. Free up space and try again.",
+  invalid_credentials: 'Wrong email or password.',
+  account_disabled: 'This account is disabled. Contact your admin.',
+  unauthorized: 'Your session has ended. Please sign in again.',
+  forbidden: "You don't have permission to do this.",
+  own_record: 'Another admin must decide on what you created.',
+  not_found: 'This item is no longer available.',
+  stale_record: 'This item was already updated',
+  already_exists: 'This already exists.',
+  too_large: 'This is too large to send.',
+  invalid_request: 'Some details need correcting.',
+  validation_failed: 'Some details need correcting.',
+  price_changed: 'Prices have changed since this order was written.',
+  invalid_code: 'This code is wrong or has expired.',
+  last_superadmin: 'The company needs at least one active superadmin.',
+  too_many_attempts: 'Too many attempts. Try again in a few minutes.',
+  internal_error: 'The server had a problem. Please try again.',
+  unavailable: 'The server is busy. Please try again shortly.',
+};
+
+const FIELD_MESSAGES = {
+  required: 'This is required',
+  too_short: 'This is too short',
+  too_long: 'This is too long',
+  too_small: 'This is too low',
+  too_large: 'This is too high',
+  too_many_decimals: 'Use fewer decimal places',
+  not_found: 'This is no longer available',
+  inactive: 'This has been deactivated',
+  duplicate: 'This is already in use',
+  incorrect: 'This is incorrect',
+  not_allowed: "This isn't allowed",
+};
+
+// Keyed by the last segment of the field's path, then the code.
+const SPECIFIC_FIELD_MESSAGES = {
+  'email.duplicate': 'Another user has this email',
+  'email.invalid': 'Enter a valid email address',
+  'password.too_short': 'Use at least 8 characters',
+  'newPassword.too_short': 'Use at least 8 characters',
+  'currentPassword.incorrect': 'This is not your current password',
+  'dealerId.required': 'Choose a dealer',
+  'dealerId.inactive': 'This dealer has been deactivated',
+  'dealerId.not_found': 'This dealer is no longer available',
+  'productId.inactive': 'This product has been deactivated',
+  'productId.not_found': 'This product is no longer available',
+  'lines.required': 'Add at least one product',
+  'qty.too_small': 'The quantity must be more than 0',
+  'qty.too_large': 'The quantity is too high',
+  'reason.too_short': 'Use at least 5 characters',
+  'reason.too_long': 'Use at most 300 characters',
+};
+
+function getFieldMessage({ field, code }) {
+  const fieldName = field.split('.').pop();
+  return (
+    SPECIFIC_FIELD_MESSAGES[`${fieldName}.${code}`] ??
+    FIELD_MESSAGES[code] ??
+    FALLBACK_FIELD_MESSAGE
+  );
+}
+
+/** Returns the text that users see for any error. */
+export function getErrorMessage(error) {
+  return MESSAGES[error?.code] ?? FALLBACK_MESSAGE;
+}
+
+/** Returns the text for each refused field, keyed by its dotted path, such as `lines.0.qty`. */
+export function getFieldErrors(error) {
+  return Object.fromEntries(
+    (error?.fieldErrors ?? []).map(fieldError => [
+      fieldError.field,
+      getFieldMessage(fieldError),
+    ]),
+  );
+}

@@ -1,0 +1,94 @@
+// A calendar date is 'YYYY-MM-DD' and has no time zone. A timestamp is a Date,
+// epoch milliseconds or an RFC 3339 string, and is shown in the given time zone.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
+const CALENDAR_DATE = /^\d{4}-\d{2}-\d{2}$/;
+const MONTH_NAMES = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(
+  ' ',
+);
+
+// Constructing a formatter costs far more than using one.
+const getFormatter = weakMapMemoize(
+  timeZone =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hour12: false,
+    }),
+);
+
+// Only the digits are read, because the separators differ between Hermes on
+// iOS, Hermes on Android and V8. Some of them print midnight as hour 24.
+function getLocalTime(timestamp, timeZone) {
+  const [month, day, year, hour, minute] = getFormatter(timeZone)
+    .format(new Date(timestamp))
+    .match(/\d+/g);
+  return { date: `${year}-${month}-${day}`, hour: Number(hour) % 24, minute };
+}
+
+/** Returns the calendar date of a timestamp in `timeZone`. A calendar date is returned unchanged. */
+export function toCalendarDate(timestampOrDate, timeZone) {
+  return CALENDAR_DATE.test(timestampOrDate)
+    ? timestampOrDate
+    : getLocalTime(timestampOrDate, timeZone).date;
+}
+
+export function getToday(timeZone) {
+  return toCalendarDate(Date.now(), timeZone);
+}
+
+export function addDays(date, dayCount) {
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
+}
+
+export function countDaysBetween(fromDate, toDate) {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+}
+
+/** Formats 'YYYY-MM', or the month of a calendar date: "Mar 2026". */
+export function formatMonth(month) {
+  const [year, monthNumber] = month.split('-');
+  return `${MONTH_NAMES[monthNumber - 1]} ${year}`;
+}
+
+/** "9 Mar 2026" */
+export function formatDate(timestampOrDate, timeZone) {
+  const date = toCalendarDate(timestampOrDate, timeZone);
+  return `${Number(date.slice(8))} ${formatMonth(date)}`;
+}
+
+/** "9 Mar 2026, 2:05 pm" */
+export function formatDateTime(timestamp, timeZone) {
+  const { date, hour, minute } = getLocalTime(timestamp, timeZone);
+  const period = hour < 12 ? 'am' : 'pm';
+  return `${formatDate(date)}, ${hour % 12 || 12}:${minute} ${period}`;
+}
+
+/** "just now", "5 min ago", "3 h ago", "yesterday", "4 days ago", then the date. */
+export function formatRelativeTime(timestamp, timeZone) {
+  const elapsedMs = Date.now() - new Date(timestamp).getTime();
+  if (elapsedMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (elapsedMs < HOUR_MS) {
+    return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
+  }
+  if (elapsedMs < DAY_MS) {
+    return `${Math.floor(elapsedMs / HOUR_MS)} h ago`;
+  }
+  const date = toCalendarDate(timestamp, timeZone);
+  const dayCount = countDaysBetween(date, getToday(timeZone));
+  if (dayCount <= 1) {
+    return 'yesterday';
+  }
+  return dayCount < 7 ? `${dayCount} days ago` : formatDate(date);
+}
