@@ -1,0 +1,15 @@
+export function createFakeSharing() {
+  const sharedFiles = [];
+  const sharedTexts = [];
+
+  return {
+    async shareFile(file) {
+      sharedFiles.push(file);
+    },
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+    sharedFiles,
+    sharedTexts,
+  };
+}

@@ -1,0 +1,13 @@
+import { configure } from '@testing-library/react-native';
+import failOnConsole from 'jest-fail-on-console';
+
+// Tests wait on conditions, so these limits only bound a failure. They allow
+// for a cold transform cache on two slow cores.
+jest.setTimeout(180_000);
+configure({ asyncUtilTimeout: 20_000 });
+
+failOnConsole({
+  // The app synchronizes in the background, so it also renders between the
+  // steps of a test.
+  silenceMessage: message => message.includes('was not wrapped in act(...)'),
+});

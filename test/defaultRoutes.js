@@ -1,0 +1,21 @@
+import { reply } from './createFakeApi';
+import { buildDashboard, buildPage } from './fixtures';
+
+/** The responses of a company that has `user` and no records. */
+export function buildDefaultRoutes(user) {
+  return {
+    'GET /auth/setup': { isSetupRequired: false },
+    'POST /auth/login': { token: 'test-token', user },
+    'POST /auth/logout': reply(204),
+    'GET /me': user,
+    'PUT /me/push-token': reply(204),
+    'GET /dashboard': buildDashboard(),
+    'GET /users': buildPage(),
+    'GET /dealers': buildPage(),
+    'GET /products': buildPage(),
+    'GET /vehicles': buildPage(),
+    'GET /orders': buildPage(),
+    'GET /collections': buildPage(),
+    'GET /expenses': buildPage(),
+  };
+}
