@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+const TONE_ICONS = {
+  brand: 'information-circle-outline',
+  info: 'information-circle-outline',
+  neutral: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+};
+
+/** A notice in the content, or with `isFullWidth` a strip under the header. */
+export function Banner({
+  tone = 'warning',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  actionLabel,
+  onAction,
+  isFullWidth = false,
+}) {
+  const { text, fill } = useTheme().colors.tones[tone];
+  useAnnouncement(tone === 'error' && !isFullWidth ? message : null);
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        isFullWidth ? styles.strip : styles.rounded,
+        { backgroundColor: fill },
+      ]}
+    >
+      <Icon name={icon} size={18} color={text} style={styles.icon} />
+      <View accessible accessibilityRole="alert" style={styles.text}>
+        {title ? (
+          <AppText variant="label" color={text}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant={title ? 'body' : 'label'} color={text}>
+          {message}
+        </AppText>
+      </View>
+      {actionLabel ? (
+        <TextButton
+          label={actionLabel}
+          color={text}
+          onPress={onAction}
+          style={styles.action}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  rounded: { padding: spacing.md, borderRadius: radii.control },
+  strip: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.cardGap,
+  },
+  icon: { alignSelf: 'flex-start' },
+  text: { flex: 1, gap: 2 },
+  action: { marginVertical: -13 },
+});

@@ -1,0 +1,99 @@
+import { ActivityIndicator, View } from 'react-native';
+import { createThemedStyles, radii, sizes, spacing, useColor } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { useGuardedPress } from './useGuardedPress';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'textPrimary',
+  tonal: 'brand',
+  dashed: 'brand',
+  approve: 'onDecision',
+  reject: 'onDecision',
+  danger: 'error',
+};
+
+/** When `onPress` returns a promise, the button is busy until it settles. */
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  accessibilityLabel = label,
+  style,
+}) {
+  const styles = useStyles();
+  const labelColor = useColor(LABEL_COLORS[variant]);
+  const { isPending, handlePress } = useGuardedPress(onPress);
+  const isWorking = isBusy || isPending;
+
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isWorking}
+      disabled={isDisabled || isWorking}
+      onPress={() => void handlePress()}
+      style={[
+        styles.button,
+        styles[variant],
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      <View style={[styles.content, isWorking && styles.hidden]}>
+        {icon ? <Icon name={icon} color={labelColor} /> : null}
+        <AppText
+          variant="bodyStrong"
+          color={labelColor}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isWorking ? (
+        <ActivityIndicator
+          aria-hidden
+          color={labelColor}
+          style={styles.spinner}
+        />
+      ) : null}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    minHeight: sizes.control,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  spinner: { position: 'absolute', alignSelf: 'center' },
+  hidden: { opacity: 0 },
+  disabled: { opacity: 0.45 },
+  primary: { backgroundColor: colors.primary },
+  secondary: {
+    backgroundColor: colors.surface,
+    borderColor: colors.controlOutline,
+  },
+  tonal: { backgroundColor: colors.brandContainer },
+  dashed: { borderColor: colors.brand, borderStyle: 'dashed' },
+  approve: { backgroundColor: colors.approve },
+  reject: { backgroundColor: colors.reject },
+  danger: { backgroundColor: colors.surface, borderColor: colors.error },
+}));

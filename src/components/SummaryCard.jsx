@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { HeaderGradient } from './HeaderGradient';
+import { Touchable } from './Touchable';
+
+/** @param {{ label: string, amount: string, stats?: { label: string, value: string, onPress?: () => void }[], aside?: import('react').ReactNode }} props */
+export function SummaryCard({ label, amount, stats = [], aside }) {
+  const styles = useStyles();
+  return (
+    <HeaderGradient style={styles.card}>
+      <View style={styles.top}>
+        <View accessible style={styles.headline}>
+          <AppText variant="overline" color="onHeaderSecondary">
+            {label}
+          </AppText>
+          <AppText
+            variant="display"
+            color="onHeaderAmount"
+            adjustsFontSizeToFit
+            numberOfLines={1}
+          >
+            {amount}
+          </AppText>
+        </View>
+        {aside}
+      </View>
+      {stats.length > 0 ? (
+        <View style={styles.statsClip}>
+          <View style={styles.stats}>
+            {stats.map(stat => (
+              <Stat key={stat.label} {...stat} />
+            ))}
+          </View>
+        </View>
+      ) : null}
+    </HeaderGradient>
+  );
+}
+
+function Stat({ label, value, onPress }) {
+  const styles = useStyles();
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && {
+    onPress: () => onPress(),
+    hitSlop: spacing.xs,
+  };
+  return (
+    <Container
+      accessible
+      accessibilityLabel={`${label}: ${value}`}
+      style={styles.stat}
+      {...pressProps}
+    >
+      <AppText variant="caption" color="onHeaderSecondary">
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" color="onHeader">
+        {value}
+      </AppText>
+    </Container>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.summary },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  headline: { flexShrink: 1, gap: spacing.xs },
+  statsClip: {
+    overflow: 'hidden',
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.onHeaderMuted,
+  },
+  // The negative margin clips the left border of the first stat on each wrapped line.
+  stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginLeft: -spacing.md - 1,
+    marginRight: -spacing.sm,
+  },
+  stat: {
+    flexGrow: 1,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.onHeaderMuted,
+  },
+}));

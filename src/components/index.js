@@ -1,0 +1,59 @@
+export { AppText } from './AppText';
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { ButtonRow } from './ButtonRow';
+export { Card, CardFooter, CardList, Divider } from './Card';
+export { CardRow } from './CardRow';
+export { Chip, ChipGroup } from './Chip';
+export { DetailRow } from './DetailRow';
+export { Entrance } from './Entrance';
+export { Field, FieldError } from './form/Field';
+export { FieldAnchor, Form } from './form/Form';
+export {
+  FormChipGroup,
+  FormField,
+  FormSwitch,
+  FormTextField,
+} from './form/FormFields';
+export {
+  FormDateField,
+  FormMultiSelect,
+  FormSelect,
+} from './form/FormSheetFields';
+export { SelectField } from './form/SelectField';
+export { TextField } from './form/TextField';
+export { HeaderGradient } from './HeaderGradient';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { IconLabel } from './IconLabel';
+export { IconSquare } from './IconSquare';
+export { PagedList } from './layout/PagedList';
+export { Screen } from './layout/Screen';
+export { ScreenScroll } from './layout/ScreenScroll';
+export { useIsTabScreen } from './layout/useIsTabScreen';
+export { OptionRow } from './OptionRow';
+export { ProgressBar, StepBar } from './ProgressBar';
+export { SearchBar } from './SearchBar';
+export { SectionHeader } from './SectionHeader';
+export { useConfirm } from './sheets/ConfirmProvider';
+export { DateRangeCalendar, DateRangeSheet } from './sheets/DateRangeSheet';
+export { DateSheet } from './sheets/DateSheet';
+export { MultiSelectSheet, OptionSheet } from './sheets/OptionSheet';
+export { Sheet } from './sheets/Sheet';
+export { EmptyState, ErrorState } from './states/EmptyState';
+export { Skeleton, SkeletonGroup, SkeletonList } from './states/Skeleton';
+export { StatusChip } from './StatusChip';
+export { getStatusColors, getStatusIcon, getStatusLabel } from './statuses';
+export { SummaryCard } from './SummaryCard';
+export { SwitchRow } from './SwitchRow';
+export { Tag } from './Tag';
+export { TextButton } from './TextButton';
+export { showErrorToast, showInfoToast, showSuccessToast } from './Toast';
+export { toggleValue } from './toggleValue';
+export { Touchable } from './Touchable';
+export { UiProvider } from './UiProvider';
+export { useAnnouncement } from './useAnnouncement';
+export { useDisclosure } from './useDisclosure';
+export { useIsCompact } from './useIsCompact';

@@ -1,0 +1,138 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useContext } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '../../theme';
+import { Banner } from '../Banner';
+import { Entrance } from '../Entrance';
+import { ErrorState } from '../states/EmptyState';
+import { SkeletonList } from '../states/Skeleton';
+import { BottomLayoutContext } from './BottomLayoutContext';
+import { ScreenScroll } from './ScreenScroll';
+import { useRefreshControl } from './useRefreshControl';
+
+// With anchoring on, a row added at the top would appear above the visible area.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+function getItemId(item) {
+  return item.id;
+}
+
+/** A list of cards with its loading, error, empty, refreshing and loading-more states. */
+export function PagedList({
+  items,
+  isLoading,
+  errorMessage,
+  isOffline,
+  empty,
+  ...listProps
+}) {
+  const { header, isRefreshing, onRefresh, onRetry = onRefresh } = listProps;
+
+  if (items.length > 0) {
+    return (
+      <ItemList
+        {...listProps}
+        items={items}
+        errorMessage={errorMessage}
+        onRetry={onRetry}
+      />
+    );
+  }
+
+  let content = empty;
+  if (isLoading) {
+    content = <SkeletonList />;
+  } else if (errorMessage) {
+    content = (
+      <ErrorState
+        message={errorMessage}
+        isOffline={isOffline}
+        onRetry={onRetry}
+      />
+    );
+  }
+  return (
+    <ScreenScroll
+      isRefreshing={isRefreshing}
+      onRefresh={onRefresh}
+      gap={spacing.cardGap}
+    >
+      {header}
+      {content}
+    </ScreenScroll>
+  );
+}
+
+function ItemList({
+  items,
+  renderItem,
+  keyExtractor = getItemId,
+  header,
+  errorMessage,
+  isRefreshing,
+  isLoadingMore,
+  onRefresh,
+  onLoadMore,
+  onRetry,
+  ...flashListProps
+}) {
+  const { colors } = useTheme();
+  const { bottomInset } = useContext(BottomLayoutContext);
+  const refreshControl = useRefreshControl(isRefreshing, onRefresh);
+  const renderRow = useCallback(
+    row => (
+      <Entrance index={row.index} style={styles.row}>
+        {renderItem(row)}
+      </Entrance>
+    ),
+    [renderItem],
+  );
+  const errorBanner = errorMessage ? (
+    <View style={styles.row}>
+      <Banner
+        tone="error"
+        message={errorMessage}
+        actionLabel="Try again"
+        onAction={onRetry}
+      />
+    </View>
+  ) : null;
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderRow}
+      keyExtractor={keyExtractor}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header ? <View style={styles.row}>{header}</View> : null}
+          {errorBanner}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={{ paddingBottom: spacing.lg + bottomInset }}>
+          {isLoadingMore ? (
+            <ActivityIndicator
+              accessibilityLabel="Loading more"
+              color={colors.brand}
+              style={styles.spinner}
+            />
+          ) : null}
+        </View>
+      }
+      refreshControl={refreshControl}
+      onEndReached={() => onLoadMore?.()}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...flashListProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md },
+  row: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.cardGap },
+  spinner: { padding: spacing.md },
+});

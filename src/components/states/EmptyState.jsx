@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, useTheme } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+
+export function EmptyState({
+  icon,
+  tone = 'brand',
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+}) {
+  const { text, fill } = useTheme().colors.tones[tone];
+  return (
+    <View style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: fill }]}>
+        <Icon name={icon} size={38} color={text} />
+      </View>
+      <AppText variant="title" align="center" accessibilityRole="header">
+        {title}
+      </AppText>
+      {message ? (
+        <AppText color="textSecondary" align="center" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
+      {actionLabel ? (
+        <Button
+          label={actionLabel}
+          icon={actionIcon}
+          onPress={onAction}
+          style={styles.action}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function ErrorState({
+  isOffline = false,
+  title = isOffline ? "You're offline" : "Couldn't load this",
+  message,
+  onRetry,
+}) {
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'error'}
+      title={title}
+      message={isOffline ? 'Connect to the internet to see this.' : message}
+      actionLabel="Try again"
+      actionIcon="refresh"
+      onAction={onRetry}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxxl,
+    paddingBottom: 64,
+  },
+  circle: {
+    width: 84,
+    height: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.full,
+  },
+  message: { maxWidth: 280 },
+  action: { minWidth: 190, marginTop: spacing.sm },
+});

@@ -1,0 +1,8 @@
+export { radii, sizes, spacing } from './metrics';
+export {
+  createThemedStyles,
+  ThemeProvider,
+  useColor,
+  useTheme,
+} from './ThemeProvider';
+export { fonts, MAX_FONT_SCALE, typography } from './typography';
