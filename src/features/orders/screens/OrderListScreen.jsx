@@ -1,0 +1,37 @@
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useSession } from '../../../hooks/useSession';
+import { RecordList } from '../../records/components/RecordList';
+import { OrderCard } from '../components/OrderCard';
+
+const FACTORY_STATUSES = [
+  'approved',
+  'in_production',
+  'ready',
+  'dispatched',
+  'delivered',
+];
+
+const EMPTY_MESSAGES = {
+  rep: 'Orders you place for your dealers will appear here.',
+  dealer: 'Orders for your shop will appear here.',
+  factory: 'Orders will appear here once head office approves them.',
+};
+
+export function OrderListScreen() {
+  const { user } = useSession();
+  const { canCreateOrder } = usePermissions();
+
+  return (
+    <RecordList
+      entityType="order"
+      statuses={user.role === 'factory' ? FACTORY_STATUSES : undefined}
+      searchPlaceholder="Order, dealer or product"
+      emptyMessage={
+        EMPTY_MESSAGES[user.role] ??
+        'Orders from your reps and dealers will appear here.'
+      }
+      canCreate={canCreateOrder}
+      renderRecord={order => <OrderCard order={order} />}
+    />
+  );
+}

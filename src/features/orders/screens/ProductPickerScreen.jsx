@@ -1,0 +1,109 @@
+import { useState } from 'react';
+
+import {
+  Button,
+  Card,
+  CardRow,
+  EmptyState,
+  showInfoToast,
+  Tag,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useProducts } from '../../../hooks/useMasterData';
+import { Checkmark } from '../../records/components/Checkmark';
+import { PickerScreen } from '../../records/components/PickerScreen';
+import { useCloseModal } from '../../records/hooks/useModalResult';
+import { MAX_LINE_COUNT } from '../utils/orderForm';
+
+/** Returns the chosen products, in the order chosen, to the form that opened it. */
+export function ProductPickerScreen({ route }) {
+  const { addedIds } = route.params;
+  const closeModal = useCloseModal();
+  const [searchText, setSearchText] = useState('');
+  const [selection, setSelection] = useState([]);
+  const products = useProducts({ q: searchText });
+
+  function isSelected(product) {
+    return selection.some(({ id }) => id === product.id);
+  }
+
+  function toggleProduct(product) {
+    if (isSelected(product)) {
+      setSelection(selection.filter(({ id }) => id !== product.id));
+    } else if (addedIds.length + selection.length < MAX_LINE_COUNT) {
+      setSelection([...selection, product]);
+    } else {
+      showInfoToast(`An order holds up to ${MAX_LINE_COUNT} products`);
+    }
+  }
+
+  return (
+    <PickerScreen
+      title="Add products"
+      subtitle="Choose as many as you need"
+      searchPlaceholder="Search products"
+      searchText={searchText}
+      onSearchTextChange={setSearchText}
+      list={products}
+      extraData={selection}
+      renderItem={({ item }) => (
+        <ProductOption
+          product={item}
+          isAdded={addedIds.includes(item.id)}
+          isSelected={isSelected(item)}
+          onToggle={toggleProduct}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="cube-outline"
+          title="No products yet"
+          message="An admin adds products under More."
+        />
+      }
+      footer={
+        <Button
+          label={getAddLabel(selection.length)}
+          isDisabled={selection.length === 0}
+          onPress={() => closeModal(selection)}
+        />
+      }
+    />
+  );
+}
+
+function getAddLabel(productCount) {
+  if (productCount === 0) {
+    return 'Add to order';
+  }
+  return productCount === 1 ? 'Add 1 product' : `Add ${productCount} products`;
+}
+
+function ProductOption({ product, isAdded, isSelected, onToggle }) {
+  const { formatMoney } = useFormatters();
+  const priceText = `${formatMoney(product.unitPrice)} per ${product.unit}`;
+
+  return (
+    <Card
+      accessibilityRole="checkbox"
+      accessibilityLabel={`${product.name}, ${priceText}`}
+      aria-checked={isSelected || isAdded}
+      disabled={isAdded}
+      isSelected={isSelected}
+      onPress={() => onToggle(product)}
+    >
+      <CardRow
+        icon="cube-outline"
+        title={product.name}
+        subtitle={priceText}
+        trailing={
+          isAdded ? (
+            <Tag label="In order" tone="neutral" />
+          ) : (
+            <Checkmark isChecked={isSelected} />
+          )
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,15 @@
+/** Returns the unit as it follows `qty`: "1 bag", "20 bags", "20 kg". */
+export function getUnitLabel(unit, qty) {
+  return unit === 'bag' && qty !== 1 ? 'bags' : unit;
+}
+
+/** Names an order's products in a few words: "Urea and 2 more". */
+export function summarizeProducts(lines) {
+  if (lines.length === 0) {
+    return 'No items yet';
+  }
+  if (lines.length <= 2) {
+    return lines.map(line => line.productName).join(', ');
+  }
+  return `${lines[0].productName} and ${lines.length - 1} more`;
+}

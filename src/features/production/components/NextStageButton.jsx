@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../../components';
+import { STAGES } from '../utils/stages';
+
+export function NextStageButton({ order, variant }) {
+  const navigation = useNavigation();
+  const { actionLabel } = STAGES[order.status];
+
+  return (
+    <Button
+      label={actionLabel}
+      accessibilityLabel={`${actionLabel}, ${order.number}`}
+      icon="arrow-forward"
+      variant={variant}
+      onPress={() =>
+        navigation.navigate('StageChange', {
+          id: order.id,
+          stage: order.status,
+          version: order.version,
+        })
+      }
+    />
+  );
+}

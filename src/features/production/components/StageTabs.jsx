@@ -1,0 +1,76 @@
+import { ScrollView } from 'react-native';
+
+import {
+  AppText,
+  getStatusColors,
+  getStatusLabel,
+  Touchable,
+} from '../../../components';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
+import { STAGES } from '../utils/stages';
+
+/** `counts` maps a stage to its number of orders, and is empty while they load. */
+export function StageTabs({ counts, selectedStage, onSelect }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+
+  return (
+    <ScrollView
+      horizontal
+      accessibilityRole="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.tabs}
+    >
+      {Object.keys(STAGES).map(stage => {
+        const isSelected = stage === selectedStage;
+        const label = getStatusLabel(stage);
+        return (
+          <Touchable
+            key={stage}
+            accessibilityRole="tab"
+            accessibilityLabel={`${label} ${counts[stage] ?? ''}`.trim()}
+            aria-selected={isSelected}
+            onPress={() => onSelect(stage)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <AppText
+              variant="amount"
+              color={
+                isSelected ? 'onPrimary' : getStatusColors(colors, stage).text
+              }
+            >
+              {counts[stage] ?? '–'}
+            </AppText>
+            <AppText
+              variant="caption"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+            >
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  tabs: {
+    flexGrow: 1,
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+  tab: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.cardGap,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  selectedTab: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,67 @@
+import {
+  EmptyState,
+  getStatusIcon,
+  getStatusLabel,
+  IconButton,
+  PagedList,
+  Screen,
+} from '../../../components';
+import { useDashboard } from '../../../hooks/useDashboard';
+import { useRecordList } from '../../../hooks/useRecordList';
+import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { ProductionCard } from '../components/ProductionCard';
+import { StageTabs } from '../components/StageTabs';
+import { STAGES } from '../utils/stages';
+
+export function ProductionBoardScreen({ navigation, route }) {
+  const stage = route.params?.stage ?? 'approved';
+  const list = useRecordList('order', { status: [stage] });
+  const { dashboard, refresh: refreshCounts } = useDashboard();
+
+  const stageCounts = (dashboard?.orders ?? []).filter(
+    ({ status }) => status in STAGES,
+  );
+  const openCount = stageCounts.reduce((sum, { count }) => sum + count, 0);
+
+  return (
+    <Screen
+      title="Production"
+      subtitle={
+        dashboard && `${openCount} open ${openCount === 1 ? 'order' : 'orders'}`
+      }
+      actions={
+        <IconButton
+          icon="search-outline"
+          accessibilityLabel="Search orders"
+          onPress={() =>
+            navigation.navigate('OrderList', {
+              filters: { status: Object.keys(STAGES) },
+            })
+          }
+        />
+      }
+    >
+      <StageTabs
+        counts={Object.fromEntries(
+          stageCounts.map(({ status, count }) => [status, count]),
+        )}
+        selectedStage={stage}
+        onSelect={nextStage => navigation.setParams({ stage: nextStage })}
+      />
+      <PagedList
+        key={stage}
+        {...getPagedListProps(list)}
+        onRefresh={() => Promise.all([list.refresh(), refreshCounts()])}
+        items={list.records}
+        renderItem={({ item }) => <ProductionCard order={item} />}
+        empty={
+          <EmptyState
+            icon={getStatusIcon(stage)}
+            title={`Nothing ${getStatusLabel(stage).toLowerCase()}`}
+            message={STAGES[stage].emptyMessage}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  Button,
+  Card,
+  Divider,
+  Form,
+  FormTextField,
+  Icon,
+  Screen,
+  StatusChip,
+} from '../../../components';
+import { useRecord } from '../../../hooks/useRecord';
+import { spacing } from '../../../theme';
+import { RecordPlaceholder } from '../../records/components/RecordPlaceholder';
+import { useStatusChange } from '../../records/hooks/useStatusChange';
+import { getNextStatus } from '../../records/utils/recordTypes';
+import { QuantityRows } from '../components/QuantityRows';
+import { STAGES } from '../utils/stages';
+
+const MAX_NOTE_LENGTH = 300;
+
+/**
+ * Confirms one step forward. `stage` and `version` are what the user saw, so a
+ * live update can't turn the confirmation into the step after.
+ */
+export function StageChangeScreen({ navigation, route }) {
+  const { id, stage, version } = route.params;
+  const query = useRecord('order', id);
+  const changeStatus = useStatusChange();
+  const form = useForm({ defaultValues: { note: '' } });
+  const order = query.record;
+
+  if (!order) {
+    return (
+      <RecordPlaceholder entityType="order" query={query} backIcon="close" />
+    );
+  }
+
+  const { actionLabel, notePlaceholder } = STAGES[stage];
+  const nextStage = getNextStatus('order', stage);
+
+  async function moveOrder({ note }) {
+    const outcome = await changeStatus(
+      'order',
+      { ...order, version },
+      { to: nextStage, note: note.trim() || undefined },
+    );
+    if (outcome !== 'failed') {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={`${actionLabel}?`}
+      subtitle={order.number}
+      backIcon="close"
+      footer={
+        <Button
+          label={actionLabel}
+          icon="arrow-forward"
+          onPress={form.handleSubmit(moveOrder)}
+        />
+      }
+    >
+      <Form form={form}>
+        <Card>
+          <AppText variant="heading">{order.dealerName}</AppText>
+          <View style={styles.stages}>
+            <StatusChip status={stage} />
+            <Icon name="arrow-forward" size={16} color="textSecondary" />
+            <StatusChip status={nextStage} />
+          </View>
+          <Divider />
+          <QuantityRows lines={order.lines} maxRowCount={5} />
+        </Card>
+        <FormTextField
+          name="note"
+          label="Note (optional)"
+          placeholder={notePlaceholder}
+          hint="The rep and the dealer see this in the order's history. An order can't move back a step."
+          returnKeyType="done"
+          rules={{
+            maxLength: {
+              value: MAX_NOTE_LENGTH,
+              message: `Use at most ${MAX_NOTE_LENGTH} characters.`,
+            },
+          }}
+        />
+      </Form>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  stages: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  Button,
+  ButtonRow,
+  showErrorToast,
+  showSuccessToast,
+  useConfirm,
+} from '../../../components';
+import { useRecordWrites } from '../../../hooks/useRecordWrites';
+import { RECORD_TYPES } from '../utils/recordTypes';
+
+const EDIT_LABELS = { draft: 'Edit draft', rejected: 'Edit and resubmit' };
+
+export function CreatorButtons({ entityType, record }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { deleteRecord } = useRecordWrites(entityType);
+  const { noun, formRoute } = RECORD_TYPES[entityType];
+
+  async function deleteAfterConfirmation() {
+    const isConfirmed = await confirm({
+      title: `Delete this ${noun}?`,
+      message: "This can't be undone.",
+      confirmLabel: `Delete ${noun}`,
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    try {
+      await deleteRecord(record.id);
+      showSuccessToast('Draft deleted');
+      navigation.goBack();
+    } catch (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <ButtonRow>
+      {record.allowedActions.includes('delete') && (
+        <Button
+          label="Delete"
+          icon="trash-outline"
+          variant="danger"
+          onPress={deleteAfterConfirmation}
+        />
+      )}
+      <Button
+        label={EDIT_LABELS[record.status] ?? 'Edit'}
+        icon="create-outline"
+        onPress={() => navigation.navigate(formRoute, { id: record.id })}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState, PagedList, Screen, SearchBar } from '../../../components';
+import { spacing } from '../../../theme';
+import { getPagedListProps } from '../utils/pagedListProps';
+
+/** A searchable modal list over `list`, a result of `useDealers` or `useProducts`. */
+export function PickerScreen({
+  title,
+  subtitle,
+  searchPlaceholder,
+  searchText,
+  onSearchTextChange,
+  list,
+  empty,
+  footer,
+  ...listProps
+}) {
+  const noMatches = (
+    <EmptyState
+      icon="search-outline"
+      title="No matches"
+      message="Check the spelling, or try fewer letters."
+    />
+  );
+
+  return (
+    <Screen title={title} subtitle={subtitle} backIcon="close" footer={footer}>
+      <View style={styles.search}>
+        <SearchBar
+          value={searchText}
+          onChangeText={onSearchTextChange}
+          placeholder={searchPlaceholder}
+          accessibilityLabel={searchPlaceholder}
+        />
+      </View>
+      <PagedList
+        {...getPagedListProps(list)}
+        items={list.items}
+        empty={searchText.trim() ? noMatches : empty}
+        {...listProps}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  Card,
+  CardFooter,
+  CardRow,
+  getStatusLabel,
+  StatusChip,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getDisplayStatus, RECORD_TYPES } from '../utils/recordTypes';
+
+/** A list row that opens the record. A rejection reason replaces `summary`. */
+export function RecordCard({
+  entityType,
+  record,
+  icon = RECORD_TYPES[entityType].icon,
+  title,
+  subtitle,
+  amount,
+  summary,
+}) {
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatters();
+  const status = getDisplayStatus(record);
+  const amountText =
+    amount == null
+      ? undefined
+      : formatMoney(amount, { shouldOmitZeroFraction: true });
+  const footerText = status === 'rejected' ? record.rejectionReason : summary;
+
+  return (
+    <Card
+      accessibilityLabel={[
+        title,
+        subtitle,
+        amountText,
+        getStatusLabel(status),
+        footerText,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() =>
+        navigation.push(RECORD_TYPES[entityType].detailRoute, {
+          id: record.id,
+        })
+      }
+    >
+      <CardRow
+        icon={icon}
+        title={title}
+        subtitle={subtitle}
+        value={amountText}
+      />
+      <CardFooter text={footerText} right={<StatusChip status={status} />} />
+    </Card>
+  );
+}

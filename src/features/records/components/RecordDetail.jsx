@@ -1,0 +1,61 @@
+import { useRoute } from '@react-navigation/native';
+
+import { Screen, ScreenScroll } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecord } from '../../../hooks/useRecord';
+import { getRecordName } from '../utils/recordTypes';
+import { CreatorButtons } from './CreatorButtons';
+import { DecisionButtons } from './DecisionButtons';
+import { RecordNotice } from './RecordNotices';
+import { RecordPlaceholder } from './RecordPlaceholder';
+import { StatusHistory } from './StatusHistory';
+
+/**
+ * The detail screen of the record named by the route param `id`. Each `render…`
+ * prop receives the record. `renderFooter` applies when the user can neither
+ * decide on the record nor edit it.
+ */
+export function RecordDetail({
+  entityType,
+  renderSummary,
+  renderBody,
+  renderHeaderActions,
+  renderFooter,
+}) {
+  const { params } = useRoute();
+  const { formatDay } = useFormatters();
+  const query = useRecord(entityType, params.id);
+  const { record } = query;
+
+  if (!record) {
+    return <RecordPlaceholder entityType={entityType} query={query} />;
+  }
+
+  function renderButtons() {
+    if (record.allowedActions.includes('approve')) {
+      return <DecisionButtons entityType={entityType} record={record} />;
+    }
+    if (record.allowedActions.includes('edit')) {
+      return <CreatorButtons entityType={entityType} record={record} />;
+    }
+    return renderFooter?.(record);
+  }
+
+  return (
+    <Screen
+      title={getRecordName(entityType, record)}
+      subtitle={`By ${record.createdByName} · ${formatDay(record.createdAt)}`}
+      actions={renderHeaderActions?.(record)}
+      footer={renderButtons()}
+    >
+      <ScreenScroll isRefreshing={query.isRefreshing} onRefresh={query.refresh}>
+        {renderSummary(record)}
+        <RecordNotice entityType={entityType} record={record} />
+        {renderBody(record)}
+        {record.statusEvents.length > 0 && (
+          <StatusHistory entityType={entityType} record={record} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup, IconLabel, TextButton } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+
+const ALL_STATUSES = 'all';
+
+/** The row of status chips, and a line for filters that no single chip shows. */
+export function RecordFilterChips({ statusOptions, filters, onChange }) {
+  const { formatDay } = useFormatters();
+  const { status, from, to } = filters;
+  const hasSeveralStatuses = status.length > 1;
+
+  const statusText = statusOptions
+    .filter(option => hasSeveralStatuses && status.includes(option.value))
+    .map(option => option.label)
+    .join(', ');
+  const dateText = [...new Set([from, to])]
+    .filter(Boolean)
+    .map(date => formatDay(date))
+    .join(' – ');
+  const summary = [statusText, dateText].filter(Boolean).join(' · ');
+
+  return (
+    <View>
+      <ChipGroup
+        isScrollable
+        accessibilityLabel="Status"
+        options={[{ value: ALL_STATUSES, label: 'All' }, ...statusOptions]}
+        value={hasSeveralStatuses ? null : (status[0] ?? ALL_STATUSES)}
+        onChange={value =>
+          onChange({ status: value === ALL_STATUSES ? [] : [value] })
+        }
+      />
+      {summary !== '' && (
+        <View style={styles.summary}>
+          <View style={styles.summaryText}>
+            <IconLabel
+              icon="funnel-outline"
+              text={summary}
+              color="textSecondary"
+            />
+          </View>
+          <TextButton
+            label="Clear"
+            accessibilityLabel="Clear status and dates"
+            onPress={() =>
+              onChange({ status: [], from: undefined, to: undefined })
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
+  summaryText: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  ButtonRow,
+  ChipGroup,
+  DateRangeCalendar,
+  Field,
+  Sheet,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+
+/** Edits a copy of the status and date filters, which apply on "Show results". */
+export function RecordFilterSheet({
+  isOpen,
+  onClose,
+  statusOptions,
+  filters,
+  onApply,
+}) {
+  const { getToday } = useFormatters();
+  const [changes, setChanges] = useState({});
+  const { status, from, to } = { ...filters, ...changes };
+  const today = getToday();
+
+  function closeSheet() {
+    setChanges({});
+    onClose();
+  }
+
+  function applyFilters(nextFilters) {
+    onApply(nextFilters);
+    closeSheet();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title="Filters"
+      footer={
+        <ButtonRow>
+          <Button
+            label="Reset"
+            variant="secondary"
+            onPress={() =>
+              applyFilters({ status: [], from: undefined, to: undefined })
+            }
+          />
+          <Button
+            label="Show results"
+            onPress={() => applyFilters({ status, from, to: to ?? from })}
+          />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.fields}>
+        <Field label="Status">
+          <ChipGroup
+            accessibilityLabel="Status"
+            options={statusOptions}
+            value={status}
+            onChange={nextStatus =>
+              setChanges({ ...changes, status: nextStatus })
+            }
+          />
+        </Field>
+        <Field label="Dates">
+          <DateRangeCalendar
+            range={{ from, to }}
+            today={today}
+            maxDate={today}
+            onChange={range =>
+              setChanges({ ...changes, from: range.from, to: range.to })
+            }
+          />
+        </Field>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+});

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Button,
+  ButtonRow,
+  Form,
+  Screen,
+  TextButton,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { RECORD_TYPES } from '../utils/recordTypes';
+import { RejectionNotice } from './RecordNotices';
+
+/** The screen around the fields of `recordForm`, a result of `useRecordForm`. */
+export function RecordForm({
+  recordForm,
+  title,
+  submitLabel,
+  total,
+  children,
+}) {
+  const { entityType, form, hasChanges } = recordForm;
+  // Saving changes the record's status, which must not relabel the open form.
+  const [record] = useState(recordForm.record);
+  const { noun, statuses } = RECORD_TYPES[entityType];
+  const isRejected = record?.status === 'rejected';
+  const canSaveDraft = statuses.includes('draft') && !record?.number;
+
+  return (
+    <Screen
+      title={title ?? `${record ? 'Edit' : 'New'} ${noun}`}
+      subtitle={hasChanges ? 'Saved on this phone' : record?.number}
+      actions={
+        hasChanges && (
+          <TextButton
+            label="Discard"
+            accessibilityLabel="Discard changes"
+            onPress={recordForm.discardChanges}
+          />
+        )
+      }
+      footer={
+        <View style={styles.footer}>
+          {total}
+          <ButtonRow>
+            {canSaveDraft && (
+              <Button
+                label="Save draft"
+                variant="secondary"
+                onPress={recordForm.saveAsDraft}
+              />
+            )}
+            <Button
+              label={
+                isRejected
+                  ? `Resubmit ${noun}`
+                  : (submitLabel ?? `Submit ${noun}`)
+              }
+              onPress={recordForm.submitRecord}
+            />
+          </ButtonRow>
+        </View>
+      }
+    >
+      <Form form={form} gap={spacing.md}>
+        {isRejected && <RejectionNotice reason={record.rejectionReason} />}
+        {children}
+      </Form>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.cardGap },
+});

@@ -1,0 +1,57 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { EmptyState, Screen } from '../../../components';
+import { useFormDraft } from '../../../hooks/useFormDraft';
+import { useRecord } from '../../../hooks/useRecord';
+import { RECORD_TYPES } from '../utils/recordTypes';
+import { RecordPlaceholder } from './RecordPlaceholder';
+
+/**
+ * Loads what a form starts from, then renders `children({record, source, draft})`.
+ * `record` is the one being edited (route param `id`), `source` the one that a new
+ * record copies (`sourceId`), and `draft` the autosaved input.
+ */
+export function RecordFormLoader({ entityType, sourceId, children }) {
+  const { id, dealerId, orderId } = useRoute().params ?? {};
+  const loadedId = id ?? sourceId;
+  const query = useRecord(entityType, loadedId);
+  // Each starting point has its own key, so one never overwrites another's input.
+  const draftKey = [entityType, id ?? 'new', sourceId ?? orderId ?? dealerId]
+    .filter(Boolean)
+    .join(':');
+  const draft = useFormDraft(draftKey);
+
+  if (draft.isRestoring || (loadedId && !query.record)) {
+    return <RecordPlaceholder entityType={entityType} query={query} />;
+  }
+  if (!id) {
+    return children({ source: query.record, draft });
+  }
+  return (
+    <EditGuard entityType={entityType} record={query.record}>
+      {children({ record: query.record, draft })}
+    </EditGuard>
+  );
+}
+
+function EditGuard({ entityType, record, children }) {
+  const navigation = useNavigation();
+  // Checked once: submitting locks the record while its form is still mounted.
+  const [isEditable] = useState(record.allowedActions.includes('edit'));
+  const { label, noun } = RECORD_TYPES[entityType];
+
+  if (isEditable) {
+    return children;
+  }
+  return (
+    <Screen title={label}>
+      <EmptyState
+        icon="lock-closed-outline"
+        title={`This ${noun} can't be edited now`}
+        actionLabel="Go back"
+        onAction={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { Banner } from '../../../components';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useSession } from '../../../hooks/useSession';
+import { RECORD_TYPES } from '../utils/recordTypes';
+
+export function RejectionNotice({ reason }) {
+  return (
+    <Banner
+      tone="error"
+      icon="close-circle-outline"
+      title="Reason for rejection"
+      message={reason}
+    />
+  );
+}
+
+/** Explains why the record is where it is, when its status alone doesn't. */
+export function RecordNotice({ entityType, record }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { isAdmin } = usePermissions();
+  const { noun, pendingStatus } = RECORD_TYPES[entityType];
+
+  if (record.syncState === 'failed') {
+    return (
+      <Banner
+        tone="error"
+        icon="alert-circle-outline"
+        title={`This ${noun} wasn't sent`}
+        message={getErrorMessage(record.syncError)}
+        actionLabel="Review"
+        onAction={() => navigation.navigate('Sync')}
+      />
+    );
+  }
+  if (record.syncState === 'waiting') {
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-upload-outline"
+        message={`This ${noun} is saved on your phone, and will be sent as soon as there is a connection.`}
+      />
+    );
+  }
+  if (record.status === 'rejected') {
+    return <RejectionNotice reason={record.rejectionReason} />;
+  }
+  if (
+    isAdmin &&
+    record.status === pendingStatus &&
+    record.createdBy === user.id
+  ) {
+    return (
+      <Banner
+        tone="info"
+        icon="information-circle-outline"
+        message={`You created this ${noun}, so another admin must decide on it.`}
+      />
+    );
+  }
+  return null;
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenScroll,
+  SkeletonList,
+} from '../../../components';
+import { RECORD_TYPES } from '../utils/recordTypes';
+
+/** The screen shown while `query`, a result of `useRecord`, has no record. */
+export function RecordPlaceholder({ entityType, query, backIcon }) {
+  return (
+    <Screen title={RECORD_TYPES[entityType].label} backIcon={backIcon}>
+      <PlaceholderBody entityType={entityType} query={query} />
+    </Screen>
+  );
+}
+
+function PlaceholderBody({ entityType, query }) {
+  const navigation = useNavigation();
+  const { label, icon } = RECORD_TYPES[entityType];
+
+  if (query.isNotFound) {
+    return (
+      <EmptyState
+        icon={icon}
+        title={`${label} not found`}
+        message="It may have been deleted, or you may no longer have access to it."
+        actionLabel="Go back"
+        onAction={() => navigation.goBack()}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <ErrorState
+        message={getErrorMessage(query.error)}
+        isOffline={query.error.code === 'offline'}
+        onRetry={query.refresh}
+      />
+    );
+  }
+  return (
+    <ScreenScroll>
+      <SkeletonList count={3} />
+    </ScreenScroll>
+  );
+}

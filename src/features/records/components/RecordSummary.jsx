@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  getStatusLabel,
+  StatusChip,
+  StepBar,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+import {
+  getDisplayStatus,
+  getNextStatus,
+  RECORD_TYPES,
+} from '../utils/recordTypes';
+
+/** The first card of a detail: who, how much, and how far the record has come. */
+export function RecordSummary({ entityType, record, title, amount, aside }) {
+  const { formatMoney } = useFormatters();
+  const { statusSequence } = RECORD_TYPES[entityType];
+  const status = getDisplayStatus(record);
+  const completedCount = statusSequence.indexOf(status) + 1;
+  const nextStatus = getNextStatus(entityType, status);
+  const hasAmount = amount != null;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <View style={styles.heading}>
+          <AppText variant={hasAmount ? 'bodyStrong' : 'title'}>
+            {title}
+          </AppText>
+          {hasAmount && (
+            <AppText variant="display" adjustsFontSizeToFit numberOfLines={1}>
+              {formatMoney(amount, { shouldOmitZeroFraction: true })}
+            </AppText>
+          )}
+        </View>
+        {aside}
+      </View>
+      <View style={[styles.row, styles.statusRow]}>
+        <StatusChip status={status} />
+        {nextStatus && (
+          <AppText variant="caption" color="textSecondary">
+            Next: {getStatusLabel(nextStatus)}
+          </AppText>
+        )}
+      </View>
+      {completedCount > 0 && (
+        <StepBar
+          stepCount={statusSequence.length}
+          completedCount={completedCount}
+          accessibilityLabel={`Step ${completedCount} of ${statusSequence.length}`}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.cardGap },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  statusRow: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  heading: { flex: 1 },
+});

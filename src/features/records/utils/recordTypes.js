@@ -1,0 +1,104 @@
+/** What the shared list, detail and form need to know about each `entityType`. */
+export const RECORD_TYPES = {
+  order: {
+    noun: 'order',
+    label: 'Order',
+    pluralLabel: 'Orders',
+    icon: 'receipt-outline',
+    detailRoute: 'OrderDetail',
+    formRoute: 'OrderForm',
+    statuses: [
+      'draft',
+      'submitted',
+      'approved',
+      'in_production',
+      'ready',
+      'dispatched',
+      'delivered',
+      'rejected',
+    ],
+    statusSequence: [
+      'submitted',
+      'approved',
+      'in_production',
+      'ready',
+      'dispatched',
+      'delivered',
+    ],
+    pendingStatus: 'submitted',
+    approvedStatus: 'approved',
+    approveLabel: 'Approve',
+    rejectionReasons: [
+      'Over the credit limit',
+      'Clear the overdue payments first',
+      'Quantity looks too high',
+      'Out of stock',
+      'Duplicate order',
+    ],
+  },
+  collection: {
+    noun: 'collection',
+    label: 'Collection',
+    pluralLabel: 'Collections',
+    icon: 'wallet-outline',
+    detailRoute: 'CollectionDetail',
+    formRoute: 'CollectionForm',
+    statuses: ['pending', 'confirmed', 'rejected'],
+    statusSequence: ['pending', 'confirmed'],
+    pendingStatus: 'pending',
+    approvedStatus: 'confirmed',
+    approveLabel: 'Confirm',
+    rejectionReasons: [
+      'Payment not received',
+      "Amount doesn't match",
+      'Wrong reference number',
+      'Cheque returned',
+      'Duplicate payment',
+    ],
+  },
+  expense: {
+    noun: 'expense',
+    label: 'Expense',
+    pluralLabel: 'Expenses',
+    icon: 'car-outline',
+    detailRoute: 'ExpenseDetail',
+    formRoute: 'ExpenseForm',
+    statuses: ['draft', 'submitted', 'approved', 'rejected'],
+    statusSequence: ['submitted', 'approved'],
+    pendingStatus: 'submitted',
+    approvedStatus: 'approved',
+    approveLabel: 'Approve',
+    rejectionReasons: [
+      'Receipt is missing',
+      "Amount doesn't match the receipt",
+      'Not a work expense',
+      'Duplicate expense',
+    ],
+  },
+};
+
+/** Returns the status that follows `status` when all goes well, if there is one. */
+export function getNextStatus(entityType, status) {
+  const { statusSequence } = RECORD_TYPES[entityType];
+  const index = statusSequence.indexOf(status);
+  return index === -1 ? undefined : statusSequence[index + 1];
+}
+
+/** Returns the record's number, or a description while it has none. */
+export function getRecordName(entityType, record) {
+  const { label, noun } = RECORD_TYPES[entityType];
+  if (record.number) {
+    return record.number;
+  }
+  if (record.status === 'draft') {
+    return `Draft ${noun}`;
+  }
+  return record.syncState ? `New ${noun}` : label;
+}
+
+const SYNC_STATUSES = { waiting: 'waiting_to_sync', failed: 'needs_attention' };
+
+/** Returns the `StatusChip` status, in which an unsent write takes precedence. */
+export function getDisplayStatus(record) {
+  return SYNC_STATUSES[record.syncState] ?? record.status;
+}
