@@ -23,3 +23,13 @@ func Normalize(text string) string {
 func BuildPattern(query string) string {
 	return "%" + likeEscaper.Replace(Normalize(query)) + "%"
 }
+
+// BuildText normalizes parts and joins them by line feeds. A normalized query
+// has no line feed, so a match never spans two parts.
+func BuildText(parts ...string) string {
+	normalizedParts := make([]string, len(parts))
+	for index, part := range parts {
+		normalizedParts[index] = Normalize(part)
+	}
+	return strings.Join(normalizedParts, "\n")
+}
