@@ -1,0 +1,37 @@
+package orders
+
+import (
+	"context"
+
+	"tillbook/server/api"
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/workflow"
+)
+
+// Service reads and writes orders.
+type Service struct {
+	workflow.Service[api.OrderInput, api.Order]
+}
+
+// NewService returns the order service.
+func NewService(dependencies workflow.Dependencies) *Service {
+	return &Service{workflow.Service[api.OrderInput, api.Order]{Dependencies: dependencies, Definition: Definition, Store: store{}}}
+}
+
+// List returns one page of the orders that principal may see, newest first.
+func (s *Service) List(ctx context.Context, principal auth.Principal, params api.ListOrdersParams) (api.OrderPage, error) {
+	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params), workflow.Paging{Limit: params.Limit, Cursor: params.Cursor})
+	return api.OrderPage{Items: items, NextCursor: nextCursor}, err
+}
+
+// BuildFilter converts the parameters of the order list.
+func BuildFilter(params api.ListOrdersParams) workflow.Filter {
+	return workflow.Filter{
+		SearchQuery: workflow.GetValue(params.Q),
+		Statuses:    workflow.ConvertStatuses(params.Status),
+		From:        params.From,
+		To:          params.To,
+		DealerID:    params.DealerID,
+		CreatedBy:   params.CreatedBy,
+	}
+}

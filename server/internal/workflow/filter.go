@@ -1,0 +1,77 @@
+package workflow
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/oapi-codegen/runtime/types"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/search"
+)
+
+// Filter narrows the records that a user sees. A zero field doesn't filter.
+type Filter struct {
+	SearchQuery string
+	Statuses    []Status
+	// From and To are inclusive calendar dates.
+	From, To  *types.Date
+	DealerID  *uuid.UUID
+	CreatedBy *uuid.UUID
+	// Conditions are particular to a record type.
+	Conditions []clause.Expression
+}
+
+// QueryFiltered is QueryVisible narrowed by filter. Lists, reports and exports all start from it, so they agree.
+func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter Filter) *gorm.DB {
+	query := d.QueryVisible(db, principal)
+	if search.Normalize(filter.SearchQuery) != "" {
+		query = query.Where(d.qualifyColumn("search_text")+" LIKE ?", search.BuildPattern(filter.SearchQuery))
+	}
+	if len(filter.Statuses) > 0 {
+		query = query.Where(d.qualifyColumn("status")+" IN ?", filter.Statuses)
+	}
+	if filter.From != nil {
+		query = query.Where(d.compareDate(">=", filter.From.Time, principal.Company.Location))
+	}
+	if filter.To != nil {
+		query = query.Where(d.compareDate("<", filter.To.AddDate(0, 0, 1), principal.Company.Location))
+	}
+	if filter.DealerID != nil {
+		query = query.Where(d.qualifyColumn("dealer_id")+" = ?", filter.DealerID)
+	}
+	if filter.CreatedBy != nil {
+		query = query.Where(d.qualifyColumn("created_by")+" = ?", filter.CreatedBy)
+	}
+	for _, condition := range filter.Conditions {
+		query = query.Where(condition)
+	}
+	return query
+}
+
+func (d *Definition) compareDate(operator string, date time.Time, location *time.Location) clause.Expr {
+	if d.DateColumn != "" {
+		return gorm.Expr(d.qualifyColumn(d.DateColumn)+" "+operator+" ?", date.Format(time.DateOnly))
+	}
+	return gorm.Expr(d.qualifyColumn("created_at")+" "+operator+" ?", GetStartOfDay(date, location))
+}
+
+// ConvertStatuses converts the status parameter of a list.
+func ConvertStatuses[S ~string](parameter *[]S) []Status {
+	var statuses []Status
+	for _, status := range GetValue(parameter) {
+		statuses = append(statuses, Status(status))
+	}
+	return statuses
+}
+
+// GetValue returns the value of an optional request field, or the zero value if it is absent.
+func GetValue[T any](field *T) T {
+	if field == nil {
+		var zero T
+		return zero
+	}
+	return *field
+}

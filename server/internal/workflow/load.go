@@ -1,0 +1,75 @@
+package workflow
+
+import (
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tillbook/server/api"
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/database"
+)
+
+// LoadRows reads the records among ids that principal may see, in the order of ids, with their
+// display names, status events and allowed actions. columns selects the other fields of R.
+func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID, columns string) ([]R, error) {
+	columns += ", " + definition.listColumns() + ", creators.name AS created_by_name"
+	tables := definition.Table + " JOIN users creators ON creators.id = created_by"
+	if definition.HasDealer {
+		columns += ", dealers.id AS dealer_id, dealers.rep_id AS dealer_rep_id, dealers.name AS dealer_name"
+		tables += " JOIN dealers ON dealers.id = " + definition.qualifyColumn("dealer_id")
+	}
+	var storedRows []R
+	err := db.Raw("SELECT "+columns+" FROM "+tables+" WHERE ?", database.MatchIDs(definition.qualifyColumn("id"), ids)).Scan(&storedRows).Error
+	if err != nil {
+		return nil, fmt.Errorf("load %s: %w", definition.Table, err)
+	}
+
+	rows := slices.DeleteFunc(storedRows, func(row R) bool {
+		return !definition.IsVisible(principal, row.getRecord().Subject)
+	})
+	recordsByID := make(map[uuid.UUID]*Record, len(rows))
+	for _, row := range rows {
+		record := row.getRecord()
+		record.StatusEvents = []api.StatusEvent{}
+		record.AllowedActions = definition.listAllowedActions(principal, record)
+		recordsByID[record.ID] = record
+	}
+	sortRows(rows, ids)
+
+	if err := definition.loadStatusEvents(db, principal, ids, recordsByID); err != nil {
+		return nil, fmt.Errorf("load %s: %w", definition.getEventTable(), err)
+	}
+	return rows, nil
+}
+
+func sortRows[R Row](rows []R, ids []uuid.UUID) {
+	indexByID := make(map[uuid.UUID]int, len(ids))
+	for index, id := range ids {
+		indexByID[id] = index
+	}
+	slices.SortFunc(rows, func(first, second R) int {
+		return indexByID[first.getRecord().ID] - indexByID[second.getRecord().ID]
+	})
+}
+
+// loadStatusEvents leaves out the events to a status that principal may not see,
+// and those committed after their record was read.
+func (d *Definition) loadStatusEvents(db *gorm.DB, principal auth.Principal, ids []uuid.UUID, recordsByID map[uuid.UUID]*Record) error {
+	scope := d.Visibility[principal.Role]
+	query := db.Raw(`
+		SELECT record_id, version, from_status, to_status, by_user_id, (SELECT name FROM users WHERE id = by_user_id), at, note
+		FROM `+d.getEventTable()+` WHERE ? ORDER BY record_id, version`, database.MatchIDs("record_id", ids))
+
+	var recordID uuid.UUID
+	var version int
+	var event api.StatusEvent
+	targets := []any{&recordID, &version, &event.From, &event.To, &event.ByUserID, &event.ByUserName, &event.At, &event.Note}
+	return database.ScanRows(query, targets, func() {
+		if record, ok := recordsByID[recordID]; ok && version <= record.Version && scope.includesStatus(Status(event.To)) {
+			record.StatusEvents = append(record.StatusEvents, event)
+		}
+	})
+}
