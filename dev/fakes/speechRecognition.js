@@ -10,22 +10,16 @@ export function createFakeSpeechRecognition() {
   }
 
   return {
+    requestPermission: async () => isPermissionGranted,
     startListening(options) {
-      if (isPermissionGranted) {
-        session = options;
-      } else {
-        options.onError('permission_denied');
-      }
-      return function cancelListening() {
-        session = null;
-      };
+      session = options;
+      return takeSession;
     },
     getSession: () => session,
     setPermissionGranted(value) {
       isPermissionGranted = value;
     },
     emitPartial: transcript => session.onPartial(transcript),
-    emitLevel: level => session.onLevel(level),
     emitResult: transcripts => takeSession().onResult(transcripts),
     emitError: code => takeSession().onError(code),
   };

@@ -1,0 +1,46 @@
+import path from 'node:path';
+import { openApp } from '../support/appDriver';
+import { demoUsers } from '../support/demoUsers';
+import { ROOT_DIRECTORY } from '../support/paths';
+import { previewTest } from '../support/previewTest';
+
+const FRAME_INTERVAL_MS = 300;
+const MAX_FRAME_COUNT = 10;
+
+function getOutputPath({ file, title, project }) {
+  const featureName = path.basename(file, '.screenshots.js');
+  const slug = title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
+  const fileName = `${featureName}-${slug}.png`;
+  return path.join(ROOT_DIRECTORY, 'screenshots', project.name, fileName);
+}
+
+/** Captures until two frames are equal, so that loading and motion have ended. */
+async function saveStableFrame(page, outputPath) {
+  let previousFrame;
+  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
+    await page.waitForTimeout(FRAME_INTERVAL_MS);
+    const frame = await page.screenshot({
+      path: outputPath,
+      animations: 'disabled',
+    });
+    if (previousFrame?.equals(frame)) {
+      return;
+    }
+    previousFrame = frame;
+  }
+}
+
+/**
+ * Registers one screenshot. `as` is a key of `demoUsers` to sign in with, and
+ * `arrange` takes the app to the state to capture.
+ */
+export function captureScreen(title, { as }, arrange) {
+  previewTest(title, async ({ page }, testInfo) => {
+    const app = await openApp(page, process.env.API_URL);
+    if (as) {
+      await app.signIn(demoUsers[as]);
+    }
+    await arrange?.({ page, app });
+    await saveStableFrame(page, getOutputPath(testInfo));
+  });
+}

@@ -1,0 +1,86 @@
+import { expect } from '@playwright/test';
+import { createApiClient } from './apiClient';
+
+const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+
+/** Opens the preview in `page`, against the API at `apiBaseUrl`. */
+export async function openApp(page, apiBaseUrl) {
+  await page.addInitScript(url => {
+    globalThis.previewApiBaseUrl = url;
+  }, apiBaseUrl);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: SAFE_AREA_INSETS,
+  });
+  await page.goto('/');
+  return createAppDriver(page, apiBaseUrl);
+}
+
+function createAppDriver(page, apiBaseUrl) {
+  /** `path` is an exact API path, or a RegExp. */
+  function interceptRequests(path, handleRoute) {
+    const isMatch = ({ origin, pathname }) =>
+      origin === apiBaseUrl &&
+      (path instanceof RegExp ? path.test(pathname) : path === pathname);
+    return page.route(isMatch, handleRoute);
+  }
+
+  /** `body` is the replacement, or a function of the server's own body. */
+  function stubResponse(path, body, status = 200) {
+    return interceptRequests(path, async route => {
+      if (typeof body === 'function') {
+        const headers = route.request().headers();
+        delete headers['if-none-match'];
+        const response = await route.fetch({ headers });
+        await route.fulfill({ response, json: body(await response.json()) });
+        return;
+      }
+      const headers = {
+        'access-control-allow-origin': '*',
+        'access-control-expose-headers': '*',
+        'x-tillbook-request-id': 'stub',
+      };
+      await route.fulfill({ status, headers, json: body });
+    });
+  }
+
+  // Screens lower in the stack stay in the page, so the topmost match is last.
+  function findControl(role, name) {
+    return page.getByRole(role, { name }).filter({ visible: true }).last();
+  }
+
+  const app = {
+    /** An API client for the signed-in user. */
+    api: null,
+
+    async signIn({ email, password }) {
+      const emailInput = page.getByLabel('Email', { exact: true });
+      await emailInput.fill(email);
+      await page.getByLabel('Password', { exact: true }).fill(password);
+      const [response] = await Promise.all([
+        page.waitForResponse(`${apiBaseUrl}/auth/login`),
+        app.press('Sign in'),
+      ]);
+      app.api = createApiClient(apiBaseUrl, (await response.json()).token);
+      await expect(emailInput).toBeHidden();
+    },
+
+    press: name => findControl('button', name).click(),
+    openTab: name => findControl('tab', name).click(),
+
+    async scrollToEnd() {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height / 2);
+      await page.mouse.wheel(0, 100_000);
+    },
+
+    stubResponse,
+    emptyList: path => stubResponse(path, { items: [], nextCursor: null }),
+    holdRequests: path => interceptRequests(path, () => {}),
+    failRequests: (path, status = 500) =>
+      stubResponse(path, { code: 'internal_error', message: 'Stub' }, status),
+    goOffline: () => page.context().setOffline(true),
+    goOnline: () => page.context().setOffline(false),
+  };
+  return app;
+}
