@@ -9,6 +9,7 @@ export { CardRow } from './CardRow';
 export { Chip, ChipGroup } from './Chip';
 export { DetailRow } from './DetailRow';
 export { Entrance } from './Entrance';
+export { EmailField, NewPasswordField } from './form/AccountFields';
 export { Field, FieldError } from './form/Field';
 export { FieldAnchor, Form } from './form/Form';
 export {
@@ -29,6 +30,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { IconLabel } from './IconLabel';
 export { IconSquare } from './IconSquare';
+export { LaunchScreen } from './LaunchScreen';
 export { PagedList } from './layout/PagedList';
 export { Screen } from './layout/Screen';
 export { ScreenScroll } from './layout/ScreenScroll';

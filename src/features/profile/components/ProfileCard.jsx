@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Avatar, HeaderGradient } from '../../../components';
+import { radii, spacing } from '../../../theme';
+import { getRoleLabel } from '../../../utils/roles';
+
+export function ProfileCard({ user }) {
+  return (
+    <HeaderGradient style={styles.card}>
+      <Avatar name={user.name} size={60} />
+      <View style={styles.text}>
+        <AppText variant="title" color="onHeader">
+          {user.name}
+        </AppText>
+        <AppText variant="label" color="onHeaderAmount">
+          {getRoleLabel(user.role)}
+        </AppText>
+        <AppText variant="caption" color="onHeaderSecondary">
+          {user.email}
+        </AppText>
+      </View>
+    </HeaderGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.summary,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,3 @@
+import { ProfileScreen } from './screens/ProfileScreen';
+
+export const profileRoutes = [{ name: 'Profile', component: ProfileScreen }];

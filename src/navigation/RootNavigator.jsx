@@ -1,0 +1,45 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useSession } from '../hooks/useSession';
+import { useTheme } from '../theme';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+
+function createNavigationTheme({ colors, isDark }) {
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: {
+      primary: colors.brand,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.textPrimary,
+      border: colors.divider,
+      notification: colors.badge,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const { user } = useSession();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  // A new user or role starts at Home, with none of the earlier screens on the stack.
+  const navigationKey = user ? `${user.id}:${user.role}` : 'signedOut';
+
+  return (
+    <NavigationContainer
+      key={navigationKey}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {user ? <SignedInNavigator /> : <SignedOutNavigator />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { orderRoutes } from '../features/orders/routes';
+import { productionRoutes } from '../features/production/routes';
+import { profileRoutes } from '../features/profile/routes';
+import { recordRoutes } from '../features/records/routes';
+import { renderScreenLayout } from './renderScreenLayout';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+const ROUTES = [
+  ...orderRoutes,
+  ...productionRoutes,
+  ...profileRoutes,
+  ...recordRoutes,
+];
+
+export function SignedInNavigator() {
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenLayout}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {ROUTES.map(route => (
+        <Stack.Screen key={route.name} {...route} />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SetupScreen } from '../features/auth/screens/SetupScreen';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { useApiQuery } from '../hooks/useApiQuery';
+
+const Stack = createNativeStackNavigator();
+
+/** Shows sign-in without waiting for the server, and first-run setup once it reports no users. */
+export function SignedOutNavigator() {
+  const { data: setupStatus, refresh } = useApiQuery('/auth/setup');
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {setupStatus?.isSetupRequired ? (
+        <Stack.Screen name="Setup">
+          {() => <SetupScreen onAlreadySetUp={refresh} />}
+        </Stack.Screen>
+      ) : (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSession } from '../hooks/useSession';
+import { TabBar } from './TabBar';
+import { TABS_BY_ROLE } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator() {
+  const { user } = useSession();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      {TABS_BY_ROLE[user.role].map(
+        ({ name, title = name, icon, component }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title, iconName: icon }}
+          />
+        ),
+      )}
+    </Tabs.Navigator>
+  );
+}

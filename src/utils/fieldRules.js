@@ -1,0 +1,35 @@
+// Validation rules for react-hook-form fields. The server enforces the same limits.
+
+const MAX_NAME_LENGTH = 120;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_BYTES = 72;
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+/** A required text of at most `maxLength` characters, after trimming. */
+export function createTextRules(requiredMessage, maxLength = MAX_NAME_LENGTH) {
+  return {
+    validate: {
+      required: text => text.trim() !== '' || requiredMessage,
+      maxLength: text =>
+        Array.from(text.trim()).length <= maxLength ||
+        `Use at most ${maxLength} characters`,
+    },
+  };
+}
+
+export const EMAIL_RULES = {
+  required: 'Enter an email address',
+  validate: text =>
+    EMAIL_PATTERN.test(text.trim()) || 'Enter a valid email address',
+};
+
+export const NEW_PASSWORD_RULES = {
+  validate: {
+    minLength: text =>
+      Array.from(text).length >= MIN_PASSWORD_LENGTH ||
+      `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+    maxLength: text =>
+      new TextEncoder().encode(text).length <= MAX_PASSWORD_BYTES ||
+      'This password is too long',
+  },
+};
