@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 
-const LOGO = require('../assets/logo.png');
+const LOGO = require('../assets/images/logo.png');
 // The same as the native splash screen in app.config.js.
 const SPLASH_BACKGROUND = '#0B1B32';
 

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, HeaderGradient } from '../../../components';
 import { spacing } from '../../../theme';
 
-const LOGO = require('../../../assets/logo.png');
+const LOGO = require('../../../assets/images/logo.png');
 
 /** `heightRatio` is the least share of the window's height that the hero takes. */
 export function BrandHero({ title, message, heightRatio = 0 }) {
