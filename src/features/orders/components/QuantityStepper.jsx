@@ -2,21 +2,23 @@ import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { IconButton } from '../../../components';
-import { createThemedStyles, radii, sizes, typography } from '../../../theme';
+import { useInputBoxStyle } from '../../../components/form/useInputBoxStyle';
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  fonts,
+  sizes,
+  typography,
+} from '../../../theme';
 import { stepQuantity } from '../utils/orderForm';
 
 export function QuantityStepper({ productName, value, hasError, onChange }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle({ isFocused, hasError });
 
   return (
-    <View
-      style={[
-        styles.stepper,
-        isFocused && styles.focused,
-        hasError && styles.invalid,
-      ]}
-    >
+    <View style={[boxStyle, styles.stepper]}>
       <IconButton
         icon="remove"
         variant="plain"
@@ -27,6 +29,7 @@ export function QuantityStepper({ productName, value, hasError, onChange }) {
         accessibilityLabel={`Quantity of ${productName}`}
         inputMode="decimal"
         returnKeyType="done"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectTextOnFocus
         value={value}
         onChangeText={onChange}
@@ -45,21 +48,14 @@ export function QuantityStepper({ productName, value, hasError, onChange }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.inputOutline,
-    borderRadius: radii.control,
-    backgroundColor: colors.inputFill,
-  },
-  focused: { borderColor: colors.focusOutline },
-  invalid: { borderColor: colors.error },
+  stepper: { minHeight: sizes.touchTarget, gap: 0, paddingHorizontal: 0 },
   input: {
-    ...typography.heading,
+    ...typography.input,
+    fontFamily: fonts.semiBold,
     width: 72,
     minHeight: sizes.touchTarget,
     padding: 0,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     textAlign: 'center',
     color: colors.textPrimary,

@@ -15,7 +15,7 @@ import { STAGES } from '../utils/stages';
 
 export function ProductionBoardScreen({ navigation, route }) {
   const stage = route.params?.stage ?? 'approved';
-  const list = useRecordList('order', { status: [stage] });
+  const list = useRecordList('order', { status: [stage], sort: 'oldest' });
   const { dashboard, refresh: refreshCounts } = useDashboard();
 
   const stageCounts = (dashboard?.orders ?? []).filter(

@@ -46,7 +46,7 @@ export function StageChangeScreen({ navigation, route }) {
     const outcome = await changeStatus(
       'order',
       { ...order, version },
-      { to: nextStage, note: note.trim() || undefined },
+      { to: nextStage, reason: note.trim() || undefined },
     );
     if (outcome !== 'failed') {
       navigation.goBack();

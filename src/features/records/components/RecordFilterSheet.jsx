@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -10,7 +9,6 @@ import {
   Sheet,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { spacing } from '../../../theme';
 
 /** Edits a copy of the status and date filters, which apply on "Show results". */
 export function RecordFilterSheet({
@@ -56,32 +54,26 @@ export function RecordFilterSheet({
         </ButtonRow>
       }
     >
-      <View style={styles.fields}>
-        <Field label="Status">
-          <ChipGroup
-            accessibilityLabel="Status"
-            options={statusOptions}
-            value={status}
-            onChange={nextStatus =>
-              setChanges({ ...changes, status: nextStatus })
-            }
-          />
-        </Field>
-        <Field label="Dates">
-          <DateRangeCalendar
-            range={{ from, to }}
-            today={today}
-            maxDate={today}
-            onChange={range =>
-              setChanges({ ...changes, from: range.from, to: range.to })
-            }
-          />
-        </Field>
-      </View>
+      <Field label="Status">
+        <ChipGroup
+          accessibilityLabel="Status"
+          options={statusOptions}
+          value={status}
+          onChange={nextStatus =>
+            setChanges({ ...changes, status: nextStatus })
+          }
+        />
+      </Field>
+      <Field label="Dates">
+        <DateRangeCalendar
+          range={{ from, to }}
+          today={today}
+          maxDate={today}
+          onChange={range =>
+            setChanges({ ...changes, from: range.from, to: range.to })
+          }
+        />
+      </Field>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.lg },
-});

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -41,7 +40,7 @@ export function RecordForm({
         )
       }
       footer={
-        <View style={styles.footer}>
+        <>
           {total}
           <ButtonRow>
             {canSaveDraft && (
@@ -60,7 +59,7 @@ export function RecordForm({
               onPress={recordForm.submitRecord}
             />
           </ButtonRow>
-        </View>
+        </>
       }
     >
       <Form form={form} gap={spacing.md}>
@@ -70,7 +69,3 @@ export function RecordForm({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.cardGap },
-});

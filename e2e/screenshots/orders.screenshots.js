@@ -1,0 +1,156 @@
+import { demoUsers } from '../support/demoUsers';
+import { captureScreen } from './captureScreen';
+import { withExtremeContent } from './extremeContent';
+
+const ORDER_PATH = /^\/orders\/[\w-]+$/;
+
+/** Changes what the server answers before the rep's first request. */
+function captureStubbedList(title, stub) {
+  captureScreen(title, {}, async ({ app }) => {
+    await stub(app);
+    await app.signIn(demoUsers.rep);
+    await app.openTab('Orders');
+  });
+}
+
+function stubExtremeOrders(app) {
+  return app.stubResponse('/orders', page => ({
+    ...page,
+    items: page.items.map(withExtremeContent),
+  }));
+}
+
+async function openOrder({ page, app }, statusLabel) {
+  await app.openTab('Orders');
+  await page.getByRole('radio', { name: statusLabel }).click();
+  await page
+    .getByRole('button', { name: `, ${statusLabel},` })
+    .filter({ visible: true })
+    .first()
+    .click();
+}
+
+async function openNewOrder({ app }) {
+  await app.openTab('Orders');
+  await app.press('New order');
+}
+
+async function openProductPicker({ page, app }) {
+  await openNewOrder({ app });
+  await app.press('Choose a dealer');
+  await app.press('Green Valley Agro');
+  await app.press('Add products');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(2).click();
+}
+
+async function fillOrder({ page, app }) {
+  await openProductPicker({ page, app });
+  await app.press('Add 2 products');
+  await page.getByLabel('Quantity of').first().fill('10');
+}
+
+captureScreen('list', { as: 'rep' }, ({ app }) => app.openTab('Orders'));
+captureScreen('list for a dealer', { as: 'restrictedDealer' }, ({ app }) =>
+  app.openTab('Orders'),
+);
+captureScreen('list for the factory', { as: 'factory' }, ({ app }) =>
+  app.openTab('Orders'),
+);
+captureStubbedList('list loading', app => app.holdRequests('/orders'));
+captureStubbedList('list empty', app => app.emptyList('/orders'));
+captureStubbedList('list error', app => app.failRequests('/orders'));
+captureStubbedList('list with extreme content', stubExtremeOrders);
+
+captureScreen('list without matches', { as: 'rep' }, async ({ page, app }) => {
+  await app.openTab('Orders');
+  await page.getByLabel('Search', { exact: true }).fill('tractor');
+});
+
+captureScreen('list offline', { as: 'rep' }, async context => {
+  await fillOrder(context);
+  await context.app.goOffline();
+  await context.app.press('Submit order');
+  await context.page.getByText('Waiting to sync').last().waitFor();
+  await context.app.press('Back');
+});
+
+captureScreen('filter sheet', { as: 'rep' }, async ({ page, app }) => {
+  await app.openTab('Orders');
+  await app.press('Filters');
+  await page.getByRole('checkbox', { name: 'Approved' }).click();
+});
+
+captureScreen('form empty', { as: 'rep' }, openNewOrder);
+captureScreen('form errors', { as: 'rep' }, async ({ app }) => {
+  await openNewOrder({ app });
+  await app.press('Submit order');
+});
+captureScreen('dealer picker', { as: 'rep' }, async ({ app }) => {
+  await openNewOrder({ app });
+  await app.press('Choose a dealer');
+});
+captureScreen('product picker', { as: 'rep' }, openProductPicker);
+captureScreen('form', { as: 'rep' }, fillOrder);
+captureScreen('form for an admin', { as: 'admin' }, fillOrder);
+
+captureScreen('form with extreme content', { as: 'rep' }, async context => {
+  await context.app.stubResponse(ORDER_PATH, withExtremeContent);
+  await openOrder(context, 'Rejected');
+  await context.page.getByText('₹99,99,99,999.99').last().waitFor();
+  await context.app.press('Edit and resubmit');
+});
+
+captureScreen('form price changed', { as: 'rep' }, async context => {
+  const { page, app } = context;
+  await fillOrder(context);
+  const { items: products } = await app.api.get('/products?active=true');
+  const priceChanges = products.slice(0, 1).map(product => ({
+    productId: product.id,
+    productName: product.name,
+    previousPrice: product.unitPrice,
+    currentPrice: product.unitPrice + 15,
+  }));
+  await app.stubResponse(
+    '/orders',
+    { code: 'price_changed', message: 'Stub', priceChanges },
+    422,
+  );
+  await app.press('Submit order');
+  await page.getByText('Prices have changed').waitFor();
+});
+
+for (const statusLabel of ['Draft', 'In production', 'Rejected', 'Delivered']) {
+  captureScreen(`detail ${statusLabel}`, { as: 'rep' }, context =>
+    openOrder(context, statusLabel),
+  );
+}
+captureScreen('detail for an admin', { as: 'admin' }, context =>
+  openOrder(context, 'Submitted'),
+);
+captureScreen('detail for the factory', { as: 'factory' }, context =>
+  openOrder(context, 'Ready'),
+);
+captureScreen('detail with extreme content', { as: 'rep' }, async context => {
+  await context.app.stubResponse(ORDER_PATH, withExtremeContent);
+  await openOrder(context, 'Approved');
+});
+captureScreen('detail not found', { as: 'rep' }, async context => {
+  await context.app.stubResponse(
+    ORDER_PATH,
+    { code: 'not_found', message: 'Stub' },
+    404,
+  );
+  await openOrder(context, 'Approved');
+});
+captureScreen('detail waiting to sync', { as: 'rep' }, async context => {
+  await fillOrder(context);
+  await context.app.goOffline();
+  await context.app.press('Submit order');
+});
+
+captureScreen('reject without a reason', { as: 'admin' }, async context => {
+  await openOrder(context, 'Submitted');
+  await context.app.press(/^Reject$/);
+  await context.app.press('Reject order');
+});
