@@ -20,5 +20,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: SPLASH_BACKGROUND,
   },
-  logo: { width: 96, height: 96 },
+  logo: { width: 112, height: 112 },
 });
