@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import {
+  formatDate,
+  formatDateTime,
+  formatRelativeTime,
+  getToday,
+} from '../utils/dates';
+import { formatMoney, formatQuantity, getCurrencySymbol } from '../utils/money';
+import { useCompany } from './useCompany';
+
+export function createFormatters({ currency, timeZone }) {
+  return {
+    currencySymbol: getCurrencySymbol(currency),
+    formatMoney: (amount, options) => formatMoney(amount, currency, options),
+    formatQuantity: qty => formatQuantity(qty, currency),
+    formatDate: timestampOrDate => formatDate(timestampOrDate, timeZone),
+    formatDateTime: timestamp => formatDateTime(timestamp, timeZone),
+    formatRelativeTime: timestamp => formatRelativeTime(timestamp, timeZone),
+    getToday: () => getToday(timeZone),
+  };
+}
+
+/** The formatting functions, bound to the company's currency and time zone. */
+export function useFormatters() {
+  const { currency, timeZone } = useCompany();
+  return useMemo(
+    () => createFormatters({ currency, timeZone }),
+    [currency, timeZone],
+  );
+}

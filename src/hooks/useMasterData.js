@@ -1,0 +1,36 @@
+// Dealers and products are cached whole, so searching them needs no request.
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import {
+  searchItems,
+  selectDealers,
+  selectItemsById,
+  selectProducts,
+} from '../store/cache/masterDataSelectors';
+import { useResource } from './useResource';
+
+function useItems(name, selectItems, { q, shouldIncludeInactive } = {}) {
+  const allItems = useSelector(selectItems);
+  const items = useMemo(
+    () => searchItems(allItems, { q, shouldIncludeInactive }),
+    [allItems, q, shouldIncludeInactive],
+  );
+  return { ...useResource(name), items };
+}
+
+export function useDealers(filters) {
+  return useItems('dealers', selectDealers, filters);
+}
+
+export function useProducts(filters) {
+  return useItems('products', selectProducts, filters);
+}
+
+export function useDealer(id) {
+  return useSelector(state => selectItemsById(state, 'dealers').get(id));
+}
+
+export function useProduct(id) {
+  return useSelector(state => selectItemsById(state, 'products').get(id));
+}

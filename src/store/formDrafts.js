@@ -1,0 +1,40 @@
+// The autosaved input of open forms, stored per user.
+import { selectRecord } from './cache/recordSelectors';
+import { ENTITY_TYPES } from './recordTypes';
+
+const FORMAT_VERSION = 1;
+
+function getStorageKey(userId, draftKey) {
+  return `draft:${userId}:${draftKey}`;
+}
+
+/** Returns `{recordId, values}`: the stored draft, or a new ID with null values. */
+export function loadFormDraft(userId, draftKey) {
+  return async (dispatch, getState, { services }) => {
+    const draft = await services.storage
+      .getItem(getStorageKey(userId, draftKey))
+      .then(JSON.parse)
+      .catch(() => null);
+    // The app can be terminated between saving a record and clearing its draft.
+    const isSaved = ({ recordId }) =>
+      ENTITY_TYPES.some(type => selectRecord(getState(), type, recordId));
+    return draft?.formatVersion === FORMAT_VERSION && !isSaved(draft)
+      ? draft
+      : { recordId: services.createId(), values: null };
+  };
+}
+
+export function writeFormDraft(userId, draftKey, { recordId, values }) {
+  return (dispatch, getState, { services, persistor }) =>
+    persistor.writeWithPriority(() =>
+      services.storage.setItem(
+        getStorageKey(userId, draftKey),
+        JSON.stringify({ formatVersion: FORMAT_VERSION, recordId, values }),
+      ),
+    );
+}
+
+export function removeFormDraft(userId, draftKey) {
+  return (dispatch, getState, { services }) =>
+    services.storage.removeItem(getStorageKey(userId, draftKey));
+}

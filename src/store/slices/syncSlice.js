@@ -1,0 +1,86 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { sessionEnded, sessionStarted, writeAcknowledged } from '../actions';
+
+// The counters only grow. An open screen reloads when one that it follows changes.
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState: {
+    isOnline: true,
+    refreshCount: 0,
+    writeCount: 0,
+    changeCounts: {},
+    // Both are keyed by entity type or resource name.
+    updateTimes: {},
+    errors: {},
+  },
+  reducers: {
+    connectivityChanged(state, { payload: isOnline }) {
+      state.isOnline = isOnline;
+    },
+    fullRefreshStarted(state) {
+      state.refreshCount += 1;
+    },
+    mutationSucceeded(state) {
+      state.writeCount += 1;
+    },
+    changesReported(state, { payload: entityTypes }) {
+      for (const entityType of entityTypes) {
+        state.changeCounts[entityType] =
+          (state.changeCounts[entityType] ?? 0) + 1;
+      }
+    },
+    refreshSucceeded(state, { payload: { name, time } }) {
+      state.updateTimes[name] = time;
+      delete state.errors[name];
+    },
+    refreshFailed(state, { payload: { name, error } }) {
+      state.errors[name] = error;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(sessionStarted, (state, { payload: { cache } }) => {
+        state.updateTimes = cache.updateTimes ?? {};
+        state.errors = {};
+      })
+      .addCase(sessionEnded, state => {
+        state.updateTimes = {};
+        state.errors = {};
+      })
+      .addCase(writeAcknowledged, state => {
+        state.writeCount += 1;
+      });
+  },
+});
+
+export const {
+  connectivityChanged,
+  fullRefreshStarted,
+  mutationSucceeded,
+  changesReported,
+  refreshSucceeded,
+  refreshFailed,
+} = syncSlice.actions;
+export const syncReducer = syncSlice.reducer;
+
+export const selectIsOnline = state => state.sync.isOnline;
+export const selectRefreshCount = state => state.sync.refreshCount;
+export const selectUpdateTime = (state, name) =>
+  state.sync.updateTimes[name] ?? null;
+export const selectRefreshError = (state, name) =>
+  state.sync.errors[name] ?? null;
+
+export function selectCanReachServer(state) {
+  const { status, isUpdateRequired } = state.session;
+  return status === 'signedIn' && !isUpdateRequired && selectIsOnline(state);
+}
+
+/** Returns a number that grows whenever data built from `entityTypes` may have changed. */
+export function selectDataRevision(state, entityTypes) {
+  const { refreshCount, writeCount, changeCounts } = state.sync;
+  return entityTypes.reduce(
+    (revision, entityType) => revision + (changeCounts[entityType] ?? 0),
+    refreshCount + writeCount,
+  );
+}
