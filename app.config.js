@@ -45,6 +45,11 @@ module.exports = () => ({
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // Plain HTTP reaches only the local network, where a development API runs.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
       NSCameraUsageDescription:
         'Tillbook uses the camera to photograph receipts for your expenses.',
       NSPhotoLibraryUsageDescription:
@@ -72,7 +77,7 @@ module.exports = () => ({
       'expo-splash-screen',
       {
         image: `${IMAGE_DIRECTORY}/splash-icon.png`,
-        imageWidth: 160,
+        imageWidth: 112,
         backgroundColor: NAVY,
       },
     ],
