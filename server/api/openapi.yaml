@@ -512,7 +512,7 @@ components:
             account_disabled. 403 forbidden, own_record. 404 not_found. 409
             stale_record, already_exists. 413 too_large. 422 validation_failed,
             price_changed, invalid_code, last_superadmin,
-            idempotency_key_reused. 429 too_many_attempts. 500 internal_error.
+            idempotency_key_reused. 426 update_required. 429 too_many_attempts. 500 internal_error.
             503 unavailable.
         message:
           {
@@ -625,7 +625,9 @@ components:
         - type: object
           required: [company]
           properties:
-            company: { $ref: '#/components/schemas/Company' }
+            company:
+              allOf: [{ $ref: '#/components/schemas/Company' }]
+              x-oapi-codegen-extra-tags: { gorm: '-' }
     ProfileUpdate:
       type: object
       additionalProperties: false

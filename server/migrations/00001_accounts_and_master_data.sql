@@ -60,13 +60,13 @@ CREATE TABLE access_codes (
     UNIQUE (user_id, purpose)
 );
 
-CREATE TABLE login_attempts (
-    id         uuid PRIMARY KEY,
+CREATE TABLE login_failures (
+    id         bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     email      text NOT NULL,
     ip_address text NOT NULL,
     created_at timestamptz NOT NULL
 );
-CREATE INDEX login_attempts_email_index ON login_attempts (email, created_at);
+CREATE INDEX login_failures_email_index ON login_failures (email, created_at);
 
 CREATE TABLE products (
     id         uuid PRIMARY KEY,
@@ -91,4 +91,4 @@ CREATE TABLE vehicles (
 CREATE UNIQUE INDEX vehicles_registration_key ON vehicles (upper(translate(registration, ' -', '')));
 
 -- +goose Down
-DROP TABLE vehicles, products, login_attempts, access_codes, sessions, users, dealers, company;
+DROP TABLE vehicles, products, login_failures, access_codes, sessions, users, dealers, company;

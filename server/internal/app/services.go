@@ -1,0 +1,35 @@
+package app
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/config"
+	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/httpapi"
+	"tillbook/server/internal/products"
+	"tillbook/server/internal/users"
+)
+
+func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Services, error) {
+	db := a.DB
+	authService := auth.NewService(db, now, auth.Options{
+		Secret:            cfg.JWTSecret,
+		BcryptCost:        cfg.BcryptCost,
+		OnSessionsRevoked: func(uuid.UUID) {},
+		OnCodeIssued:      func() {},
+	})
+	return httpapi.Services{
+		DB:   db,
+		Auth: authService,
+		Users: users.NewService(db, now, users.Options{
+			Auth:            authService,
+			OnAccessChanged: func(uuid.UUID) {},
+			OnCodeIssued:    func() {},
+		}),
+		Dealers:  dealers.NewService(db),
+		Products: products.NewService(db),
+	}, nil
+}

@@ -1,0 +1,25 @@
+package httpapi
+
+import (
+	"gorm.io/gorm"
+
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/products"
+	"tillbook/server/internal/users"
+)
+
+// Services are what the handlers call.
+type Services struct {
+	DB       *gorm.DB
+	Auth     *auth.Service
+	Users    *users.Service
+	Dealers  *dealers.Service
+	Products *products.Service
+}
+
+// handlers implements StrictServerInterface, with one file per resource.
+type handlers struct {
+	StrictServerInterface
+	Services
+}

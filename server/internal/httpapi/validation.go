@@ -1,0 +1,139 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"net/http"
+	"net/url"
+	"regexp"
+	"strconv"
+	"strings"
+	"unicode/utf8"
+
+	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/labstack/echo/v4"
+
+	"tillbook/server/internal/apperror"
+)
+
+const headerIdempotencyKey = "Idempotency-Key"
+
+// boundedNumber keeps a number such as 1e-999999999 away from decimal arithmetic, which would expand it.
+var boundedNumber = regexp.MustCompile(`^-?[0-9.]{1,40}([eE][-+]?[0-9]{1,2})?$`)
+
+var fieldCodesByKeyword = map[string]string{
+	"required":  apperror.FieldRequired,
+	"minLength": apperror.FieldTooShort,
+	"minItems":  apperror.FieldTooShort,
+	"maxLength": apperror.FieldTooLong,
+	"maxItems":  apperror.FieldTooLong,
+	"minimum":   apperror.FieldTooSmall,
+	"maximum":   apperror.FieldTooLarge,
+}
+
+// validateRequest checks a request against the contract, and refuses values that PostgreSQL can't store.
+func validateRequest(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		matched, request := getOperation(c), c.Request()
+		if err := validateParameterText(request); err != nil {
+			return err
+		}
+
+		pathParams := map[string]string{}
+		for _, name := range c.ParamNames() {
+			pathParams[name] = c.Param(name)
+		}
+		err := openapi3filter.ValidateRequest(request.Context(), &openapi3filter.RequestValidationInput{
+			Request:    request,
+			PathParams: pathParams,
+			Route:      matched.route,
+			Options: &openapi3filter.Options{
+				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
+				ExcludeRequestBody:  matched.isUpload,
+				SkipSettingDefaults: true,
+				// The generated code then binds the value that was checked, instead of parsing the body again.
+				KeepValidatedValue: true,
+			},
+		})
+		if err != nil {
+			return describeViolation(err)
+		}
+		if body, ok := request.Body.(interface{ ValidatedValue() any }); ok {
+			if err := validateJSONValue(nil, body.ValidatedValue()); err != nil {
+				return err
+			}
+		}
+		return next(c)
+	}
+}
+
+func validateParameterText(request *http.Request) error {
+	parameters, err := url.ParseQuery(request.URL.RawQuery)
+	if err != nil {
+		return apperror.BadRequest("query", "the query string is not URL-encoded")
+	}
+	parameters[headerIdempotencyKey] = request.Header.Values(headerIdempotencyKey)
+	for name, values := range parameters {
+		if len(values) > 1 {
+			return apperror.BadRequest(name, "the parameter must not be repeated")
+		}
+		if err := validateText(name, strings.Join(values, "")); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func validateText(field, text string) error {
+	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
+		return apperror.BadRequest(field, "text must be UTF-8 without NUL characters")
+	}
+	return nil
+}
+
+func validateJSONValue(path []string, value any) error {
+	switch value := value.(type) {
+	case string:
+		return validateText(strings.Join(path, "."), value)
+	case json.Number:
+		if !boundedNumber.MatchString(value.String()) {
+			return apperror.BadRequest(strings.Join(path, "."), "a number must have at most 40 digits and an exponent below 100")
+		}
+	case []any:
+		for index, item := range value {
+			if err := validateJSONValue(append(path, strconv.Itoa(index)), item); err != nil {
+				return err
+			}
+		}
+	case map[string]any:
+		for key, item := range value {
+			if err := validateJSONValue(append(path, key), item); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
+}
+
+// describeViolation names the field of a validator error. It avoids err.Error(), which repeats the input.
+func describeViolation(err error) error {
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return err
+	}
+	field, code, message := "body", apperror.FieldInvalid, "the body must be one JSON value, sent as application/json"
+	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
+		field, message = requestError.Parameter.Name, "the parameter is missing or has the wrong type"
+	}
+	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
+		message = schemaError.Reason
+		if path := schemaError.JSONPointer(); field == "body" && len(path) > 0 {
+			field = strings.Join(path, ".")
+		}
+		if keywordCode, ok := fieldCodesByKeyword[schemaError.SchemaField]; ok {
+			code = keywordCode
+		}
+	}
+	return apperror.MalformedField(field, code, fmt.Sprintf("%s: %.200s", field, message))
+}

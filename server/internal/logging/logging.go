@@ -1,0 +1,43 @@
+// Package logging carries a request's logger in its context and writes the audit trail to it.
+package logging
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+
+	"github.com/google/uuid"
+)
+
+type loggerKey struct{}
+
+// WithLogger returns a context for which GetLogger returns logger.
+func WithLogger(ctx context.Context, logger *slog.Logger) context.Context {
+	return context.WithValue(ctx, loggerKey{}, logger)
+}
+
+// GetLogger returns the logger of ctx, or the default logger. A request's logger adds its request_id.
+func GetLogger(ctx context.Context) *slog.Logger {
+	if logger, ok := ctx.Value(loggerKey{}).(*slog.Logger); ok {
+		return logger
+	}
+	return slog.Default()
+}
+
+// Audit logs the committed changes that one user made to one entity.
+type Audit struct {
+	ActorID    uuid.UUID
+	EntityType string
+	EntityID   uuid.UUID
+}
+
+// LogChange logs that field went from before to after, unless both print the same.
+func (a Audit) LogChange(ctx context.Context, field string, before, after any) {
+	beforeText, afterText := fmt.Sprint(before), fmt.Sprint(after)
+	if beforeText == afterText {
+		return
+	}
+	GetLogger(ctx).Info("audit",
+		"actor_id", a.ActorID, "entity_type", a.EntityType, "entity_id", a.EntityID,
+		"field", field, "before", beforeText, "after", afterText)
+}
