@@ -7,10 +7,13 @@ import (
 
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/config"
+	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/httpapi"
+	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/users"
+	"tillbook/server/internal/workflow"
 )
 
 func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Services, error) {
@@ -21,6 +24,7 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 		OnSessionsRevoked: func(uuid.UUID) {},
 		OnCodeIssued:      func() {},
 	})
+	recordDependencies := workflow.Dependencies{DB: db, Now: now}
 	return httpapi.Services{
 		DB:   db,
 		Auth: authService,
@@ -29,7 +33,9 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 			OnAccessChanged: func(uuid.UUID) {},
 			OnCodeIssued:    func() {},
 		}),
-		Dealers:  dealers.NewService(db),
-		Products: products.NewService(db),
+		Dealers:   dealers.NewService(db),
+		Products:  products.NewService(db),
+		Orders:    orders.NewService(recordDependencies),
+		Dashboard: dashboard.NewService(db),
 	}, nil
 }

@@ -4,18 +4,22 @@ import (
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/users"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	DB       *gorm.DB
-	Auth     *auth.Service
-	Users    *users.Service
-	Dealers  *dealers.Service
-	Products *products.Service
+	DB        *gorm.DB
+	Auth      *auth.Service
+	Users     *users.Service
+	Dealers   *dealers.Service
+	Products  *products.Service
+	Orders    *orders.Service
+	Dashboard *dashboard.Service
 }
 
 // handlers implements StrictServerInterface, with one file per resource.

@@ -1,0 +1,113 @@
+package apitest
+
+import (
+	"encoding/json"
+	"maps"
+	"net/http"
+	"os"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"tillbook/server/api"
+)
+
+// RejectionReason is the reason that MoveRecord gives.
+const RejectionReason = "Quantity looks too high"
+
+// Supplier is a server with a user in each role, two dealers and two products.
+type Supplier struct {
+	*Server
+	Admin, Factory *Client
+	// Rep is the rep of Dealer, and DealerUser is linked to it with both permissions.
+	Rep, DealerUser *Client
+	// OtherRep and OtherDealerUser have the same relation to OtherDealer.
+	OtherRep, OtherDealerUser *Client
+	// Dealer is "Green Valley Agro", and OtherDealer is "Sunrise Seeds".
+	Dealer, OtherDealer api.Dealer
+	// Zinc costs 250.50, and Neem costs 99.99.
+	Zinc, Neem api.Product
+}
+
+// StartSupplier starts a server and creates a Supplier's users and master data.
+func StartSupplier(t *testing.T) *Supplier {
+	t.Helper()
+	s := &Supplier{Server: StartServer(t)}
+	s.Admin, s.Factory = s.CreateUser(api.RoleAdmin), s.CreateUser(api.RoleFactory)
+	s.Rep, s.OtherRep = s.CreateUser(api.RoleRep), s.CreateUser(api.RoleRep)
+	s.Dealer = s.CreateDealer("Green Valley Agro", Body{"repId": s.Rep.ID})
+	s.OtherDealer = s.CreateDealer("Sunrise Seeds", Body{"repId": s.OtherRep.ID})
+	s.DealerUser = s.CreateDealerUser(s.Dealer.ID, DealerFlags{CanOrder: true, CanCollect: true})
+	s.OtherDealerUser = s.CreateDealerUser(s.OtherDealer.ID, DealerFlags{CanOrder: true, CanCollect: true})
+	s.Zinc, s.Neem = s.CreateProduct("Zinc sulphate", "250.50"), s.CreateProduct("Neem oil", "99.99")
+	return s
+}
+
+// BuildLine returns an order line at product's price.
+func BuildLine(product api.Product, qty string) Body {
+	return Body{"productId": product.ID, "qty": json.Number(qty), "unitPrice": product.UnitPrice}
+}
+
+// BuildOrder returns a submission of 10 Zinc and 3 Neem for Dealer, with overrides applied.
+func (s *Supplier) BuildOrder(overrides ...Body) Body {
+	return mergeBodies(Body{
+		"dealerId":     s.Dealer.ID,
+		"lines":        []Body{BuildLine(s.Zinc, "10"), BuildLine(s.Neem, "3")},
+		"shouldSubmit": true,
+	}, overrides)
+}
+
+// CreateOrder creates BuildOrder(overrides...) as creator, and moves it to status.
+func (s *Supplier) CreateOrder(creator *Client, status api.OrderStatus, overrides ...Body) api.Order {
+	body := s.BuildOrder(overrides...)
+	body["shouldSubmit"] = status != api.OrderStatusDraft
+	order := Decode[api.Order](creator.Post("/orders", body), http.StatusCreated)
+
+	steps := []string{"approved", "in_production", "ready", "dispatched", "delivered"}
+	if status == api.OrderStatusRejected {
+		steps = []string{"rejected"}
+	}
+	for index := 0; order.Status != status; index++ {
+		order = Decode[api.Order](MoveRecord(s.Superadmin, "/orders", order.ID, steps[index]), http.StatusOK)
+	}
+	return order
+}
+
+// MoveRecord requests a transition of the record id in the list at path, such as "/orders".
+func MoveRecord(client *Client, path string, id uuid.UUID, status string, overrides ...Body) *Response {
+	body := Body{"to": status}
+	if status == "rejected" {
+		body["reason"] = RejectionReason
+	}
+	return client.Post(path+"/"+id.String()+"/transition", mergeBodies(body, overrides))
+}
+
+// ListIDs returns the IDs on the page at url.
+func ListIDs(client *Client, url string) []uuid.UUID {
+	type page struct{ Items []struct{ ID uuid.UUID } }
+	ids := []uuid.UUID{}
+	for _, item := range Decode[page](client.Get(url), http.StatusOK).Items {
+		ids = append(ids, item.ID)
+	}
+	return ids
+}
+
+// ReadVectors reads a file of api/vectors, for a test in a package directly under internal.
+func ReadVectors[T any](t *testing.T, fileName string) T {
+	t.Helper()
+	document, err := os.ReadFile("../../api/vectors/" + fileName)
+	require.NoError(t, err)
+	var vectors T
+	require.NoError(t, json.Unmarshal(document, &vectors))
+	return vectors
+}
+
+// mergeBodies applies overrides to body. A nil value removes its field.
+func mergeBodies(body Body, overrides []Body) Body {
+	for _, override := range overrides {
+		maps.Copy(body, override)
+	}
+	maps.DeleteFunc(body, func(_ string, value any) bool { return value == nil })
+	return body
+}
