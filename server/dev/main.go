@@ -15,18 +15,24 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"tillbook/server/dev/devdb"
+	"tillbook/server/dev/seed"
 	"tillbook/server/dev/standins"
 	"tillbook/server/internal/app"
 	"tillbook/server/internal/database"
 )
 
+// demoUsersPath is relative to the server directory, where go run starts this command.
+const demoUsersPath = "../dev/demoUsers.json"
+
 type options struct {
 	shouldReset bool
+	shouldSeed  bool
 }
 
 func main() {
 	var opts options
 	flag.BoolVar(&opts.shouldReset, "reset", false, "drop the database first")
+	flag.BoolVar(&opts.shouldSeed, "seed", false, "add the demo data if the database has no user")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -63,6 +69,12 @@ func run(ctx context.Context, opts options) error {
 	application, err := app.New(ctx, standIns.Config, database.GetCurrentTime, logger)
 	if err != nil {
 		return err
+	}
+	if opts.shouldSeed {
+		seedOptions := seed.Options{UsersPath: demoUsersPath, BcryptCost: standIns.Config.BcryptCost, Now: database.GetCurrentTime()}
+		if err := seed.Run(ctx, application.DB, seedOptions); err != nil {
+			return errors.Join(err, application.Close())
+		}
 	}
 	return errors.Join(application.ListenAndServe(ctx, standIns.Config.HTTPAddr), application.Close())
 }
