@@ -3,6 +3,9 @@ import { useMemo } from 'react';
 import {
   formatDate,
   formatDateTime,
+  formatDay,
+  formatDayTime,
+  formatElapsedTime,
   formatRelativeTime,
   getToday,
 } from '../utils/dates';
@@ -17,6 +20,9 @@ export function createFormatters({ currency, timeZone }) {
     formatDate: timestampOrDate => formatDate(timestampOrDate, timeZone),
     formatDateTime: timestamp => formatDateTime(timestamp, timeZone),
     formatRelativeTime: timestamp => formatRelativeTime(timestamp, timeZone),
+    formatDay: timestampOrDate => formatDay(timestampOrDate, timeZone),
+    formatDayTime: timestamp => formatDayTime(timestamp, timeZone),
+    formatElapsedTime,
     getToday: () => getToday(timeZone),
   };
 }

@@ -32,7 +32,7 @@ function useListRecords(entityType, params, listWindow) {
   }, [allRecords, entityType, params, timeZone, listWindow, changeSequences]);
 }
 
-/** A filtered list, newest first: the cached and queued matches at once, then the server's pages. */
+/** A filtered list: the cached and queued matches at once, then the server's pages. */
 export function useRecordList(entityType, filters) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();

@@ -73,22 +73,52 @@ export function formatDateTime(timestamp, timeZone) {
   return `${formatDate(date)}, ${hour % 12 || 12}:${minute} ${period}`;
 }
 
-/** "just now", "5 min ago", "3 h ago", "yesterday", "4 days ago", then the date. */
+function formatShortDate(date, today) {
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return isThisYear ? formatDate(date).slice(0, -5) : formatDate(date);
+}
+
+/** "Today", "Yesterday", "8 Jan", or "8 Jan 2025" in another year. */
+export function formatDay(timestampOrDate, timeZone) {
+  const date = toCalendarDate(timestampOrDate, timeZone);
+  const today = getToday(timeZone);
+  const dayNames = { 0: 'Today', 1: 'Yesterday' };
+  return (
+    dayNames[countDaysBetween(date, today)] ?? formatShortDate(date, today)
+  );
+}
+
+/** "8 Jan, 11:05", on a 24-hour clock. */
+export function formatDayTime(timestamp, timeZone) {
+  const { date, hour, minute } = getLocalTime(timestamp, timeZone);
+  const day = formatShortDate(date, getToday(timeZone));
+  return `${day}, ${String(hour).padStart(2, '0')}:${minute}`;
+}
+
+function getElapsedMs(timestamp) {
+  return Date.now() - new Date(timestamp).getTime();
+}
+
+/** "20 min", "5 h", "2 days" */
+export function formatElapsedTime(sinceTimestamp) {
+  const elapsedMs = getElapsedMs(sinceTimestamp);
+  if (elapsedMs < HOUR_MS) {
+    return `${Math.max(1, Math.floor(elapsedMs / MINUTE_MS))} min`;
+  }
+  if (elapsedMs < DAY_MS) {
+    return `${Math.floor(elapsedMs / HOUR_MS)} h`;
+  }
+  const dayCount = Math.floor(elapsedMs / DAY_MS);
+  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+}
+
+/** "just now", "5 min ago", "3 h ago", "4 days ago", then the date. */
 export function formatRelativeTime(timestamp, timeZone) {
-  const elapsedMs = Date.now() - new Date(timestamp).getTime();
+  const elapsedMs = getElapsedMs(timestamp);
   if (elapsedMs < MINUTE_MS) {
     return 'just now';
   }
-  if (elapsedMs < HOUR_MS) {
-    return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
-  }
-  if (elapsedMs < DAY_MS) {
-    return `${Math.floor(elapsedMs / HOUR_MS)} h ago`;
-  }
-  const date = toCalendarDate(timestamp, timeZone);
-  const dayCount = countDaysBetween(date, getToday(timeZone));
-  if (dayCount <= 1) {
-    return 'yesterday';
-  }
-  return dayCount < 7 ? `${dayCount} days ago` : formatDate(date);
+  return elapsedMs < 7 * DAY_MS
+    ? `${formatElapsedTime(timestamp)} ago`
+    : formatDate(timestamp, timeZone);
 }

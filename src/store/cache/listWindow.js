@@ -1,5 +1,5 @@
 // A list window is the part of a filtered list that the server has confirmed:
-// `{ids, oldestTime, nextCursor, startSequence}`. The records are in the cache.
+// `{ids, endTime, nextCursor, startSequence}`. The records are in the cache.
 import { fetchPages } from '../../api/fetchPages';
 import { selectSequence } from '../slices/recordsSlice';
 import { canFilterLocally } from './recordFilters';
@@ -23,11 +23,18 @@ export function fetchListWindow({
     );
     return {
       ids: [...(previousWindow?.ids ?? []), ...items.map(record => record.id)],
-      oldestTime: nextCursor ? getCreationTime(items.at(-1)) : -Infinity,
+      endTime: nextCursor ? getCreationTime(items.at(-1)) : null,
       nextCursor,
       startSequence,
     };
   };
+}
+
+function isBeyondWindow(record, { endTime }, { sort }) {
+  const time = getCreationTime(record);
+  return (
+    endTime !== null && (sort === 'oldest' ? time >= endTime : time <= endTime)
+  );
 }
 
 /**
@@ -51,6 +58,6 @@ export function applyListWindow(
       returnedIds.has(record.id) ||
       record.syncState ||
       changeSequences[record.id] > listWindow.startSequence ||
-      getCreationTime(record) <= listWindow.oldestTime,
+      isBeyondWindow(record, listWindow, params),
   );
 }

@@ -9,17 +9,12 @@ const getSearchText = weakMapMemoize((record, recordType) =>
   buildSearchText(recordType.getSearchParts(record)),
 );
 
-const getCalendarDate = weakMapMemoize((record, { recordType, timeZone }) =>
+const getCalendarDate = weakMapMemoize((record, recordType, timeZone) =>
   toCalendarDate(recordType.getDate(record), timeZone),
 );
 
-const getContext = weakMapMemoize((recordType, timeZone) => ({
-  recordType,
-  timeZone,
-}));
-
 const predicateFactories = {
-  q(text, { recordType }) {
+  q(text, recordType) {
     const query = normalizeSearchText(text);
     return record => getSearchText(record, recordType).includes(query);
   },
@@ -27,22 +22,31 @@ const predicateFactories = {
     const statuses = text.split(',');
     return record => statuses.includes(record.status);
   },
-  from: (date, context) => record => getCalendarDate(record, context) >= date,
-  to: (date, context) => record => getCalendarDate(record, context) <= date,
+  from: (date, recordType, timeZone) => record =>
+    getCalendarDate(record, recordType, timeZone) >= date,
+  to: (date, recordType, timeZone) => record =>
+    getCalendarDate(record, recordType, timeZone) <= date,
   dealerId: id => record => record.dealerId === id,
   createdBy: id => record => record.createdBy === id,
 };
 
 /** Reports whether every one of the query `params` can be applied without the server. */
 export function canFilterLocally(params) {
-  return Object.keys(params).every(name => name in predicateFactories);
+  return Object.keys(params).every(
+    name => name === 'sort' || name in predicateFactories,
+  );
 }
 
-/** Returns the `records` that match the query `params`, ignoring those that only the server can apply. */
+/** Filters and sorts `records`, given newest first, by those query `params` that need no server. */
 export function filterRecords(records, { entityType, params, timeZone }) {
-  const context = getContext(recordTypes[entityType], timeZone);
+  const recordType = recordTypes[entityType];
   const predicates = Object.entries(params)
     .filter(([name]) => name in predicateFactories)
-    .map(([name, value]) => predicateFactories[name](value, context));
-  return records.filter(record => predicates.every(isMatch => isMatch(record)));
+    .map(([name, value]) =>
+      predicateFactories[name](value, recordType, timeZone),
+    );
+  const matches = records.filter(record =>
+    predicates.every(isMatch => isMatch(record)),
+  );
+  return params.sort === 'oldest' ? matches.reverse() : matches;
 }
