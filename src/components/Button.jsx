@@ -2,6 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useColor } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { useIsCovered } from './sheets/OverlayProvider';
 import { Touchable } from './Touchable';
 import { useGuardedPress } from './useGuardedPress';
 
@@ -29,7 +30,9 @@ export function Button({
   const styles = useStyles();
   const labelColor = useColor(LABEL_COLORS[variant]);
   const { isPending, handlePress } = useGuardedPress(onPress);
-  const isWorking = isBusy || isPending;
+  // A press that awaits the user's answer in a sheet is not work in progress.
+  const isCovered = useIsCovered();
+  const isWorking = isBusy || (isPending && !isCovered);
 
   return (
     <Touchable

@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 const OverlayContext = createContext(null);
+const IsCoveredContext = createContext(false);
 
 /** Hosts the sheets, and hides the screen behind an open one from screen readers. */
 export function OverlayProvider({ children }) {
@@ -26,11 +27,18 @@ export function OverlayProvider({ children }) {
           collapsable={false}
           style={styles.content}
         >
-          {children}
+          <IsCoveredContext value={overlayCount > 0}>
+            {children}
+          </IsCoveredContext>
         </View>
       </PortalProvider>
     </OverlayContext>
   );
+}
+
+/** True on a screen that is behind an open sheet. */
+export function useIsCovered() {
+  return useContext(IsCoveredContext);
 }
 
 export function useOverlayRegistration(isOpen) {

@@ -1,5 +1,3 @@
-import { StatusBar } from 'expo-status-bar';
-import { useIsFocused } from '@react-navigation/native';
 import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, HeaderGradient } from '../../../components';
@@ -8,12 +6,12 @@ import { spacing } from '../../../theme';
 const LOGO = require('../../../assets/images/logo.png');
 
 /** `heightRatio` is the least share of the window's height that the hero takes. */
-export function BrandHero({ title, message, heightRatio = 0 }) {
+export function BrandHero({ title, message, heightRatio = 0, onLayout }) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const isFocused = useIsFocused();
   return (
     <HeaderGradient
+      onLayout={onLayout}
       style={[
         styles.hero,
         {
@@ -22,7 +20,6 @@ export function BrandHero({ title, message, heightRatio = 0 }) {
         },
       ]}
     >
-      {isFocused ? <StatusBar style="light" /> : null}
       <Image aria-hidden source={LOGO} style={styles.logo} />
       <AppText
         variant="display"

@@ -1,12 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../api/errorMessages';
-import {
-  AppText,
-  Banner,
-  Button,
-  EmailField,
-  FormTextField,
-} from '../../../components';
+import { Banner, Button, EmailField, FormTextField } from '../../../components';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSession } from '../../../hooks/useSession';
 import { AuthForm } from '../components/AuthForm';
@@ -27,15 +21,13 @@ export function SignInScreen() {
   return (
     <AuthForm
       form={form}
+      heading="Sign in"
       title="Tillbook"
       message={
         'Orders, collections and expenses,\nfrom the field to head office.'
       }
       heightRatio={0.38}
     >
-      <AppText variant="amount" accessibilityRole="header">
-        Sign in
-      </AppText>
       {signOutReason && !isSubmitted ? (
         <Banner message={SIGN_OUT_MESSAGES[signOutReason]} />
       ) : null}
