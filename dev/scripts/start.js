@@ -1,18 +1,17 @@
 // Starts the server's dev entry, then Metro. Either one exiting stops the other.
 const { parseArgs } = require('node:util');
 const { concurrently } = require('concurrently');
-const { dropDatabase, getDatabaseUrl } = require('./databases');
+const { getDatabaseUrl } = require('./databases');
 const { EXPO_ENVIRONMENT } = require('./expoEnvironment');
 
 const EMPTY_DATABASE_NAME = 'tillbook_empty';
 
-async function prepareServerCommand(isEmpty) {
+function getServerCommand(isEmpty) {
   if (!isEmpty) {
     return { command: 'go -C server run ./dev -seed' };
   }
-  await dropDatabase(EMPTY_DATABASE_NAME);
   return {
-    command: 'go -C server run ./dev',
+    command: 'go -C server run ./dev -reset',
     env: { DATABASE_URL: getDatabaseUrl(EMPTY_DATABASE_NAME) },
   };
 }
@@ -26,7 +25,7 @@ async function startDevelopment() {
   const { values } = parseArgs({ options: { empty: { type: 'boolean' } } });
   const apiPort = (process.env.HTTP_ADDR || ':8080').split(':').at(-1);
   const metroPort = process.env.RCT_METRO_PORT || '8081';
-  const serverCommand = await prepareServerCommand(values.empty);
+  const serverCommand = getServerCommand(values.empty);
 
   console.log(`API:     http://localhost:${apiPort}`);
   console.log(`Preview: http://localhost:${metroPort}`);

@@ -7,7 +7,7 @@ import { previewTest } from '../support/previewTest';
 const FRAME_INTERVAL_MS = 300;
 const MAX_FRAME_COUNT = 10;
 
-function getOutputPath({ file, title, project }) {
+function getOutputPath({ titlePath: [file], title, project }) {
   const featureName = path.basename(file, '.screenshots.js');
   const slug = title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
   const fileName = `${featureName}-${slug}.png`;

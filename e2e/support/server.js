@@ -37,6 +37,7 @@ export async function startServer({ shouldSeed = false, env } = {}) {
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
       HTTP_ADDR: address,
+      BCRYPT_COST: '4',
       ...env,
     },
   });
