@@ -34,10 +34,11 @@ function startListening(options) {
   }
 
   let hasStarted = false;
+  let hasEnded = false;
   let transcripts = [];
 
   function finishListening(errorCode = 'no_speech') {
-    removeListeners();
+    endSession();
     // Android can follow a good partial result with an empty final one.
     if (transcripts.length > 0) {
       onResult(transcripts);
@@ -74,7 +75,8 @@ function startListening(options) {
     }),
   ];
 
-  function removeListeners() {
+  function endSession() {
+    hasEnded = true;
     subscriptions.forEach(subscription => subscription.remove());
   }
 
@@ -88,8 +90,10 @@ function startListening(options) {
   });
 
   return function cancelListening() {
-    removeListeners();
-    recognizer.abort();
+    if (!hasEnded) {
+      endSession();
+      recognizer.abort();
+    }
   };
 }
 

@@ -1,0 +1,26 @@
+import { IconButton } from '../../../components';
+import { useCompany } from '../../../hooks/useCompany';
+import { usePlayback } from '../hooks/usePlayback';
+import { buildOrderSummary } from '../utils/orderSummary';
+
+export function PlaySummaryButton({ order }) {
+  const { currency } = useCompany();
+  const { isPlaying, playText, stopPlayback } = usePlayback();
+
+  function togglePlayback() {
+    if (isPlaying) {
+      stopPlayback();
+    } else {
+      playText(buildOrderSummary(order, currency));
+    }
+  }
+
+  return (
+    <IconButton
+      variant="brand"
+      icon={isPlaying ? 'stop' : 'volume-high'}
+      accessibilityLabel={isPlaying ? 'Stop summary' : 'Play summary'}
+      onPress={togglePlayback}
+    />
+  );
+}
