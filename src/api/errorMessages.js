@@ -8,7 +8,7 @@ const MESSAGES = {
   storage_failed: "Couldn't save on this phone. Free up space and try again.",
   invalid_credentials: 'Wrong email or password.',
   account_disabled: 'This account is disabled. Contact your admin.',
-  unauthorized: 'Your session has ended. Please sign in again.',
+  unauthenticated: 'Your session has ended. Please sign in again.',
   forbidden: "You don't have permission to do this.",
   own_record: 'Another admin must decide on what you created.',
   not_found: 'This item is no longer available.',

@@ -85,7 +85,7 @@ test('an unsent entry is sent once when its user returns', async () => {
 
 test('a 401 pauses the queue until the user signs in again', async () => {
   const phone = await startStore({
-    routes: { 'POST /orders': reply(401, { code: 'unauthorized' }) },
+    routes: { 'POST /orders': reply(401, { code: 'unauthenticated' }) },
   });
   await phone.saveOrder('a');
   expect(phone.select(selectSession).signOutReason).toBe('session_expired');

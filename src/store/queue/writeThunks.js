@@ -1,6 +1,7 @@
 // The one path by which a form changes a record, online or not.
 import { ApiError, createStorageError } from '../../api/errors';
 import { selectEntries, selectEntry } from '../slices/queueSlice';
+import { selectUser } from '../slices/sessionSlice';
 import { selectCanReachServer } from '../slices/syncSlice';
 import { enqueueDelete, enqueueReceipt, enqueueSave } from './enqueueThunks';
 import { findDependency } from './entries';
@@ -45,11 +46,19 @@ function takeBackRefusal(queuedEntry, receiptEntry) {
   };
 }
 
+function runEnqueue(enqueueThunk) {
+  return (dispatch, getState, { runExclusive }) =>
+    runExclusive(() => {
+      if (!selectUser(getState())) {
+        throw new ApiError({ code: 'unauthenticated' });
+      }
+      return dispatch(enqueueThunk);
+    });
+}
+
 function runWrite(enqueueThunk) {
   return async (dispatch, getState, { runExclusive, waitForState }) => {
-    const [entry, receiptEntry] = await runExclusive(() =>
-      dispatch(enqueueThunk),
-    );
+    const [entry, receiptEntry] = await dispatch(runEnqueue(enqueueThunk));
     if (!entry) {
       return { isQueued: false };
     }
@@ -63,7 +72,7 @@ function runWrite(enqueueThunk) {
     if (refusal) {
       throw refusal;
     }
-    const isSameUser = getState().queue.userId === entry.userId;
+    const isSameUser = selectUser(getState())?.id === entry.userId;
     return {
       isQueued: !isSameUser || Boolean(selectCurrentEntry(getState(), entry)),
     };
@@ -111,10 +120,7 @@ export function deleteRecord(entityType, id) {
 
 /** Queues `receipt` for an existing expense, without waiting for the upload. */
 export function attachReceipt(expenseId, receipt) {
-  return (dispatch, getState, { runExclusive }) =>
-    runExclusive(() =>
-      dispatch(
-        enqueueWithReceipt(receipt, file => enqueueReceipt(expenseId, file)),
-      ),
-    );
+  return runEnqueue(
+    enqueueWithReceipt(receipt, file => enqueueReceipt(expenseId, file)),
+  );
 }
