@@ -35,6 +35,7 @@ async function openForm({ user = buildUser(), routes } = {}) {
       'GET /dealers': buildPage([dealer]),
       'GET /products': buildPage([zinc, neem]),
       'POST /orders': acceptOrder,
+      'GET /orders/:id': ({ params }) => buildOrder({ id: params.id }),
       ...routes,
     },
   });

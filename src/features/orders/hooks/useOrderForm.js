@@ -28,7 +28,7 @@ export function useOrderForm({ record, draft, dealerId }) {
       if (error.code !== 'price_changed') {
         return false;
       }
-      setPriceChanges(error.details.priceChanges);
+      setPriceChanges(error.priceChanges);
       priceSheet.open();
       return true;
     },

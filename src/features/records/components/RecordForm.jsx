@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import {
   Button,
   ButtonRow,
@@ -19,9 +17,7 @@ export function RecordForm({
   total,
   children,
 }) {
-  const { entityType, form, hasChanges } = recordForm;
-  // Saving changes the record's status, which must not relabel the open form.
-  const [record] = useState(recordForm.record);
+  const { entityType, record, form, hasChanges } = recordForm;
   const { noun, statuses } = RECORD_TYPES[entityType];
   const isRejected = record?.status === 'rejected';
   const canSaveDraft = statuses.includes('draft') && !record?.number;

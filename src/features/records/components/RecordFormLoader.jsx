@@ -22,28 +22,28 @@ export function RecordFormLoader({ entityType, sourceId, children }) {
     .join(':');
   const draft = useFormDraft(draftKey);
 
-  if (draft.isRestoring || (loadedId && !query.record)) {
+  // Saving changes the record's status and actions while its form is still open.
+  const [initialRecord, setInitialRecord] = useState(null);
+  if (query.record && !initialRecord) {
+    setInitialRecord(query.record);
+  }
+
+  if (draft.isRestoring || (loadedId && !initialRecord)) {
     return <RecordPlaceholder entityType={entityType} query={query} />;
   }
   if (!id) {
-    return children({ source: query.record, draft });
+    return children({ source: initialRecord, draft });
   }
-  return (
-    <EditGuard entityType={entityType} record={query.record}>
-      {children({ record: query.record, draft })}
-    </EditGuard>
-  );
+  if (!initialRecord.allowedActions.includes('edit')) {
+    return <LockedRecord entityType={entityType} />;
+  }
+  return children({ record: initialRecord, draft });
 }
 
-function EditGuard({ entityType, record, children }) {
+function LockedRecord({ entityType }) {
   const navigation = useNavigation();
-  // Checked once: submitting locks the record while its form is still mounted.
-  const [isEditable] = useState(record.allowedActions.includes('edit'));
   const { label, noun } = RECORD_TYPES[entityType];
 
-  if (isEditable) {
-    return children;
-  }
   return (
     <Screen title={label}>
       <EmptyState
