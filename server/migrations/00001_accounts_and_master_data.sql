@@ -56,7 +56,7 @@ CREATE TABLE access_codes (
     failed_attempt_count integer NOT NULL DEFAULT 0,
     created_at           timestamptz NOT NULL,
     expires_at           timestamptz NOT NULL,
-    mailed_at            timestamptz,
+    mail_due_at          timestamptz, -- null once mailed
     UNIQUE (user_id, purpose)
 );
 

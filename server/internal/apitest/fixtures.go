@@ -89,10 +89,14 @@ func (s *Server) CreateVehicle(userID uuid.UUID, lastOdometerKm int) uuid.UUID {
 	return id
 }
 
-// CountRows returns the number of rows in table.
-func (s *Server) CountRows(table string) int {
+// CountRows returns the number of rows in table that meet every SQL condition.
+func (s *Server) CountRows(table string, conditions ...string) int {
 	s.t.Helper()
 	var rowCount int64
-	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
+	query := s.DB.Table(table)
+	for _, condition := range conditions {
+		query = query.Where(condition)
+	}
+	require.NoError(s.t, query.Count(&rowCount).Error)
 	return int(rowCount)
 }

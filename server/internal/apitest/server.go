@@ -3,13 +3,11 @@
 package apitest
 
 import (
-	"bytes"
 	"context"
 	"log/slog"
 	"maps"
 	"net"
 	"os"
-	"sync"
 	"testing"
 
 	"github.com/caarlos0/env/v11"
@@ -36,7 +34,7 @@ type Server struct {
 	Superadmin *Client
 
 	t     testing.TB
-	log   lockedBuffer
+	log   logBuffer
 	inbox *inbox
 }
 
@@ -78,13 +76,6 @@ func StartEmptyServer(t testing.TB, overrides ...Variables) *Server {
 	return server
 }
 
-// GetLog returns the JSON lines that the server has logged.
-func (s *Server) GetLog() string {
-	s.log.mutex.Lock()
-	defer s.log.mutex.Unlock()
-	return s.log.buffer.String()
-}
-
 func startStandIns(t testing.TB, mails *inbox, overrides []Variables) *standins.StandIns {
 	t.Helper()
 	variables := env.ToMap(os.Environ())
@@ -99,15 +90,4 @@ func startStandIns(t testing.TB, mails *inbox, overrides []Variables) *standins.
 	require.NoError(t, err)
 	t.Cleanup(standIns.Stop)
 	return standIns
-}
-
-type lockedBuffer struct {
-	mutex  sync.Mutex
-	buffer bytes.Buffer
-}
-
-func (b *lockedBuffer) Write(data []byte) (int, error) {
-	b.mutex.Lock()
-	defer b.mutex.Unlock()
-	return b.buffer.Write(data)
 }

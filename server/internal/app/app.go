@@ -6,31 +6,23 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
-	"net"
 	"net/http"
 	"time"
 
+	"github.com/hibiken/asynq"
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/httpapi"
-)
-
-const (
-	readHeaderTimeout = 10 * time.Second
-	// Uploads and downloads extend these two for their own request.
-	readTimeout     = 30 * time.Second
-	writeTimeout    = 40 * time.Second
-	idleTimeout     = 2 * time.Minute
-	shutdownTimeout = 20 * time.Second
-	maxHeaderBytes  = 16 << 10
+	"tillbook/server/internal/jobs"
 )
 
 // App is a server that is connected to a migrated database.
 type App struct {
 	DB       *gorm.DB
 	Services httpapi.Services
+	Jobs     *jobs.Runner
 
 	handler http.Handler
 	logger  *slog.Logger
@@ -53,45 +45,25 @@ func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.T
 	if err := database.Migrate(ctx, a.DB); err != nil {
 		return err
 	}
+	// Installations that share a Redis server are told apart by the name of their database.
+	var namespace string
+	if err := a.DB.WithContext(ctx).Raw("SELECT 'tillbook:' || current_database()").Row().Scan(&namespace); err != nil {
+		return fmt.Errorf("read the database name: %w", err)
+	}
+	jobsRedis, err := asynq.ParseRedisURI(cfg.RedisURL)
+	if err != nil {
+		// The parser's error repeats the URL, which may hold a password.
+		return errors.New("REDIS_URL must be a redis:// or rediss:// URL")
+	}
+	a.Jobs = jobs.NewRunner(jobsRedis, namespace, a.logger)
 	if a.Services, err = a.buildServices(cfg, now); err != nil {
+		return err
+	}
+	if err := a.registerJobs(cfg, now); err != nil {
 		return err
 	}
 	a.handler, err = httpapi.NewHandler(cfg, a.Services, a.logger)
 	return err
-}
-
-// ListenAndServe is Serve on a new listener at address.
-func (a *App) ListenAndServe(ctx context.Context, address string) error {
-	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
-	if err != nil {
-		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
-	}
-	return a.Serve(ctx, listener)
-}
-
-// Serve answers requests until ctx is done, then lets those in progress finish.
-func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	server := &http.Server{
-		Handler:           a.handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       readTimeout,
-		WriteTimeout:      writeTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
-	}
-	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
-	a.logger.Info("listening", "address", listener.Addr().String())
-
-	select {
-	case err := <-serveErrors:
-		return fmt.Errorf("serve HTTP: %w", err)
-	case <-ctx.Done():
-	}
-	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-	defer cancel()
-	return server.Shutdown(shutdownCtx)
 }
 
 // Close releases the connections that New opened.

@@ -10,6 +10,7 @@ import (
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/httpapi"
+	"tillbook/server/internal/jobs"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/users"
@@ -18,11 +19,12 @@ import (
 
 func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Services, error) {
 	db := a.DB
+	mailCodes := func() { a.Jobs.Trigger(jobs.MailCodes) }
 	authService := auth.NewService(db, now, auth.Options{
 		Secret:            cfg.JWTSecret,
 		BcryptCost:        cfg.BcryptCost,
 		OnSessionsRevoked: func(uuid.UUID) {},
-		OnCodeIssued:      func() {},
+		OnCodeIssued:      mailCodes,
 	})
 	recordDependencies := workflow.Dependencies{DB: db, Now: now}
 	return httpapi.Services{
@@ -31,7 +33,7 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 		Users: users.NewService(db, now, users.Options{
 			Auth:            authService,
 			OnAccessChanged: func(uuid.UUID) {},
-			OnCodeIssued:    func() {},
+			OnCodeIssued:    mailCodes,
 		}),
 		Dealers:   dealers.NewService(db),
 		Products:  products.NewService(db),

@@ -56,10 +56,10 @@ func normalizeCode(code string) []byte {
 // issueCode replaces the user's code for purpose, and returns the new code.
 func (s *Service) issueCode(tx *gorm.DB, userID uuid.UUID, purpose string, lifetime time.Duration) (string, error) {
 	id, now := uuid.New(), s.now()
-	err := tx.Exec(`INSERT INTO access_codes (id, user_id, purpose, created_at, expires_at) VALUES (?, ?, ?, ?, ?)
+	err := tx.Exec(`INSERT INTO access_codes (id, user_id, purpose, created_at, expires_at, mail_due_at) VALUES (?, ?, ?, ?, ?, ?)
 		ON CONFLICT (user_id, purpose) DO UPDATE SET id = excluded.id, created_at = excluded.created_at,
-			expires_at = excluded.expires_at, failed_attempt_count = 0, mailed_at = NULL`,
-		id, userID, purpose, now, now.Add(lifetime)).Error
+			expires_at = excluded.expires_at, failed_attempt_count = 0, mail_due_at = excluded.mail_due_at`,
+		id, userID, purpose, now, now.Add(lifetime), now).Error
 	if err != nil {
 		return "", fmt.Errorf("issue %s code: %w", purpose, err)
 	}

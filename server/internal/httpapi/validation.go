@@ -1,9 +1,11 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"net/url"
 	"regexp"
@@ -39,6 +41,12 @@ func validateRequest(next echo.HandlerFunc) echo.HandlerFunc {
 		matched, request := getOperation(c), c.Request()
 		if err := validateParameterText(request); err != nil {
 			return err
+		}
+
+		if matched.route.Operation.RequestBody != nil && !matched.isUpload {
+			if err := validateJSONSyntax(request); err != nil {
+				return err
+			}
 		}
 
 		pathParams := map[string]string{}
@@ -86,6 +94,19 @@ func validateParameterText(request *http.Request) error {
 	return nil
 }
 
+// validateJSONSyntax refuses what the schema validator accepts: text after the value, and invalid UTF-8.
+func validateJSONSyntax(request *http.Request) error {
+	body, err := io.ReadAll(request.Body)
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return err
+	}
+	if err != nil || !utf8.Valid(body) || !json.Valid(body) {
+		return apperror.BadRequest("body", "the body must be one JSON value in UTF-8")
+	}
+	request.Body = io.NopCloser(bytes.NewReader(body))
+	return nil
+}
+
 func validateText(field, text string) error {
 	if !utf8.ValidString(text) || strings.ContainsRune(text, 0) {
 		return apperror.BadRequest(field, "text must be UTF-8 without NUL characters")
@@ -119,16 +140,19 @@ func validateJSONValue(path []string, value any) error {
 
 // describeViolation names the field of a validator error. It avoids err.Error(), which repeats the input.
 func describeViolation(err error) error {
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return err
-	}
-	field, code, message := "body", apperror.FieldInvalid, "the body must be one JSON value, sent as application/json"
+	field, code, message := "body", apperror.FieldInvalid, "the Content-Type must be application/json"
 	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
 		field, message = requestError.Parameter.Name, "the parameter is missing or has the wrong type"
 	}
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		message = schemaError.Reason
-		if path := schemaError.JSONPointer(); field == "body" && len(path) > 0 {
+		path := schemaError.JSONPointer()
+		// The validator reports an unknown property at its parent, and names it only in the reason.
+		var unknownProperty string
+		if _, err := fmt.Sscanf(message, "property %q is unsupported", &unknownProperty); err == nil {
+			path = append(path, unknownProperty)
+		}
+		if field == "body" && len(path) > 0 {
 			field = strings.Join(path, ".")
 		}
 		if keywordCode, ok := fieldCodesByKeyword[schemaError.SchemaField]; ok {
