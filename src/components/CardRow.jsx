@@ -7,36 +7,23 @@ import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
 // A longer value, such as ₹99,99,99,999.99, would leave no width for the title.
-const MAX_INLINE_VALUE_LENGTH = 12;
+const MAX_INLINE_VALUE_LENGTH = 13;
 
 export function CardRow({
   icon,
   tone,
   leading,
-  title,
-  subtitle,
-  value,
-  valueCaption,
   trailing,
   hasChevron = false,
   onPress,
   accessibilityLabel,
+  ...textProps
 }) {
-  const isCompact = useIsCompact();
-  const isValueStacked = isCompact || value?.length > MAX_INLINE_VALUE_LENGTH;
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && {
     onPress: () => onPress(),
     hitSlop: spacing.sm,
   };
-  const valueBlock = value ? (
-    <RowValue
-      value={value}
-      caption={valueCaption}
-      align={isValueStacked ? 'left' : 'right'}
-    />
-  ) : null;
-
   return (
     <Container
       accessibilityLabel={accessibilityLabel}
@@ -44,18 +31,7 @@ export function CardRow({
       {...pressProps}
     >
       {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={isCompact ? 3 : 2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-        {isValueStacked ? valueBlock : null}
-      </View>
-      {isValueStacked ? null : valueBlock}
+      <RowText {...textProps} />
       {trailing}
       {hasChevron ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -64,23 +40,42 @@ export function CardRow({
   );
 }
 
-function RowValue({ value, caption, align }) {
+function RowText({ title, subtitle, value, valueCaption }) {
+  const isCompact = useIsCompact();
+  const isStacked = isCompact || value?.length > MAX_INLINE_VALUE_LENGTH;
+  const lineStyle = !isStacked && styles.line;
+  const leftStyle = !isStacked && styles.fill;
   return (
-    <View>
-      <AppText variant="heading" align={align} style={styles.value}>
-        {value}
-      </AppText>
-      {caption ? (
-        <AppText variant="caption" color="textSecondary" align={align}>
-          {caption}
+    <View style={styles.fill}>
+      <View style={lineStyle}>
+        <AppText variant="bodyStrong" numberOfLines={3} style={leftStyle}>
+          {title}
         </AppText>
-      ) : null}
+        {value ? (
+          <AppText variant="heading" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={lineStyle}>
+        {subtitle ? (
+          <AppText variant="caption" color="textSecondary" style={leftStyle}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {valueCaption ? (
+          <AppText variant="caption" color="textSecondary">
+            {valueCaption}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  fill: { flex: 1 },
   value: { fontFamily: fonts.bold },
 });

@@ -112,6 +112,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', gap: spacing.sm },
   wrapped: { flexWrap: 'wrap' },
-  scroll: { flexGrow: 0, flexShrink: 0 },
-  scrollContent: { paddingHorizontal: spacing.gutter },
+  scroll: { flexGrow: 0, flexShrink: 0, marginTop: -HIT_SLOP },
+  scrollContent: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: HIT_SLOP,
+  },
 }));
