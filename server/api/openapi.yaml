@@ -277,10 +277,15 @@ paths:
   /orders:
     get:
       operationId: listOrders
-      description: Newest first by createdAt, to which `from` and `to` apply.
+      description: Sorted by createdAt, to which `from` and `to` apply.
       parameters:
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/OrderStatuses'
+        - {
+            name: sort,
+            in: query,
+            schema: { type: string, enum: [newest, oldest], default: newest },
+          }
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/DealerId'
@@ -346,6 +351,340 @@ paths:
               schema: { $ref: '#/components/schemas/Dashboard' }
         default: { $ref: '#/components/responses/Error' }
 
+  /collections:
+    get:
+      operationId: listCollections
+      description: Newest first by createdAt. `from` and `to` apply to collectedOn.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/CollectionStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/OrderId'
+        - $ref: '#/components/parameters/Mode'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CollectionPage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCollection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/CollectionInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Collection' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /collections/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getCollection
+      responses:
+        '200': { $ref: '#/components/responses/Collection' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateCollection
+      description: Edits a rejected collection and returns it to pending.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/CollectionInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Collection' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /collections/{id}/transition:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: transitionCollection
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/Transition' }
+      responses:
+        '200': { $ref: '#/components/responses/Collection' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /expenses:
+    get:
+      operationId: listExpenses
+      description: Newest first by createdAt. `from` and `to` apply to spentOn, and `q` to the description and the creator's name.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/ExpenseStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/Category'
+        - $ref: '#/components/parameters/VehicleId'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ExpensePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createExpense
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/ExpenseInput' }
+      responses:
+        '201': { $ref: '#/components/responses/Expense' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /expenses/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getExpense
+      responses:
+        '200': { $ref: '#/components/responses/Expense' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateExpense
+      description: 422 `vehicle_changed` on submit if vehicleId is no longer the user's vehicle.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/ExpenseInput' }
+      responses:
+        '200': { $ref: '#/components/responses/Expense' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteExpense
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      responses:
+        '204': { description: The draft is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /expenses/{id}/transition:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: transitionExpense
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/Transition' }
+      responses:
+        '200': { $ref: '#/components/responses/Expense' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+  /expenses/{id}/receipt:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getReceipt
+      responses:
+        '200':
+          description: The JPEG, PNG or WebP image.
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: uploadReceipt
+      description: JPEG, PNG or WebP by content, else 422 `unsupported_file`. At most 10 MB. Only a draft's receipt can be replaced.
+      parameters: [{ $ref: '#/components/parameters/IdempotencyKey' }]
+      requestBody: { $ref: '#/components/requestBodies/File' }
+      responses:
+        '200':
+          description: The receipt is stored, and the expense's version is raised.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Receipt' }
+        '204': { $ref: '#/components/responses/ReplayedWithoutRecord' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /approvals:
+    get:
+      operationId: listApprovals
+      description: Pending records of every type, oldest submission first.
+      parameters:
+        - {
+            name: entityType,
+            in: query,
+            schema: { $ref: '#/components/schemas/EntityType' },
+          }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ApprovalPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /production/totals:
+    get:
+      operationId: getProductionTotals
+      description: Quantities per product over approved and in_production orders.
+      responses:
+        '200':
+          description: Sorted by quantity, largest first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProductionTotals' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vehicles:
+    get:
+      operationId: listVehicles
+      description: Sorted by registration.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Active'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VehiclePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createVehicle
+      description: The registration is unique, ignoring case, spaces and hyphens.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VehicleCreate' }
+      responses:
+        '201': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
+  /vehicles/{id}:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getVehicle
+      responses:
+        '200': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateVehicle
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VehicleUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Vehicle' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /balances:
+    get:
+      operationId: listBalances
+      description: The balances of the dealers whose credit figures the caller may read.
+      parameters:
+        - {
+            name: sort,
+            in: query,
+            schema: { type: string, enum: [name, outstanding], default: name },
+          }
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BalancePage' }
+        default: { $ref: '#/components/responses/Error' }
+  /dealers/{id}/balance:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getBalance
+      responses:
+        '200':
+          description: The balance today.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Balance' }
+        default: { $ref: '#/components/responses/Error' }
+  /dealers/{id}/statement:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    get:
+      operationId: getStatement
+      description: Newest first. An order is dated by its approval, a collection by collectedOn.
+      parameters:
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Statement' }
+        default: { $ref: '#/components/responses/Error' }
+  /dealers/{id}/adjustments:
+    parameters: [{ $ref: '#/components/parameters/Id' }]
+    post:
+      operationId: createAdjustment
+      description: A repeat with the same id and content adds nothing; other content is 409 `already_exists`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AdjustmentInput' }
+      responses:
+        '201':
+          description: The balance after the adjustment.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Balance' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: Newest first.
+      parameters:
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPage' }
+        default: { $ref: '#/components/responses/Error' }
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationSelection' }
+      responses:
+        '204': { description: The notifications are read. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/push-token:
+    put:
+      operationId: setPushToken
+      description: Removes the token from any other user.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushTokenRequest' }
+      responses:
+        '204': { description: The token is saved. }
+        default: { $ref: '#/components/responses/Error' }
+  /ws:
+    get:
+      operationId: openWebSocket
+      description: >
+        The client's first message is a SocketAuthentication, and each message
+        from the server is a SocketEvent. The close code 4401 means that the
+        session ended or that the user's role or permissions changed.
+      security: []
+      responses:
+        '101': { description: The connection is a WebSocket. }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -398,6 +737,48 @@ components:
           maxItems: 8,
           items: { $ref: '#/components/schemas/OrderStatus' },
         }
+    CollectionStatuses:
+      name: status
+      in: query
+      description: Comma-separated.
+      explode: false
+      schema:
+        {
+          type: array,
+          maxItems: 4,
+          items: { $ref: '#/components/schemas/CollectionStatus' },
+        }
+    ExpenseStatuses:
+      name: status
+      in: query
+      description: Comma-separated.
+      explode: false
+      schema:
+        {
+          type: array,
+          maxItems: 4,
+          items: { $ref: '#/components/schemas/ExpenseStatus' },
+        }
+    OrderId:
+      { name: orderId, in: query, schema: { $ref: '#/components/schemas/Id' } }
+    VehicleId:
+      {
+        name: vehicleId,
+        in: query,
+        schema: { $ref: '#/components/schemas/Id' },
+      }
+    Mode:
+      {
+        name: mode,
+        in: query,
+        schema: { $ref: '#/components/schemas/PaymentMode' },
+      }
+    Category:
+      {
+        name: category,
+        in: query,
+        schema: { $ref: '#/components/schemas/ExpenseCategory' },
+      }
     Limit:
       {
         name: limit,
@@ -413,6 +794,25 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/OrderInput' }
+    CollectionInput:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/CollectionInput' }
+    ExpenseInput:
+      required: true
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ExpenseInput' }
+    File:
+      required: true
+      content:
+        multipart/form-data:
+          schema:
+            type: object
+            required: [file]
+            properties:
+              file: { type: string, format: binary }
     Transition:
       required: true
       content:
@@ -457,6 +857,21 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Order' }
+    Collection:
+      description: The collection.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Collection' }
+    Expense:
+      description: The expense.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Expense' }
+    Vehicle:
+      description: The vehicle.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Vehicle' }
 
   schemas:
     Id: { type: string, format: uuid }
@@ -511,8 +926,8 @@ components:
             400 invalid_request. 401 unauthenticated, invalid_credentials,
             account_disabled. 403 forbidden, own_record. 404 not_found. 409
             stale_record, already_exists. 413 too_large. 422 validation_failed,
-            price_changed, invalid_code, last_superadmin,
-            idempotency_key_reused. 426 update_required. 429 too_many_attempts. 500 internal_error.
+            price_changed, vehicle_changed, unsupported_file, invalid_code, last_superadmin,
+            idempotency_key_reused. 426 update_required. 426 update_required. 429 too_many_attempts. 500 internal_error.
             503 unavailable.
         message:
           {
@@ -623,16 +1038,19 @@ components:
       allOf:
         - $ref: '#/components/schemas/User'
         - type: object
-          required: [company]
+          required: [company, isDigestEnabled]
           properties:
             company:
               allOf: [{ $ref: '#/components/schemas/Company' }]
               x-oapi-codegen-extra-tags: { gorm: '-' }
+            vehicle: { $ref: '#/components/schemas/Vehicle' }
+            isDigestEnabled: { type: boolean }
     ProfileUpdate:
       type: object
       additionalProperties: false
       properties:
         name: { $ref: '#/components/schemas/Name' }
+        isDigestEnabled: { type: boolean }
 
     Role: { type: string, enum: [rep, admin, superadmin, factory, dealer] }
     User:
@@ -650,6 +1068,7 @@ components:
           active,
           hasPassword,
           createdAt,
+          vehicleId,
         ]
       properties:
         id: { $ref: '#/components/schemas/Id' }
@@ -671,6 +1090,7 @@ components:
         createdAt: { type: string, format: date-time }
         inviteCode:
           { type: string, description: Only in the response that issues it. }
+        vehicleId: { $ref: '#/components/schemas/NullableId' }
     UserCreate:
       type: object
       additionalProperties: false
@@ -682,6 +1102,7 @@ components:
         dealerId: { $ref: '#/components/schemas/NullableId' }
         canOrder: { type: boolean }
         canCollect: { type: boolean }
+        vehicleId: { $ref: '#/components/schemas/NullableId' }
     UserUpdate:
       type: object
       additionalProperties: false
@@ -693,6 +1114,7 @@ components:
         canOrder: { type: boolean }
         canCollect: { type: boolean }
         active: { type: boolean }
+        vehicleId: { $ref: '#/components/schemas/NullableId' }
     UserPage:
       type: object
       required: [items, nextCursor]
@@ -809,7 +1231,7 @@ components:
       properties:
         to: { type: string, maxLength: 30 }
         reason:
-          description: Required for a rejection, 5 to 300 characters after trimming.
+          description: Required for a rejection, 5 to 300 characters after trimming. On a stage change, an optional note of at most 300.
           type: string
           maxLength: 2000
         version: { type: integer, minimum: 1, maximum: 2147483647 }
@@ -889,6 +1311,7 @@ components:
           { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
         allowedActions:
           { type: array, items: { $ref: '#/components/schemas/Action' } }
+        approvalHints: { $ref: '#/components/schemas/ApprovalHints' }
     OrderLineInput:
       type: object
       additionalProperties: false
@@ -937,7 +1360,459 @@ components:
         equals the length of the list filtered by that status. A factory
         manager receives no amount.
       type: object
-      required: [orders]
+      required: [orders, collections, expenses]
       properties:
         orders:
           { type: array, items: { $ref: '#/components/schemas/StatusCount' } }
+        collections:
+          { type: array, items: { $ref: '#/components/schemas/StatusCount' } }
+        expenses:
+          { type: array, items: { $ref: '#/components/schemas/StatusCount' } }
+
+    CollectionStatus: { type: string, enum: [pending, confirmed, rejected] }
+    PaymentMode:
+      { type: string, enum: [cash, cheque, bank_transfer, upi_other] }
+    Collection:
+      description: searchText is derived as for an order, from the number, the dealer name and the reference.
+      type: object
+      required:
+        [
+          id,
+          number,
+          dealerId,
+          dealerName,
+          orderId,
+          orderNumber,
+          amount,
+          mode,
+          reference,
+          collectedOn,
+          status,
+          createdBy,
+          createdByName,
+          rejectionReason,
+          decidedBy,
+          submittedAt,
+          createdAt,
+          updatedAt,
+          version,
+          statusEvents,
+          allowedActions,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        number: { type: string, example: COL-2027-00017 }
+        dealerId: { $ref: '#/components/schemas/Id' }
+        dealerName: { type: string }
+        orderId: { $ref: '#/components/schemas/NullableId' }
+        orderNumber: { type: string, nullable: true }
+        amount: { $ref: '#/components/schemas/Amount' }
+        mode: { $ref: '#/components/schemas/PaymentMode' }
+        reference: { type: string }
+        collectedOn: { $ref: '#/components/schemas/Date' }
+        status: { $ref: '#/components/schemas/CollectionStatus' }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdByName: { type: string }
+        rejectionReason: { type: string, nullable: true }
+        decidedBy: { $ref: '#/components/schemas/NullableId' }
+        submittedAt: { type: string, format: date-time, nullable: true }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+        version: { type: integer }
+        statusEvents:
+          { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
+        allowedActions:
+          { type: array, items: { $ref: '#/components/schemas/Action' } }
+        approvalHints: { $ref: '#/components/schemas/ApprovalHints' }
+    CollectionInput:
+      type: object
+      additionalProperties: false
+      required: [dealerId, amount, mode, collectedOn]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        dealerId: { $ref: '#/components/schemas/Id' }
+        orderId: { $ref: '#/components/schemas/NullableId' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        mode: { $ref: '#/components/schemas/PaymentMode' }
+        reference:
+          {
+            type: string,
+            maxLength: 100,
+            description: Required for a cheque or bank transfer.,
+          }
+        collectedOn: { $ref: '#/components/schemas/Date' }
+        shouldSubmit:
+          {
+            type: boolean,
+            description: A saved collection is pending whatever the value.,
+          }
+    CollectionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items:
+          { type: array, items: { $ref: '#/components/schemas/Collection' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    ExpenseStatus:
+      { type: string, enum: [draft, submitted, approved, rejected] }
+    ExpenseCategory:
+      {
+        type: string,
+        enum: [travel, food, lodging, vehicle_maintenance, other],
+      }
+    ExpenseSubcategory:
+      {
+        type: string,
+        enum: [engine_oil, brake_pad, tyre, battery, service, other],
+      }
+    Expense:
+      description: amount and spentOn are null only on a draft.
+      type: object
+      required:
+        [
+          id,
+          category,
+          subcategories,
+          vehicleId,
+          vehicleRegistration,
+          odometerKm,
+          amount,
+          spentOn,
+          description,
+          receiptUrl,
+          status,
+          createdBy,
+          createdByName,
+          rejectionReason,
+          decidedBy,
+          submittedAt,
+          createdAt,
+          updatedAt,
+          version,
+          statusEvents,
+          allowedActions,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        category: { $ref: '#/components/schemas/ExpenseCategory' }
+        subcategories:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ExpenseSubcategory' },
+          }
+        vehicleId: { $ref: '#/components/schemas/NullableId' }
+        vehicleRegistration: { type: string, nullable: true }
+        odometerKm: { type: integer, nullable: true }
+        amount: { $ref: '#/components/schemas/NullableAmount' }
+        spentOn: { type: string, format: date, nullable: true }
+        description: { type: string }
+        receiptUrl:
+          {
+            type: string,
+            nullable: true,
+            description: An API path that needs the bearer token. It changes when the receipt is replaced.,
+          }
+        status: { $ref: '#/components/schemas/ExpenseStatus' }
+        createdBy: { $ref: '#/components/schemas/Id' }
+        createdByName: { type: string }
+        rejectionReason: { type: string, nullable: true }
+        decidedBy: { $ref: '#/components/schemas/NullableId' }
+        submittedAt: { type: string, format: date-time, nullable: true }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+        version: { type: integer }
+        statusEvents:
+          { type: array, items: { $ref: '#/components/schemas/StatusEvent' } }
+        allowedActions:
+          { type: array, items: { $ref: '#/components/schemas/Action' } }
+        approvalHints: { $ref: '#/components/schemas/ApprovalHints' }
+    ExpenseInput:
+      type: object
+      additionalProperties: false
+      required: [category]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        category: { $ref: '#/components/schemas/ExpenseCategory' }
+        subcategories:
+          {
+            type: array,
+            maxItems: 6,
+            uniqueItems: true,
+            items: { $ref: '#/components/schemas/ExpenseSubcategory' },
+          }
+        vehicleId: { $ref: '#/components/schemas/NullableId' }
+        odometerKm:
+          { type: integer, nullable: true, minimum: 0, maximum: 9999999 }
+        amount: { $ref: '#/components/schemas/NullableAmount' }
+        spentOn: { type: string, format: date, nullable: true }
+        description: { type: string, maxLength: 1000 }
+        shouldSubmit: { type: boolean }
+    ExpensePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Expense' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    Receipt:
+      type: object
+      required: [receiptUrl]
+      properties:
+        receiptUrl: { type: string }
+
+    ApprovalHints:
+      description: Sent to admins on a pending record. overCreditLimitAmount is 0 within the limit, and absent for a dealer without one.
+      type: object
+      properties:
+        overCreditLimitAmount: { $ref: '#/components/schemas/Amount' }
+        duplicate: { $ref: '#/components/schemas/LikelyDuplicate' }
+        distanceKm:
+          {
+            type: integer,
+            description: The reading less the vehicle's last reading.,
+          }
+    LikelyDuplicate:
+      type: object
+      required: [id, match]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        number: { type: string }
+        match: { type: string, enum: [reference, amount_and_date] }
+    Approval:
+      description: Holds the one record that entityType names.
+      type: object
+      required: [entityType]
+      properties:
+        entityType: { $ref: '#/components/schemas/EntityType' }
+        order: { $ref: '#/components/schemas/Order' }
+        collection: { $ref: '#/components/schemas/Collection' }
+        expense: { $ref: '#/components/schemas/Expense' }
+    ApprovalPage:
+      type: object
+      required: [items, nextCursor, counts]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Approval' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        counts: { $ref: '#/components/schemas/ApprovalCounts' }
+    ApprovalCounts:
+      type: object
+      required: [order, collection, expense]
+      properties:
+        order: { type: integer }
+        collection: { type: integer }
+        expense: { type: integer }
+    ProductionTotal:
+      type: object
+      required: [productId, productName, unit, qty, orderCount]
+      properties:
+        productId: { $ref: '#/components/schemas/Id' }
+        productName: { type: string }
+        unit: { $ref: '#/components/schemas/Unit' }
+        qty: { $ref: '#/components/schemas/Quantity' }
+        orderCount: { type: integer }
+    ProductionTotals:
+      type: object
+      required: [items]
+      properties:
+        items:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ProductionTotal' },
+          }
+
+    Vehicle:
+      type: object
+      required:
+        [
+          id,
+          registration,
+          model,
+          assignedUserId,
+          assignedUserName,
+          lastOdometerKm,
+          active,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        registration: { type: string }
+        model: { type: string }
+        assignedUserId: { $ref: '#/components/schemas/NullableId' }
+        assignedUserName: { type: string, nullable: true }
+        lastOdometerKm: { type: integer }
+        active: { type: boolean }
+    VehicleCreate:
+      type: object
+      additionalProperties: false
+      required: [registration, model]
+      properties:
+        registration: { type: string, minLength: 1, maxLength: 30 }
+        model: { $ref: '#/components/schemas/Name' }
+        assignedUserId: { $ref: '#/components/schemas/NullableId' }
+        lastOdometerKm: { type: integer, minimum: 0, maximum: 9999999 }
+    VehicleUpdate:
+      type: object
+      additionalProperties: false
+      properties:
+        registration: { type: string, minLength: 1, maxLength: 30 }
+        model: { $ref: '#/components/schemas/Name' }
+        assignedUserId: { $ref: '#/components/schemas/NullableId' }
+        lastOdometerKm: { type: integer, minimum: 0, maximum: 9999999 }
+        active: { type: boolean }
+    VehiclePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    AgeingBucket:
+      type: object
+      required: [fromDays, toDays, amount]
+      properties:
+        fromDays: { type: integer }
+        toDays: { type: integer, nullable: true }
+        amount: { $ref: '#/components/schemas/Amount' }
+    Balance:
+      description: outstandingAmount is negative for an advance. availableCredit is null without a limit, and negative past it. The buckets are 0-30, 31-60, 61-90 and over 90 days.
+      type: object
+      required:
+        [
+          dealerId,
+          outstandingAmount,
+          pendingAmount,
+          availableCredit,
+          ageingBuckets,
+        ]
+      properties:
+        dealerId: { $ref: '#/components/schemas/Id' }
+        outstandingAmount: { $ref: '#/components/schemas/Amount' }
+        pendingAmount: { $ref: '#/components/schemas/Amount' }
+        availableCredit: { $ref: '#/components/schemas/NullableAmount' }
+        ageingBuckets:
+          { type: array, items: { $ref: '#/components/schemas/AgeingBucket' } }
+    BalancePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Balance' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    AdjustmentKind:
+      {
+        type: string,
+        enum: [opening_balance, returned_cheque, credit_note, correction],
+      }
+    AdjustmentInput:
+      description: A positive amount raises what the dealer owes. A returned cheque is positive, a credit note negative, and none is zero.
+      type: object
+      additionalProperties: false
+      required: [id, kind, amount, effectiveOn, reason]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        kind: { $ref: '#/components/schemas/AdjustmentKind' }
+        amount: { $ref: '#/components/schemas/Amount' }
+        effectiveOn: { $ref: '#/components/schemas/Date' }
+        reason: { type: string, minLength: 1, maxLength: 300 }
+    StatementEntry:
+      description: amount is signed, and balance is the running balance after this entry.
+      type: object
+      required: [type, id, date, amount, balance]
+      properties:
+        type: { type: string, enum: [order, collection, adjustment] }
+        id: { $ref: '#/components/schemas/Id' }
+        date: { $ref: '#/components/schemas/Date' }
+        number: { type: string }
+        mode: { $ref: '#/components/schemas/PaymentMode' }
+        kind: { $ref: '#/components/schemas/AdjustmentKind' }
+        reason: { type: string }
+        amount: { $ref: '#/components/schemas/Amount' }
+        balance: { $ref: '#/components/schemas/Amount' }
+    Statement:
+      type: object
+      required: [openingBalance, closingBalance, items, nextCursor]
+      properties:
+        openingBalance: { $ref: '#/components/schemas/Amount' }
+        closingBalance: { $ref: '#/components/schemas/Amount' }
+        items:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/StatementEntry' },
+          }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    Notification:
+      description: Holds no amount.
+      type: object
+      required:
+        [
+          id,
+          entityType,
+          entityId,
+          status,
+          number,
+          subject,
+          actorName,
+          note,
+          createdAt,
+          isRead,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        entityType: { $ref: '#/components/schemas/EntityType' }
+        entityId: { $ref: '#/components/schemas/Id' }
+        status:
+          { type: string, description: The status that the record entered. }
+        number: { type: string, nullable: true }
+        subject:
+          {
+            type: string,
+            description: The dealer's name or the expense's category.,
+          }
+        actorName: { type: string }
+        note: { type: string }
+        createdAt: { type: string, format: date-time }
+        isRead: { type: boolean }
+    NotificationPage:
+      type: object
+      required: [items, nextCursor, unreadCount]
+      properties:
+        items:
+          { type: array, items: { $ref: '#/components/schemas/Notification' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        unreadCount: { type: integer }
+    NotificationSelection:
+      description: Every notification of the user if ids is absent.
+      type: object
+      additionalProperties: false
+      properties:
+        ids:
+          {
+            type: array,
+            maxItems: 500,
+            items: { $ref: '#/components/schemas/Id' },
+          }
+    PushTokenRequest:
+      type: object
+      additionalProperties: false
+      required: [pushToken]
+      properties:
+        pushToken: { type: string, minLength: 1, maxLength: 200 }
+    SocketAuthentication:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+        pushToken: { type: string }
+    SocketEvent:
+      description: The event `ready` follows authentication. `change` carries entityType and id. `notification` sets shouldShowBanner on the connection that holds the user's pushToken. `resync` means that events may have been missed.
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [ready, change, notification, resync] }
+        entityType:
+          {
+            type: string,
+            enum: [order, collection, expense, dealer, product, vehicle],
+          }
+        id: { $ref: '#/components/schemas/Id' }
+        notification: { $ref: '#/components/schemas/Notification' }
+        shouldShowBanner: { type: boolean }
