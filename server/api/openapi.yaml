@@ -166,7 +166,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateUser
-      description: 422 `last_superadmin` if no active superadmin would remain.
+      description: 422 `last_superadmin` if no active superadmin would remain. Assigning a vehicle takes it from its previous user.
       requestBody:
         required: true
         content:
@@ -561,6 +561,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     patch:
       operationId: updateVehicle
+      description: Assigning a user releases their other vehicle. Deactivating a vehicle unassigns it.
       requestBody:
         required: true
         content:
@@ -927,7 +928,7 @@ components:
             account_disabled. 403 forbidden, own_record. 404 not_found. 409
             stale_record, already_exists. 413 too_large. 422 validation_failed,
             price_changed, vehicle_changed, unsupported_file, invalid_code, last_superadmin,
-            idempotency_key_reused. 426 update_required. 426 update_required. 429 too_many_attempts. 500 internal_error.
+            idempotency_key_reused. 426 update_required. 429 too_many_attempts. 500 internal_error.
             503 unavailable.
         message:
           {
@@ -1043,7 +1044,9 @@ components:
             company:
               allOf: [{ $ref: '#/components/schemas/Company' }]
               x-oapi-codegen-extra-tags: { gorm: '-' }
-            vehicle: { $ref: '#/components/schemas/Vehicle' }
+            vehicle:
+              allOf: [{ $ref: '#/components/schemas/Vehicle' }]
+              x-oapi-codegen-extra-tags: { gorm: '-' }
             isDigestEnabled: { type: boolean }
     ProfileUpdate:
       type: object
@@ -1114,7 +1117,7 @@ components:
         canOrder: { type: boolean }
         canCollect: { type: boolean }
         active: { type: boolean }
-        vehicleId: { $ref: '#/components/schemas/NullableId' }
+        vehicleId: { $ref: '#/components/schemas/ClearableId' }
     UserPage:
       type: object
       required: [items, nextCursor]
@@ -1655,7 +1658,7 @@ components:
       properties:
         registration: { type: string, minLength: 1, maxLength: 30 }
         model: { $ref: '#/components/schemas/Name' }
-        assignedUserId: { $ref: '#/components/schemas/NullableId' }
+        assignedUserId: { $ref: '#/components/schemas/ClearableId' }
         lastOdometerKm: { type: integer, minimum: 0, maximum: 9999999 }
         active: { type: boolean }
     VehiclePage:
@@ -1778,7 +1781,7 @@ components:
         items:
           { type: array, items: { $ref: '#/components/schemas/Notification' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
-        unreadCount: { type: integer }
+        unreadCount: { type: integer, description: Counted up to 1000. }
     NotificationSelection:
       description: Every notification of the user if ids is absent.
       type: object
