@@ -290,6 +290,9 @@ paths:
         - $ref: '#/components/parameters/To'
         - $ref: '#/components/parameters/DealerId'
         - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/ApprovedFrom'
+        - $ref: '#/components/parameters/ApprovedTo'
+        - $ref: '#/components/parameters/ProductId'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -576,11 +579,7 @@ paths:
       operationId: listBalances
       description: The balances of the dealers whose credit figures the caller may read.
       parameters:
-        - {
-            name: sort,
-            in: query,
-            schema: { type: string, enum: [name, outstanding], default: name },
-          }
+        - $ref: '#/components/parameters/BalanceSort'
         - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
@@ -635,6 +634,167 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Balance' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /reports/summary:
+    get:
+      operationId: getSummary
+      description: This month's figures over the visible records. 403 for a factory manager.
+      responses:
+        '200':
+          description: The figures.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Summary' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/orders:
+    get:
+      operationId: getOrderReport
+      description: Totals of the list with the same filters. `groupBy=month` needs approvedFrom and approvedTo. With productId, only that product's lines are summed.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/OrderStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/ApprovedFrom'
+        - $ref: '#/components/parameters/ApprovedTo'
+        - $ref: '#/components/parameters/ProductId'
+        - name: groupBy
+          in: query
+          schema: { type: string, enum: [month, dealer, product, rep] }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { $ref: '#/components/responses/Report' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/collections:
+    get:
+      operationId: getCollectionReport
+      description: Totals of the list with the same filters. `groupBy=month` needs from and to.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/CollectionStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/OrderId'
+        - $ref: '#/components/parameters/Mode'
+        - name: groupBy
+          in: query
+          schema: { type: string, enum: [month, dealer, mode, rep] }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { $ref: '#/components/responses/Report' }
+        default: { $ref: '#/components/responses/Error' }
+  /reports/expenses:
+    get:
+      operationId: getExpenseReport
+      description: Totals of the list with the same filters. `groupBy=month` needs from and to.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/ExpenseStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/Category'
+        - $ref: '#/components/parameters/VehicleId'
+        - name: groupBy
+          in: query
+          schema: { type: string, enum: [month, category, rep] }
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/Cursor'
+      responses:
+        '200': { $ref: '#/components/responses/Report' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /exports/orders:
+    get:
+      operationId: exportOrders
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/OrderStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/ApprovedFrom'
+        - $ref: '#/components/parameters/ApprovedTo'
+        - $ref: '#/components/parameters/ProductId'
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/collections:
+    get:
+      operationId: exportCollections
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/CollectionStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/DealerId'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/OrderId'
+        - $ref: '#/components/parameters/Mode'
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/expenses:
+    get:
+      operationId: exportExpenses
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/ExpenseStatuses'
+        - $ref: '#/components/parameters/From'
+        - $ref: '#/components/parameters/To'
+        - $ref: '#/components/parameters/CreatedBy'
+        - $ref: '#/components/parameters/Category'
+        - $ref: '#/components/parameters/VehicleId'
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Error' }
+  /exports/balances:
+    get:
+      operationId: exportBalances
+      parameters:
+        - $ref: '#/components/parameters/BalanceSort'
+        - $ref: '#/components/parameters/Query'
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /imports/dealers:
+    post:
+      operationId: importDealers
+      description: An .xlsx or .csv file. 413 past 10 MB, 50,000 rows or 64 MB unpacked.
+      parameters: [{ $ref: '#/components/parameters/DryRun' }]
+      requestBody: { $ref: '#/components/requestBodies/File' }
+      responses:
+        '200': { $ref: '#/components/responses/ImportResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/dealers/template:
+    get:
+      operationId: getDealerTemplate
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/products:
+    post:
+      operationId: importProducts
+      description: An .xlsx or .csv file. 413 past 10 MB, 50,000 rows or 64 MB unpacked.
+      parameters: [{ $ref: '#/components/parameters/DryRun' }]
+      requestBody: { $ref: '#/components/requestBodies/File' }
+      responses:
+        '200': { $ref: '#/components/responses/ImportResult' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/products/template:
+    get:
+      operationId: getProductTemplate
+      responses:
+        '200': { $ref: '#/components/responses/Workbook' }
         default: { $ref: '#/components/responses/Error' }
 
   /notifications:
@@ -780,6 +940,30 @@ components:
         in: query,
         schema: { $ref: '#/components/schemas/ExpenseCategory' },
       }
+    ApprovedFrom:
+      name: approvedFrom
+      in: query
+      description: Only orders approved on or after this date, in the company's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    ApprovedTo:
+      name: approvedTo
+      in: query
+      description: Only orders approved on or before this date, in the company's time zone.
+      schema: { $ref: '#/components/schemas/Date' }
+    ProductId:
+      name: productId
+      in: query
+      schema: { $ref: '#/components/schemas/Id' }
+    BalanceSort:
+      name: sort
+      in: query
+      description: By name if absent. `outstanding` puts the largest amount first.
+      schema: { type: string, enum: [name, outstanding] }
+    DryRun:
+      name: dryRun
+      in: query
+      description: Reports what the file would change, and changes nothing.
+      schema: { type: boolean }
     Limit:
       {
         name: limit,
@@ -873,6 +1057,23 @@ components:
       content:
         application/json:
           schema: { $ref: '#/components/schemas/Vehicle' }
+    Report:
+      description: The total, and one page of its groups. 403 for a factory manager.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Report' }
+    Workbook:
+      description: An .xlsx file, for admins only. An export of over 500,000 rows is 422 `too_many_rows`.
+      headers:
+        Content-Disposition: { required: true, schema: { type: string } }
+      content:
+        application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+          schema: { type: string, format: binary }
+    ImportResult:
+      description: A file with any error changes nothing.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ImportResult' }
 
   schemas:
     Id: { type: string, format: uuid }
@@ -928,7 +1129,7 @@ components:
             account_disabled. 403 forbidden, own_record. 404 not_found. 409
             stale_record, already_exists. 413 too_large. 422 validation_failed,
             price_changed, vehicle_changed, unsupported_file, invalid_code, last_superadmin,
-            idempotency_key_reused. 426 update_required. 429 too_many_attempts. 500 internal_error.
+            idempotency_key_reused, too_many_rows. 426 update_required. 429 too_many_attempts. 500 internal_error.
             503 unavailable.
         message:
           {
@@ -1741,6 +1942,125 @@ components:
             items: { $ref: '#/components/schemas/StatementEntry' },
           }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    MonthTotal:
+      type: object
+      required: [month, amount]
+      properties:
+        month: { type: string, example: 2027-01 }
+        amount: { $ref: '#/components/schemas/Amount' }
+    Summary:
+      description: from and to are the first and last dates of this month. months holds the approved amounts of six months, ending with this one.
+      type: object
+      required:
+        [
+          from,
+          to,
+          approvedAmount,
+          approvedCount,
+          collectedAmount,
+          outstandingAmount,
+          months,
+        ]
+      properties:
+        from: { $ref: '#/components/schemas/Date' }
+        to: { $ref: '#/components/schemas/Date' }
+        approvedAmount: { $ref: '#/components/schemas/Amount' }
+        approvedCount: { type: integer }
+        collectedAmount: { $ref: '#/components/schemas/Amount' }
+        outstandingAmount: { $ref: '#/components/schemas/Amount' }
+        months:
+          { type: array, items: { $ref: '#/components/schemas/MonthTotal' } }
+    ReportGroup:
+      type: object
+      required: [key, count, amount]
+      properties:
+        key:
+          description: A month as YYYY-MM, a mode, a category, or the ID of a dealer, a product or the records' creator.
+          type: string
+        name: { type: string, description: Present if key is an ID. }
+        detail:
+          {
+            type: string,
+            description: "A dealer's region, a product's unit or a user's role.",
+          }
+        count: { type: integer, description: The number of records. }
+        amount: { $ref: '#/components/schemas/Amount' }
+        qty: { $ref: '#/components/schemas/Quantity' }
+    Report:
+      description: items is empty without groupBy. Months are chronological, include zeros and fit one page; other groups are sorted by amount, largest first.
+      type: object
+      required: [count, amount, items, nextCursor]
+      properties:
+        count: { type: integer }
+        amount: { $ref: '#/components/schemas/Amount' }
+        items:
+          { type: array, items: { $ref: '#/components/schemas/ReportGroup' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    ImportError:
+      type: object
+      required: [row, message]
+      properties:
+        row:
+          {
+            type: integer,
+            description: 'The number that a spreadsheet shows, or 0 for the file as a whole.',
+          }
+        message:
+          {
+            type: string,
+            description: 'The cause and its fix, worded for the user.',
+          }
+    ImportFieldChange:
+      description: An amount is a decimal string. An empty string is no value.
+      type: object
+      required: [field, before, after]
+      properties:
+        field:
+          {
+            type: string,
+            enum: [phone, creditLimit, rep, openingBalance, unitPrice],
+          }
+        before: { type: string }
+        after: { type: string }
+    ImportChange:
+      type: object
+      required: [row, name, detail, fields]
+      properties:
+        row: { type: integer }
+        name: { type: string }
+        detail:
+          { type: string, description: A dealer's region or a product's unit. }
+        fields:
+          {
+            type: array,
+            items: { $ref: '#/components/schemas/ImportFieldChange' },
+          }
+    ImportResult:
+      description: created and updated list at most 1,000 rows each. If an import that is not a dry run has errors, its counts are 0.
+      type: object
+      required:
+        [
+          createdCount,
+          updatedCount,
+          unchangedCount,
+          errors,
+          created,
+          updated,
+          ignoredColumns,
+        ]
+      properties:
+        createdCount: { type: integer }
+        updatedCount: { type: integer }
+        unchangedCount: { type: integer }
+        errors:
+          { type: array, items: { $ref: '#/components/schemas/ImportError' } }
+        created:
+          { type: array, items: { $ref: '#/components/schemas/ImportChange' } }
+        updated:
+          { type: array, items: { $ref: '#/components/schemas/ImportChange' } }
+        ignoredColumns: { type: array, items: { type: string } }
 
     Notification:
       description: Holds no amount.
