@@ -43,6 +43,7 @@ module.exports = () => ({
   extra: { apiBaseUrl: getApiBaseUrl(process.env) },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Plain HTTP reaches only the local network, where a development API runs.
@@ -58,6 +59,7 @@ module.exports = () => ({
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     // A restored backup would send an old queue again, from another phone.
     allowBackup: false,
     adaptiveIcon: {
