@@ -10,13 +10,18 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/httpapi"
 	"tillbook/server/internal/jobs"
+	"tillbook/server/internal/realtime"
 )
+
+// errInvalidRedisURL replaces the parsers' errors, which repeat the URL and so its password.
+var errInvalidRedisURL = errors.New("REDIS_URL must be a redis:// or rediss:// URL")
 
 // App is a server that is connected to a migrated database.
 type App struct {
@@ -24,17 +29,23 @@ type App struct {
 	Services httpapi.Services
 	Jobs     *jobs.Runner
 
+	redis   *redis.Client
+	hub     *realtime.Hub
 	handler http.Handler
 	logger  *slog.Logger
 }
 
 // New connects to the database, migrates it and builds the services, which read the time from now.
 func New(ctx context.Context, cfg config.Config, now func() time.Time, logger *slog.Logger) (*App, error) {
+	redisOptions, err := redis.ParseURL(cfg.RedisURL)
+	if err != nil {
+		return nil, errInvalidRedisURL
+	}
 	db, err := database.Open(ctx, cfg.Database.URL, cfg.Database.PoolSize)
 	if err != nil {
 		return nil, err
 	}
-	application := &App{DB: db, logger: logger}
+	application := &App{DB: db, redis: redis.NewClient(redisOptions), logger: logger}
 	if err := application.assemble(ctx, cfg, now); err != nil {
 		return nil, errors.Join(err, application.Close())
 	}
@@ -52,10 +63,10 @@ func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.T
 	}
 	jobsRedis, err := asynq.ParseRedisURI(cfg.RedisURL)
 	if err != nil {
-		// The parser's error repeats the URL, which may hold a password.
-		return errors.New("REDIS_URL must be a redis:// or rediss:// URL")
+		return errInvalidRedisURL
 	}
 	a.Jobs = jobs.NewRunner(jobsRedis, namespace, a.logger)
+	a.hub = realtime.NewHub(a.redis, namespace, recordDefinitions, a.logger)
 	if a.Services, err = a.buildServices(cfg, now); err != nil {
 		return err
 	}
@@ -68,5 +79,5 @@ func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.T
 
 // Close releases the connections that New opened.
 func (a *App) Close() error {
-	return database.Close(a.DB)
+	return errors.Join(a.redis.Close(), database.Close(a.DB))
 }

@@ -31,7 +31,7 @@ func (a *App) ListenAndServe(ctx context.Context, address string) error {
 	return a.Serve(ctx, listener)
 }
 
-// Serve answers requests and runs jobs until ctx is done, then lets the requests in progress finish.
+// Serve answers requests, routes live events and runs jobs until ctx is done, then lets the requests in progress finish.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           a.handler,
@@ -46,6 +46,10 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.Jobs.Run(ctx) })
+	group.Go(func() error {
+		a.hub.Run(ctx)
+		return nil
+	})
 	group.Go(func() error {
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)

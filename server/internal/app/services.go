@@ -3,7 +3,7 @@ package app
 import (
 	"time"
 
-	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/config"
@@ -11,11 +11,26 @@ import (
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/httpapi"
 	"tillbook/server/internal/jobs"
+	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
+	"tillbook/server/internal/realtime"
 	"tillbook/server/internal/users"
+	"tillbook/server/internal/vehicles"
 	"tillbook/server/internal/workflow"
 )
+
+// recordDefinitions are the record types that cause notifications and live events.
+var recordDefinitions = []*workflow.Definition{orders.Definition}
+
+// recordObserver writes notifications within a record's transaction, and live events after it.
+type recordObserver struct {
+	*realtime.Hub
+}
+
+func (recordObserver) RecordTransition(tx *gorm.DB, change workflow.Change) error {
+	return notifications.RecordTransition(tx, change)
+}
 
 func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Services, error) {
 	db := a.DB
@@ -23,21 +38,31 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 	authService := auth.NewService(db, now, auth.Options{
 		Secret:            cfg.JWTSecret,
 		BcryptCost:        cfg.BcryptCost,
-		OnSessionsRevoked: func(uuid.UUID) {},
+		OnSessionsRevoked: a.hub.PublishAccessChange,
 		OnCodeIssued:      mailCodes,
 	})
-	recordDependencies := workflow.Dependencies{DB: db, Now: now}
+	dealerService, productService, vehicleService := dealers.NewService(db), products.NewService(db), vehicles.NewService(db)
+	dealerService.OnChanged = a.hub.PublishDealerChange
+	productService.OnChanged = a.hub.PublishProductChange
+	vehicleService.OnChanged = a.hub.PublishVehicleChanges
+	notificationService := notifications.NewService(db, now, recordDefinitions)
+	recordDependencies := workflow.Dependencies{DB: db, Now: now, Observers: []workflow.Observer{recordObserver{a.hub}}}
+
 	return httpapi.Services{
 		DB:   db,
 		Auth: authService,
 		Users: users.NewService(db, now, users.Options{
-			Auth:            authService,
-			OnAccessChanged: func(uuid.UUID) {},
-			OnCodeIssued:    mailCodes,
+			Auth:              authService,
+			OnUpdated:         a.hub.PublishAccessChange,
+			OnVehiclesChanged: a.hub.PublishVehicleChanges,
+			OnCodeIssued:      mailCodes,
 		}),
-		Dealers:   dealers.NewService(db),
-		Products:  products.NewService(db),
-		Orders:    orders.NewService(recordDependencies),
-		Dashboard: dashboard.NewService(db),
+		Dealers:       dealerService,
+		Products:      productService,
+		Vehicles:      vehicleService,
+		Notifications: notificationService,
+		Sockets:       realtime.NewServer(a.hub, authService, notificationService),
+		Orders:        orders.NewService(recordDependencies),
+		Dashboard:     dashboard.NewService(db),
 	}, nil
 }

@@ -9,6 +9,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/input"
 )
 
 // Principal is the signed-in user, as stored when the request began.
@@ -38,6 +39,12 @@ func IsAdminRole(role api.Role) bool {
 // IsAdmin reports whether the user is an admin or a superadmin.
 func (p Principal) IsAdmin() bool {
 	return IsAdminRole(p.Role)
+}
+
+// HasSameAccess reports whether p and other may see and do the same.
+func (p Principal) HasSameAccess(other Principal) bool {
+	return p.Role == other.Role && !input.IsChanged(p.DealerID, other.DealerID) &&
+		p.CanOrder == other.CanOrder && p.CanCollect == other.CanCollect
 }
 
 // RequireAdmin returns a forbidden error unless the user is an admin or a superadmin.

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -13,6 +14,7 @@ import (
 // SQLSTATE codes and class prefixes.
 const (
 	uniqueViolation            = "23505"
+	deadlockDetected           = "40P01"
 	connectionExceptionClass   = "08"
 	insufficientResourcesClass = "53"
 	operatorInterventionClass  = "57"
@@ -24,19 +26,22 @@ func IsUniqueViolation(err error, constraintName string) bool {
 	return ok && postgresError.Code == uniqueViolation && postgresError.ConstraintName == constraintName
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded.
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded,
+// so that the same request may succeed later.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return strings.HasPrefix(postgresError.Code, connectionExceptionClass) ||
+		return postgresError.Code == deadlockDetected ||
+			strings.HasPrefix(postgresError.Code, connectionExceptionClass) ||
 			strings.HasPrefix(postgresError.Code, insufficientResourcesClass) ||
 			strings.HasPrefix(postgresError.Code, operatorInterventionClass)
 	}
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isNetworkError ||
 		errors.Is(err, driver.ErrBadConn) ||
+		errors.Is(err, sql.ErrTxDone) ||
 		errors.Is(err, pgconn.ErrConnClosed) ||
 		errors.Is(err, io.ErrUnexpectedEOF)
 }

@@ -24,12 +24,15 @@ var dealerList = database.NameList[api.Dealer]{
 
 // Service reads and writes dealers.
 type Service struct {
+	// OnChanged is called after the commit that created or changed a dealer.
+	OnChanged func(id uuid.UUID)
+
 	db *gorm.DB
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+	return &Service{db: db, OnChanged: func(uuid.UUID) {}}
 }
 
 // List returns one page of the visible dealers, sorted by name.
@@ -47,6 +50,14 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 // Get returns the dealer with id, if it is visible.
 func (s *Service) Get(ctx context.Context, principal auth.Principal, id uuid.UUID) (api.Dealer, error) {
 	return findDealer(s.db.WithContext(ctx), principal, id)
+}
+
+// IsVisible evaluates the scope of selectVisible for one dealer, without a query.
+func IsVisible(principal auth.Principal, id uuid.UUID) bool {
+	if principal.Role == api.RoleDealer {
+		return *principal.DealerID == id
+	}
+	return principal.Role != api.RoleFactory
 }
 
 // CanSeeCredit reports whether principal may see the credit limit and balance of a visible dealer.

@@ -38,7 +38,11 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		dealer, err = findDealer(tx, principal, dealer.ID)
 		return err
 	})
-	return dealer, err
+	if err != nil {
+		return api.Dealer{}, err
+	}
+	s.OnChanged(dealer.ID)
+	return dealer, nil
 }
 
 // Update changes the fields that request has.
@@ -73,6 +77,7 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 	audit := logging.Audit{ActorID: principal.UserID, EntityType: "dealer", EntityID: id}
 	audit.LogChange(ctx, "creditLimit", before.CreditLimit, after.CreditLimit)
 	audit.LogChange(ctx, "repId", before.RepID, after.RepID)
+	s.OnChanged(id)
 	return after, nil
 }
 

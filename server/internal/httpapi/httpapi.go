@@ -45,7 +45,9 @@ func NewHandler(cfg config.Config, services Services, logger *slog.Logger) (http
 		validateRequest,
 		addETag,
 	)
-	RegisterHandlers(router, NewStrictHandler(&handlers{Services: services}, nil))
+	allHandlers := &handlers{Services: services}
+	RegisterHandlers(router, NewStrictHandler(allHandlers, nil))
+	router.GET("/ws", allHandlers.openWebSocket)
 
 	// Compression wraps Echo as a whole, so that it also covers the error handler's responses.
 	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{echo.MIMEApplicationJSON}), gzhttp.EnableZstd(false))

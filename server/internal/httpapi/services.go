@@ -6,20 +6,26 @@ import (
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
+	"tillbook/server/internal/realtime"
 	"tillbook/server/internal/users"
+	"tillbook/server/internal/vehicles"
 )
 
 // Services are what the handlers call.
 type Services struct {
-	DB        *gorm.DB
-	Auth      *auth.Service
-	Users     *users.Service
-	Dealers   *dealers.Service
-	Products  *products.Service
-	Orders    *orders.Service
-	Dashboard *dashboard.Service
+	DB            *gorm.DB
+	Auth          *auth.Service
+	Users         *users.Service
+	Dealers       *dealers.Service
+	Products      *products.Service
+	Vehicles      *vehicles.Service
+	Notifications *notifications.Service
+	Sockets       *realtime.Server
+	Orders        *orders.Service
+	Dashboard     *dashboard.Service
 }
 
 // handlers implements StrictServerInterface, with one file per resource.

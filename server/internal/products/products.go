@@ -28,17 +28,20 @@ var productList = database.NameList[api.Product]{
 
 // Service reads and writes products.
 type Service struct {
+	// OnChanged is called after the commit that created or changed a product.
+	OnChanged func(id uuid.UUID)
+
 	db *gorm.DB
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB) *Service {
-	return &Service{db: db}
+	return &Service{db: db, OnChanged: func(uuid.UUID) {}}
 }
 
 // List returns one page of products, sorted by name.
 func (s *Service) List(ctx context.Context, principal auth.Principal, params api.ListProductsParams) (api.ProductPage, error) {
-	if principal.Role == api.RoleFactory {
+	if !IsVisible(principal) {
 		return api.ProductPage{}, apperror.Forbidden("a factory manager can't read products")
 	}
 	items, nextCursor, err := productList.FindPage(s.db.WithContext(ctx), database.NameListParams(params))
@@ -63,6 +66,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		return api.Product{}, describeWriteError(err)
 	}
 	LogPriceChange(ctx, principal, product.ID, "", product.UnitPrice)
+	s.OnChanged(product.ID)
 	return product, nil
 }
 
@@ -90,7 +94,13 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 		return api.Product{}, err
 	}
 	LogPriceChange(ctx, principal, id, before.UnitPrice, after.UnitPrice)
+	s.OnChanged(id)
 	return after, nil
+}
+
+// IsVisible reports whether principal may read products.
+func IsVisible(principal auth.Principal) bool {
+	return principal.Role != api.RoleFactory
 }
 
 // LogPriceChange records in the audit trail that principal changed a product's price.
@@ -99,7 +109,7 @@ func LogPriceChange(ctx context.Context, principal auth.Principal, productID uui
 }
 
 func findProduct(db *gorm.DB, principal auth.Principal, id uuid.UUID) (api.Product, error) {
-	if principal.Role == api.RoleFactory {
+	if !IsVisible(principal) {
 		return api.Product{}, apperror.NotFound("product")
 	}
 	return database.FindByID[api.Product](db, "product", id)

@@ -54,6 +54,11 @@ func cleanUser(tx *gorm.DB, before api.User, after *api.User) error {
 			return err
 		}
 	}
+	if input.IsChanged(before.VehicleID, after.VehicleID) {
+		if err := database.ValidateReference(tx.Table("vehicles"), &fieldErrors, "vehicleId", after.VehicleID); err != nil {
+			return err
+		}
+	}
 	return fieldErrors.Err()
 }
 

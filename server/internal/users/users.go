@@ -12,6 +12,7 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/vehicles"
 )
 
 var userList = database.NameList[api.User]{
@@ -26,8 +27,10 @@ var userList = database.NameList[api.User]{
 // Options are the collaborators of a Service.
 type Options struct {
 	Auth *auth.Service
-	// OnAccessChanged is called after the commit that changed what userID may see or do.
-	OnAccessChanged func(userID uuid.UUID)
+	// OnUpdated is called after the commit that changed userID.
+	OnUpdated func(userID uuid.UUID)
+	// OnVehiclesChanged is called after the commit that assigned or released vehicles.
+	OnVehiclesChanged func(...vehicles.Change)
 	// OnCodeIssued is called after the commit that stored a code to be mailed.
 	OnCodeIssued func()
 }
@@ -73,6 +76,7 @@ func findUser(db *gorm.DB, principal auth.Principal, id uuid.UUID) (api.User, er
 
 func selectUsers(db *gorm.DB) *gorm.DB {
 	return db.Table("users").
-		Select("users.*, users.password_hash IS NOT NULL AS has_password, dealers.name AS dealer_name").
-		Joins("LEFT JOIN dealers ON dealers.id = users.dealer_id")
+		Select("users.*, users.password_hash IS NOT NULL AS has_password, dealers.name AS dealer_name, vehicles.id AS vehicle_id").
+		Joins("LEFT JOIN dealers ON dealers.id = users.dealer_id").
+		Joins("LEFT JOIN vehicles ON vehicles.assigned_user_id = users.id")
 }

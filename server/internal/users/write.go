@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
@@ -13,27 +14,24 @@ import (
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/logging"
+	"tillbook/server/internal/vehicles"
 )
-
-var writableColumns = []string{"name", "email", "role", "dealer_id", "can_order", "can_collect", "active"}
 
 // Create adds a user without a password, and returns them with an invite code.
 func (s *Service) Create(ctx context.Context, principal auth.Principal, request api.UserCreate) (api.User, error) {
 	user := api.User{
 		ID: uuid.New(), Name: request.Name, Email: request.Email, Role: request.Role,
-		DealerID: request.DealerID, Active: true, CreatedAt: s.now(),
+		DealerID: request.DealerID, VehicleID: request.VehicleID, Active: true, CreatedAt: s.now(),
 	}
 	input.Apply(&user.CanOrder, request.CanOrder)
 	input.Apply(&user.CanCollect, request.CanCollect)
 
+	var vehicleChanges []vehicles.Change
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := checkChange(tx, principal, api.User{}, &user); err != nil {
+		if err := vehicles.LockAssignments(tx); err != nil {
 			return err
 		}
-		if err := tx.Select(writableColumns, "id", "created_at").Create(&user).Error; err != nil {
-			return describeWriteError(err)
-		}
-		if user, err = findUser(tx, principal, user.ID); err != nil {
+		if vehicleChanges, err = saveUser(tx, principal, api.User{}, &user); err != nil {
 			return err
 		}
 		return s.addInviteCode(tx, &user)
@@ -42,6 +40,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		return api.User{}, err
 	}
 	logChanges(ctx, principal, api.User{}, user)
+	s.options.OnVehiclesChanged(vehicleChanges...)
 	s.options.OnCodeIssued()
 	return user, nil
 }
@@ -49,34 +48,53 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 // Update changes the fields that request has.
 func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.UUID, request api.UserUpdate) (api.User, error) {
 	var before, after api.User
+	var vehicleChanges []vehicles.Change
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := vehicles.LockAssignments(tx); err != nil {
+			return err
+		}
 		if before, err = findUser(database.LockRows(tx), principal, id); err != nil {
 			return err
 		}
 		after = applyUpdate(before, request)
-		if err := checkChange(tx, principal, before, &after); err != nil {
+		if vehicleChanges, err = saveUser(tx, principal, before, &after); err != nil {
 			return err
-		}
-		if err := tx.Select(writableColumns).Updates(&after).Error; err != nil {
-			return describeWriteError(err)
 		}
 		// A code must not follow the account to a new address, or to a role that its issuer can't manage.
 		if after.Email != before.Email || (auth.IsAdminRole(after.Role) && after.Role != before.Role) {
-			if err := auth.RevokeCodes(tx, id); err != nil {
-				return err
-			}
+			return auth.RevokeCodes(tx, id)
 		}
-		after, err = findUser(tx, principal, id)
-		return err
+		return nil
 	})
 	if err != nil {
 		return api.User{}, err
 	}
 	logChanges(ctx, principal, before, after)
-	if isAccessChanged(before, after) {
-		s.options.OnAccessChanged(id)
-	}
+	s.options.OnVehiclesChanged(vehicleChanges...)
+	s.options.OnUpdated(id)
 	return after, nil
+}
+
+// saveUser checks and stores the change from before to after, and reloads after.
+func saveUser(tx *gorm.DB, principal auth.Principal, before api.User, after *api.User) (changes []vehicles.Change, err error) {
+	if err := checkChange(tx, principal, before, after); err != nil {
+		return nil, err
+	}
+	err = tx.Select("id", "name", "email", "role", "dealer_id", "can_order", "can_collect", "active", "created_at").
+		Clauses(clause.OnConflict{UpdateAll: true}).Create(after).Error
+	if database.IsUniqueViolation(err, "users_email_key") {
+		return nil, apperror.InvalidField("email", apperror.FieldDuplicate, "a user with this email exists")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("save user: %w", err)
+	}
+	if input.IsChanged(before.VehicleID, after.VehicleID) {
+		if changes, err = vehicles.Assign(tx, after.ID, after.VehicleID); err != nil {
+			return nil, err
+		}
+	}
+	*after, err = findUser(tx, principal, after.ID)
+	return changes, err
 }
 
 // Invite returns the user with a new invite code, which replaces their earlier one.
@@ -119,12 +137,8 @@ func applyUpdate(user api.User, request api.UserUpdate) api.User {
 		user.DealerID = nil
 	}
 	input.ApplyClearable(&user.DealerID, request.DealerID)
+	input.ApplyClearable(&user.VehicleID, request.VehicleID)
 	return user
-}
-
-func isAccessChanged(before, after api.User) bool {
-	return before.Role != after.Role || before.Active != after.Active || input.IsChanged(before.DealerID, after.DealerID) ||
-		before.CanOrder != after.CanOrder || before.CanCollect != after.CanCollect
 }
 
 func logChanges(ctx context.Context, principal auth.Principal, before, after api.User) {
@@ -135,11 +149,4 @@ func logChanges(ctx context.Context, principal auth.Principal, before, after api
 	audit.LogChange(ctx, "canOrder", before.CanOrder, after.CanOrder)
 	audit.LogChange(ctx, "canCollect", before.CanCollect, after.CanCollect)
 	audit.LogChange(ctx, "active", before.Active, after.Active)
-}
-
-func describeWriteError(err error) error {
-	if database.IsUniqueViolation(err, "users_email_key") {
-		return apperror.InvalidField("email", apperror.FieldDuplicate, "a user with this email exists")
-	}
-	return fmt.Errorf("save user: %w", err)
 }
