@@ -14,6 +14,8 @@ export function buildDefaultRoutes(user) {
     'GET /dealers': buildPage(),
     'GET /products': buildPage(),
     'GET /vehicles': buildPage(),
+    'GET /balances': buildPage(),
+    'GET /notifications': { ...buildPage(), unreadCount: 0 },
     'GET /orders': buildPage(),
     'GET /collections': buildPage(),
     'GET /expenses': buildPage(),

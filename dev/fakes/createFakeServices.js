@@ -2,6 +2,7 @@ import { createFakeConnectivity } from './connectivity';
 import { createFakeFileStorage } from './fileStorage';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './pickers';
 import { createFakePrinting } from './printing';
+import { createFakePush } from './push';
 import { createFakeSharing } from './sharing';
 import { createFakeSpeechRecognition } from './speechRecognition';
 import { createFakeStorage } from './storage';
@@ -31,6 +32,7 @@ export function createFakeServices(overrides = {}) {
     photoPicker: createFakePhotoPicker(fileStorage),
     documentPicker: createFakeDocumentPicker(),
     printing: createFakePrinting(fileStorage),
+    push: createFakePush(),
     sharing: createFakeSharing(),
     ...overrides,
   };

@@ -53,17 +53,14 @@ function toTransportError(cause) {
  * Creates the HTTP client. Its requests reject with an ApiError.
  * `onUnauthorized` receives a 401 to a request that carried the token.
  */
-export function createApiClient({
-  baseUrl,
-  appVersion,
-  adapter,
-  onUnauthorized,
-  onUpdateRequired,
-}) {
+export function createApiClient(
+  { apiBaseUrl, appVersion, httpAdapter },
+  { onUnauthorized, onUpdateRequired } = {},
+) {
   const http = createAxios({
-    baseURL: baseUrl,
+    baseURL: apiBaseUrl,
     timeout: REQUEST_TIMEOUT_MS,
-    adapter,
+    adapter: httpAdapter,
     headers: { 'X-App-Version': appVersion },
     validateStatus: null,
   });
@@ -90,10 +87,10 @@ export function createApiClient({
       throw new ApiError({ code: 'session_changed' });
     }
     if (error?.status === 401 && token) {
-      onUnauthorized(error);
+      onUnauthorized?.(error);
     }
     if (error?.status === 426) {
-      onUpdateRequired();
+      onUpdateRequired?.();
     }
     if (error) {
       throw error;
@@ -102,6 +99,8 @@ export function createApiClient({
   }
 
   return {
+    getUrl: (url, params) =>
+      http.getUri({ url, params: toQueryParams(params) }),
     getToken: () => session.token,
 
     /** Starts a session. Requests of the previous one reject with `session_changed`. */

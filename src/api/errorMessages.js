@@ -18,6 +18,11 @@ const MESSAGES = {
   invalid_request: 'Some details need correcting.',
   validation_failed: 'Some details need correcting.',
   price_changed: 'Prices have changed since this order was written.',
+  vehicle_changed:
+    'Your vehicle has changed. Check it and the odometer reading.',
+  unsupported_file: "This kind of file isn't supported.",
+  file_missing: 'The photo is no longer on this phone. Attach it again.',
+  update_required: 'Update Tillbook to continue.',
   invalid_code: 'This code is wrong or has expired.',
   last_superadmin: 'The company needs at least one active superadmin.',
   too_many_attempts: 'Too many attempts. Try again in a few minutes.',
@@ -37,6 +42,11 @@ const FIELD_MESSAGES = {
   duplicate: 'This is already in use',
   incorrect: 'This is incorrect',
   not_allowed: "This isn't allowed",
+  date_in_future: "The date can't be in the future",
+  date_too_old: 'The date is more than 90 days ago',
+  odometer_too_low: "The reading is below the vehicle's last reading",
+  odometer_too_high: 'The reading is more than 20,000 km above the last one',
+  no_vehicle: 'No vehicle assigned — contact admin',
 };
 
 // Keyed by the last segment of the field's path, then the code.
@@ -54,6 +64,15 @@ const SPECIFIC_FIELD_MESSAGES = {
   'lines.required': 'Add at least one product',
   'qty.too_small': 'The quantity must be more than 0',
   'qty.too_large': 'The quantity is too high',
+  'dealerId.not_allowed': "The dealer can't be changed on this record",
+  'orderId.not_found': 'The linked order is no longer available',
+  'orderId.invalid': 'The linked order is for another dealer',
+  'orderId.not_allowed': 'The linked order is still a draft',
+  'vehicleId.inactive': 'Your vehicle has been deactivated',
+  'amount.required': 'Enter the amount',
+  'reference.required': 'Enter the reference number',
+  'subcategories.required': 'Choose at least one kind of work',
+  'registration.duplicate': 'Another vehicle has this registration',
   'reason.too_short': 'Use at least 5 characters',
   'reason.too_long': 'Use at most 300 characters',
 };

@@ -1,4 +1,4 @@
-// Dealers and products are cached whole, so searching them needs no request.
+// Master data is cached whole, so searching it needs no request.
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -7,6 +7,7 @@ import {
   selectDealers,
   selectItemsById,
   selectProducts,
+  selectVehicles,
 } from '../store/cache/masterDataSelectors';
 import { useResource } from './useResource';
 
@@ -27,10 +28,18 @@ export function useProducts(filters) {
   return useItems('products', selectProducts, filters);
 }
 
+export function useVehicles(filters) {
+  return useItems('vehicles', selectVehicles, filters);
+}
+
 export function useDealer(id) {
   return useSelector(state => selectItemsById(state, 'dealers').get(id));
 }
 
 export function useProduct(id) {
   return useSelector(state => selectItemsById(state, 'products').get(id));
+}
+
+export function useVehicle(id) {
+  return useSelector(state => selectItemsById(state, 'vehicles').get(id));
 }

@@ -12,7 +12,8 @@ import { selectSession } from '../store/slices/sessionSlice';
 /** The signed-in user, and the actions that start and end a session. */
 export function useSession() {
   const dispatch = useDispatch();
-  const { status, user, signOutReason } = useSelector(selectSession);
+  const { status, user, signOutReason, isUpdateRequired } =
+    useSelector(selectSession);
   const unsentCount = useSelector(state => selectEntries(state).length);
 
   const actions = useMemo(
@@ -26,5 +27,12 @@ export function useSession() {
     [dispatch],
   );
 
-  return { status, user, signOutReason, unsentCount, ...actions };
+  return {
+    status,
+    user,
+    signOutReason,
+    isUpdateRequired,
+    unsentCount,
+    ...actions,
+  };
 }

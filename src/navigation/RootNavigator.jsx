@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { UpdateRequiredScreen } from '../features/sync/screens/UpdateRequiredScreen';
 import { useSession } from '../hooks/useSession';
 import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
@@ -26,11 +27,12 @@ function createNavigationTheme({ colors, isDark }) {
 }
 
 export function RootNavigator() {
-  const { user } = useSession();
+  const { user, isUpdateRequired } = useSession();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   // A new user or role starts at Home, with none of the earlier screens on the stack.
   const navigationKey = user ? `${user.id}:${user.role}` : 'signedOut';
+  const Navigator = user ? SignedInNavigator : SignedOutNavigator;
 
   return (
     <NavigationContainer
@@ -39,7 +41,7 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-      {user ? <SignedInNavigator /> : <SignedOutNavigator />}
+      {isUpdateRequired ? <UpdateRequiredScreen /> : <Navigator />}
     </NavigationContainer>
   );
 }

@@ -1,18 +1,22 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { notificationRoutes } from '../features/notifications/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { productionRoutes } from '../features/production/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { recordRoutes } from '../features/records/routes';
+import { syncRoutes } from '../features/sync/routes';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
 const ROUTES = [
+  ...notificationRoutes,
   ...orderRoutes,
   ...productionRoutes,
   ...profileRoutes,
   ...recordRoutes,
+  ...syncRoutes,
 ];
 
 export function SignedInNavigator() {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { usePushEvents } from '../features/notifications/hooks/usePushEvents';
 import { useSession } from '../hooks/useSession';
 import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';
@@ -7,6 +8,7 @@ const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
   const { user } = useSession();
+  usePushEvents();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

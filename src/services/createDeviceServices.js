@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
+import { showUnreadNotifications } from '../store/notifications/showUnreadNotifications';
 import { createConnectivity } from './connectivity';
 import { documentPicker } from './documentPicker';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { photoPicker } from './photoPicker';
 import { printing } from './printing';
+import { createPush } from './push';
 import { sharing } from './sharing';
 import { speechRecognition } from './speechRecognition';
 import { createTextToSpeech } from './textToSpeech';
@@ -15,7 +17,7 @@ import { tokenStorage } from './tokenStorage';
 
 /** Creates the adapters for a phone's hardware and operating system. */
 export function createDeviceServices(apiBaseUrl) {
-  return {
+  const services = {
     apiBaseUrl,
     appVersion: Constants.expoConfig.version,
     WebSocket,
@@ -32,5 +34,10 @@ export function createDeviceServices(apiBaseUrl) {
     documentPicker,
     printing,
     sharing,
+    push: createPush({
+      storage: AsyncStorage,
+      onBackgroundTask: () => showUnreadNotifications(services),
+    }),
   };
+  return services;
 }

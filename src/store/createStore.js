@@ -24,10 +24,7 @@ function getSignOutReason({ code }) {
 export function createStore(services) {
   const thunkContext = {
     services,
-    api: createApiClient({
-      baseUrl: services.apiBaseUrl,
-      appVersion: services.appVersion,
-      adapter: services.httpAdapter,
+    api: createApiClient(services, {
       onUnauthorized: error =>
         store.dispatch(endSession(getSignOutReason(error))),
       onUpdateRequired: () => store.dispatch(updateRequirementChanged(true)),

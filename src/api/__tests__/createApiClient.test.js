@@ -13,12 +13,14 @@ function createClient(handler) {
   const api = createFakeApi({ 'GET /orders': handler });
   const adapter = jest.fn(api.adapter);
   const onUnauthorized = jest.fn();
-  const client = createApiClient({
-    baseUrl: 'https://api.example.com',
-    appVersion: '1.2.3',
-    adapter,
-    onUnauthorized,
-  });
+  const client = createApiClient(
+    {
+      apiBaseUrl: 'https://api.example.com',
+      appVersion: '1.2.3',
+      httpAdapter: adapter,
+    },
+    { onUnauthorized },
+  );
   client.setToken('token');
   const getOrders = params => client.request({ url: '/orders', params });
   return { client, adapter, onUnauthorized, getOrders };

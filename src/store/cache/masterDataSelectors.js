@@ -18,6 +18,11 @@ export const selectProducts = createSelector(
   productsById => [...productsById.values()],
 );
 
+export const selectVehicles = createSelector(
+  [state => selectItemsById(state, 'vehicles')],
+  vehiclesById => [...vehiclesById.values()],
+);
+
 /** Returns the dealers, with a rep's own first. */
 export const selectDealers = createSelector(
   [state => selectItemsById(state, 'dealers'), state => selectUser(state)?.id],
@@ -31,10 +36,12 @@ export const selectDealers = createSelector(
 );
 
 const getSearchTexts = weakMapMemoize(items =>
-  items.map(item => buildSearchText([item.name, item.region])),
+  items.map(item =>
+    buildSearchText([item.name, item.region, item.registration, item.model]),
+  ),
 );
 
-/** Returns the dealers or products whose name or region contains `q`. */
+/** Returns the dealers, products or vehicles that match `q`. */
 export function searchItems(items, { q = '', shouldIncludeInactive = false }) {
   const query = normalizeSearchText(q);
   return items.filter(

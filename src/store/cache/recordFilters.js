@@ -9,9 +9,26 @@ const getSearchText = weakMapMemoize((record, recordType) =>
   buildSearchText(recordType.getSearchParts(record)),
 );
 
-const getCalendarDate = weakMapMemoize((record, recordType, timeZone) =>
-  toCalendarDate(recordType.getDate(record), timeZone),
+// A missing date gives undefined, which matches no date range.
+const getCalendarDate = weakMapMemoize((record, fieldName, timeZone) =>
+  record[fieldName] ? toCalendarDate(record[fieldName], timeZone) : undefined,
 );
+
+function matchFromDate(fieldName) {
+  return (date, { dateField }, timeZone) =>
+    record =>
+      getCalendarDate(record, fieldName ?? dateField, timeZone) >= date;
+}
+
+function matchToDate(fieldName) {
+  return (date, { dateField }, timeZone) =>
+    record =>
+      getCalendarDate(record, fieldName ?? dateField, timeZone) <= date;
+}
+
+function matchField(fieldName) {
+  return value => record => record[fieldName] === value;
+}
 
 const predicateFactories = {
   q(text, recordType) {
@@ -22,12 +39,17 @@ const predicateFactories = {
     const statuses = text.split(',');
     return record => statuses.includes(record.status);
   },
-  from: (date, recordType, timeZone) => record =>
-    getCalendarDate(record, recordType, timeZone) >= date,
-  to: (date, recordType, timeZone) => record =>
-    getCalendarDate(record, recordType, timeZone) <= date,
-  dealerId: id => record => record.dealerId === id,
-  createdBy: id => record => record.createdBy === id,
+  from: matchFromDate(),
+  to: matchToDate(),
+  approvedFrom: matchFromDate('approvedAt'),
+  approvedTo: matchToDate('approvedAt'),
+  productId: id => order => order.lines.some(line => line.productId === id),
+  dealerId: matchField('dealerId'),
+  createdBy: matchField('createdBy'),
+  orderId: matchField('orderId'),
+  vehicleId: matchField('vehicleId'),
+  mode: matchField('mode'),
+  category: matchField('category'),
 };
 
 /** Reports whether every one of the query `params` can be applied without the server. */

@@ -7,7 +7,8 @@ import {
   selectSequence,
 } from '../slices/recordsSlice';
 import { selectIsOnline } from '../slices/syncSlice';
-import { refreshTotals } from './refreshThunks';
+import { findAffectedDealerIds, refreshBalances } from './balanceThunks';
+import { refreshResource } from './refreshThunks';
 
 /** Fetches one page of a list into the cache, and returns it. */
 export function fetchRecordPage(entityType, params) {
@@ -52,7 +53,8 @@ export function acknowledgeWrite({ entityType, id, record, entryId }) {
         record: isOutdated ? previousRecord : record,
       }),
     );
-    dispatch(refreshTotals());
+    dispatch(refreshResource('dashboard'));
+    dispatch(refreshBalances(findAffectedDealerIds(entityType, [record])));
   };
 }
 
@@ -77,7 +79,7 @@ export function transitionRecord(entityType, { id, version }, transition) {
       return record;
     } catch (error) {
       if ([403, 404, 409].includes(error.status)) {
-        dispatch(refreshTotals());
+        dispatch(refreshResource('dashboard'));
         // The refusal is reported even if this request fails too.
         await dispatch(fetchRecord(entityType, id)).catch(() => {});
       }

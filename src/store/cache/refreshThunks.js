@@ -118,8 +118,3 @@ export function refreshRecords(entityType) {
     fetchNewestRecords(entityType),
   );
 }
-
-/** Refreshes the cached figures that are computed from records. */
-export function refreshTotals() {
-  return refreshResource('dashboard');
-}

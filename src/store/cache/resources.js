@@ -1,8 +1,12 @@
 const MASTER_DATA_PARAMS = { limit: 500 };
 
-/** The responses that are cached whole, by name. A list is fetched to its last page. */
+/** The responses that are cached whole, by name. A list is fetched to its last page unless `isFirstPageOnly`. */
 export const resources = {
   dashboard: { path: '/dashboard', canRead: () => true },
+  summary: {
+    path: '/reports/summary',
+    canRead: permissions => permissions.canSeeAmounts,
+  },
   dealers: {
     path: '/dealers',
     params: MASTER_DATA_PARAMS,
@@ -12,6 +16,22 @@ export const resources = {
     path: '/products',
     params: MASTER_DATA_PARAMS,
     canRead: permissions => permissions.canSeeAmounts,
+  },
+  balances: {
+    path: '/balances',
+    params: MASTER_DATA_PARAMS,
+    canRead: permissions => permissions.canSeeAmounts,
+  },
+  vehicles: {
+    path: '/vehicles',
+    params: MASTER_DATA_PARAMS,
+    canRead: permissions => permissions.isAdmin,
+  },
+  notifications: {
+    path: '/notifications',
+    params: { limit: 30 },
+    isFirstPageOnly: true,
+    canRead: () => true,
   },
 };
 

@@ -1,4 +1,9 @@
+import { ApiError } from '../../api/errors';
 import { getRecordPath, recordTypes } from '../recordTypes';
+import { uploadProgressed } from '../slices/queueSlice';
+import { selectCachedRecord } from '../slices/recordsSlice';
+
+const UPLOAD_TIMEOUT_MS = 180_000;
 
 function sendRecordEntry({ id, entityType, recordId, method, body }) {
   return async (dispatch, getState, { api }) => {
@@ -21,7 +26,39 @@ function sendRecordEntry({ id, entityType, recordId, method, body }) {
   };
 }
 
+function sendReceiptEntry({ id, entityType, recordId, file }) {
+  return async (dispatch, getState, { api, services }) => {
+    const token = api.getToken();
+    const data = await services.fileStorage.createFormData(file);
+    if (api.getToken() !== token) {
+      throw new ApiError({ code: 'session_changed' });
+    }
+
+    const setProgress = progress =>
+      dispatch(uploadProgressed({ entryId: id, progress }));
+    setProgress(0);
+    const receipt = await api
+      .request({
+        method: 'POST',
+        url: `${getRecordPath(entityType, recordId)}/receipt`,
+        data,
+        headers: {
+          'Idempotency-Key': id,
+          'Content-Type': 'multipart/form-data',
+        },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: event => setProgress(event.progress ?? 0),
+      })
+      .finally(() => setProgress(null));
+
+    const expense = selectCachedRecord(getState(), entityType, recordId);
+    return receipt && expense && { ...expense, ...receipt };
+  };
+}
+
 /** Sends `entry`, and returns the record as the server now has it, or null if it is gone. */
 export function sendEntry(entry) {
-  return sendRecordEntry(entry);
+  return entry.kind === 'receipt'
+    ? sendReceiptEntry(entry)
+    : sendRecordEntry(entry);
 }

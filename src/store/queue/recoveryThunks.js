@@ -29,15 +29,19 @@ export function discardEntry(entryId) {
   return changeUnsentEntry(entryId, dropEntry);
 }
 
-/** Saves the order of an entry refused with `price_changed` again, at the current prices. */
-export function acceptCurrentPrices({ recordId, body, error }) {
+export function applyCurrentPrices(lines, priceChanges) {
   const currentPrices = new Map(
-    error.priceChanges.map(change => [change.productId, change.currentPrice]),
+    priceChanges.map(change => [change.productId, change.currentPrice]),
   );
-  const lines = body.lines.map(line => ({
+  return lines.map(line => ({
     ...line,
     unitPrice: currentPrices.get(line.productId) ?? line.unitPrice,
   }));
+}
+
+/** Saves the order of an entry refused with `price_changed` again, at the current prices. */
+export function acceptCurrentPrices({ recordId, body, error }) {
+  const lines = applyCurrentPrices(body.lines, error.priceChanges);
   return saveRecord({
     entityType: 'order',
     id: recordId,

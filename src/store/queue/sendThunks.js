@@ -1,6 +1,7 @@
 import { isConnectionError, serializeError } from '../../api/errors';
 import { acknowledgeWrite, fetchRecord } from '../cache/recordThunks';
 import { refreshResource } from '../cache/refreshThunks';
+import { refreshUser } from '../session/sessionThunks';
 import { selectEntries, selectEntry } from '../slices/queueSlice';
 import { selectCanReachServer } from '../slices/syncSlice';
 import { findNextEntry, findRecordEntries, reviseEntry } from './entries';
@@ -34,6 +35,10 @@ function completeEntry(entry, record) {
     persistor.runAfterSave(() => deleteEntries(services, [entry]));
     const { id: entryId, entityType, recordId: id } = entry;
     dispatch(acknowledgeWrite({ entityType, id, record, entryId }));
+    if (entry.kind === 'receipt') {
+      // The upload raised the expense's version, which its response lacks.
+      dispatch(fetchRecord(entityType, id)).catch(() => {});
+    }
   };
 }
 
@@ -49,11 +54,13 @@ function supersedeEntry(entry, newerEntry) {
   };
 }
 
+/** Fetches what a refusal shows to be out of date, so that the user edits against current data. */
 function refreshAfterRefusal({ entityType, recordId, method }, error) {
   return dispatch => {
     if (error.status === 422) {
       dispatch(refreshResource('products'));
       dispatch(refreshResource('dealers'));
+      dispatch(refreshUser()).catch(() => {});
     } else if (method !== 'POST') {
       dispatch(fetchRecord(entityType, recordId)).catch(() => {});
     }

@@ -22,11 +22,12 @@ function buildLine({ productId, qty, unitPrice }, { productsById, previous }) {
 export const orderType = {
   path: '/orders',
   dashboardKey: 'orders',
+  dateField: 'createdAt',
   closedStatuses: ['delivered'],
   unsentFields: { approvedBy: null, approvedAt: null },
   canRead: () => true,
+  affectsBalance: order => Boolean(order.approvedAt),
   getAmount: order => order.subtotal,
-  getDate: order => order.createdAt,
   getSearchParts: order => [
     order.number,
     order.dealerName,

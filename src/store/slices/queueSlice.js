@@ -3,7 +3,12 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted, writeAcknowledged } from '../actions';
 
-const initialState = { userId: null, entries: [], nextPosition: 1 };
+const initialState = {
+  userId: null,
+  entries: [],
+  nextPosition: 1,
+  upload: null,
+};
 
 function setEntries(state, entries) {
   state.entries = entries.sort((a, b) => a.position - b.position);
@@ -25,6 +30,9 @@ const queueSlice = createSlice({
         ...ownEntries,
       ]);
     },
+    uploadProgressed(state, { payload: { entryId, progress } }) {
+      state.upload = { entryId, progress };
+    },
     entriesRemoved(state, { payload: entryIds }) {
       state.entries = state.entries.filter(({ id }) => !entryIds.includes(id));
     },
@@ -44,10 +52,16 @@ const queueSlice = createSlice({
   },
 });
 
-export const { entriesWritten, entriesRemoved } = queueSlice.actions;
+export const { entriesWritten, entriesRemoved, uploadProgressed } =
+  queueSlice.actions;
 export const queueReducer = queueSlice.reducer;
 
 export const selectEntries = state => state.queue.entries;
 export const selectNextPosition = state => state.queue.nextPosition;
 export const selectEntry = (state, entryId) =>
   selectEntries(state).find(entry => entry.id === entryId);
+
+/** Returns the progress from 0 to 1, or null if the entry is not being uploaded. */
+export function selectUploadProgress({ queue: { upload } }, entryId) {
+  return upload && upload.entryId === entryId ? upload.progress : null;
+}

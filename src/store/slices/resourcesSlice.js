@@ -1,5 +1,5 @@
 // Cached responses other than records. Each resource is a list of `{data, etag}` pages.
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted, writeAcknowledged } from '../actions';
 import { applyRecordChange } from '../cache/dashboardCounts';
@@ -18,6 +18,17 @@ const resourcesSlice = createSlice({
     resourceReceived(state, { payload: { name, pages } }) {
       state[name] = pages;
     },
+    balanceReceived(state, { payload: balance }) {
+      original(state).balances.forEach(({ data }, pageIndex) => {
+        const index = data.items.findIndex(
+          item => item.dealerId === balance.dealerId,
+        );
+        if (index !== -1) {
+          state.balances[pageIndex].data.items[index] = balance;
+          state.balances[pageIndex].etag = null;
+        }
+      });
+    },
   },
   extraReducers: builder => {
     builder
@@ -35,7 +46,7 @@ const resourcesSlice = createSlice({
   },
 });
 
-export const { resourceReceived } = resourcesSlice.actions;
+export const { resourceReceived, balanceReceived } = resourcesSlice.actions;
 export const resourcesReducer = resourcesSlice.reducer;
 
 export const selectResourcePages = (state, name) => state.resources[name];

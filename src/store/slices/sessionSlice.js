@@ -12,6 +12,7 @@ const sessionSlice = createSlice({
     user: null,
     signOutReason: null,
     isUpdateRequired: false,
+    pushToken: null,
     // `{user, entries}` of a disabled user who has unsent entries.
     lockedQueue: null,
   },
@@ -21,6 +22,9 @@ const sessionSlice = createSlice({
     },
     updateRequirementChanged(state, { payload: isUpdateRequired }) {
       state.isUpdateRequired = isUpdateRequired;
+    },
+    pushTokenRegistered(state, { payload: pushToken }) {
+      state.pushToken = pushToken;
     },
     lockedQueueChanged(state, { payload: lockedQueue }) {
       state.lockedQueue = lockedQueue;
@@ -39,17 +43,23 @@ const sessionSlice = createSlice({
         ...state,
         status: 'signedOut',
         user: null,
+        pushToken: null,
         signOutReason: reason,
       }));
   },
 });
 
-export const { profileReceived, updateRequirementChanged, lockedQueueChanged } =
-  sessionSlice.actions;
+export const {
+  profileReceived,
+  pushTokenRegistered,
+  updateRequirementChanged,
+  lockedQueueChanged,
+} = sessionSlice.actions;
 export const sessionReducer = sessionSlice.reducer;
 
 export const selectSession = state => state.session;
 export const selectUser = state => state.session.user;
+export const selectPushToken = state => state.session.pushToken;
 export const selectCompany = state =>
   selectUser(state)?.company ?? DEFAULT_COMPANY;
 export const selectPermissions = createSelector([selectUser], getPermissions);

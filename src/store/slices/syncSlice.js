@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted, writeAcknowledged } from '../actions';
+import { selectCacheOwner } from './sessionSlice';
 
 // The counters only grow. An open screen reloads when one that it follows changes.
 const syncSlice = createSlice({
@@ -74,6 +75,11 @@ export const selectRefreshError = (state, name) =>
 export function selectCanReachServer(state) {
   const { status, isUpdateRequired } = state.session;
   return status === 'signedIn' && !isUpdateRequired && selectIsOnline(state);
+}
+
+/** Returns a value that changes at each sign-in and reconnect, and is null without a server. */
+export function selectConnectedOwner(state) {
+  return selectCanReachServer(state) ? selectCacheOwner(state) : null;
 }
 
 /** Returns a number that grows whenever data built from `entityTypes` may have changed. */

@@ -1,5 +1,10 @@
+import { startLiveUpdates } from '../live/startLiveUpdates';
+import { startPush } from '../notifications/startPush';
 import { restoreSession } from '../session/sessionThunks';
-import { updateRequirementChanged } from '../slices/sessionSlice';
+import {
+  selectSession,
+  updateRequirementChanged,
+} from '../slices/sessionSlice';
 import { restoreSettings } from '../slices/settingsSlice';
 import { refreshWorkingSet } from './refreshWorkingSet';
 import { startCacheSaver } from './startCacheSaver';
@@ -16,6 +21,9 @@ export function startSync() {
       startCacheSaver(store, persistor),
       startWorkingSetRefresh(store),
       startQueueSender(store, 'record'),
+      startQueueSender(store, 'receipt'),
+      startLiveUpdates(store, { api, services }),
+      startPush(store, { api, services }),
     ];
     // Unreadable settings leave the defaults.
     dispatch(restoreSettings()).catch(() => {});
@@ -28,12 +36,20 @@ export function startSync() {
   };
 }
 
-/** Checks the connection and the app version again, retries the queue and refreshes the cache. */
+function checkAppVersion() {
+  return async (dispatch, getState, { api }) => {
+    await api.request({ url: '/auth/setup' });
+    dispatch(updateRequirementChanged(false));
+  };
+}
+
+/** Checks the connection again, retries the queue and refreshes the cache. Never rejects. */
 export function syncNow() {
   return (dispatch, getState, { services }) => {
     services.connectivity.refresh().catch(() => {});
-    dispatch(updateRequirementChanged(false));
-    return dispatch(refreshWorkingSet());
+    return selectSession(getState()).isUpdateRequired
+      ? dispatch(checkAppVersion()).catch(() => {})
+      : dispatch(refreshWorkingSet());
   };
 }
 

@@ -1,0 +1,5 @@
+import { NotificationsScreen } from './screens/NotificationsScreen';
+
+export const notificationRoutes = [
+  { name: 'Notifications', component: NotificationsScreen },
+];

@@ -1,0 +1,47 @@
+import { EmptyState, PagedList, Screen, TextButton } from '../../../components';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { NotificationCard } from '../components/NotificationCard';
+import { useNotifications } from '../hooks/useNotifications';
+
+function renderNotification({ item }) {
+  return <NotificationCard notification={item} />;
+}
+
+export function NotificationsScreen() {
+  const { isAdmin } = usePermissions();
+  const notifications = useNotifications();
+  const { items, unreadCount, markAllRead } = notifications;
+  const hasUnread = unreadCount > 0;
+
+  return (
+    <Screen
+      title="Notifications"
+      subtitle={hasUnread ? `${unreadCount} unread` : undefined}
+      actions={
+        hasUnread ? (
+          <TextButton label="Mark all read" onPress={markAllRead} />
+        ) : null
+      }
+      banner={<SyncBanner />}
+    >
+      <PagedList
+        {...getPagedListProps(notifications)}
+        items={items}
+        renderItem={renderNotification}
+        empty={
+          <EmptyState
+            icon="notifications-outline"
+            title="No notifications yet"
+            message={
+              isAdmin
+                ? "You'll hear here when something is submitted for approval."
+                : "You'll hear here when something you submitted is decided or moves on."
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+import { calculateSubtotal } from '../../../utils/money';
+import { applyCurrentPrices } from '../../../store/queue/recoveryThunks';
+
+/** The old and new prices of an order refused with `price_changed`, and its new total. */
+export function PriceChanges({ entry: { preview, error } }) {
+  const currentLines = applyCurrentPrices(preview.lines, error.priceChanges);
+  return (
+    <View style={styles.list}>
+      {error.priceChanges.map(change => (
+        <PriceRow
+          key={change.productId}
+          label={change.productName}
+          previousAmount={change.previousPrice}
+          currentAmount={change.currentPrice}
+        />
+      ))}
+      <PriceRow
+        label="Subtotal"
+        previousAmount={preview.subtotal}
+        currentAmount={calculateSubtotal(currentLines)}
+      />
+    </View>
+  );
+}
+
+function PriceRow({ label, previousAmount, currentAmount }) {
+  const { formatMoney } = useFormatters();
+  const previousText = formatMoney(previousAmount);
+  const currentText = formatMoney(currentAmount);
+  return (
+    <View
+      accessible
+      accessibilityLabel={`${label}: was ${previousText}, now ${currentText}`}
+      style={styles.row}
+    >
+      <AppText style={styles.label}>{label}</AppText>
+      <View style={styles.amounts}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.previous}
+        >
+          {previousText}
+        </AppText>
+        <Icon name="arrow-forward" size={14} color="textSecondary" />
+        <AppText variant="bodyStrong" isTabular>
+          {currentText}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexBasis: 100 },
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  previous: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card, CardFooter, ProgressBar, TextButton } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { spacing } from '../../../theme';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { useEntries, useUploadProgress } from '../hooks/useQueue';
+import { getWaitingText } from '../utils/entryText';
+import { EntryRow } from './EntryRow';
+
+export function WaitingEntryCard({ entry }) {
+  const formatters = useFormatters();
+  const entries = useEntries();
+  const isOnline = useIsOnline();
+  const progress = useUploadProgress(entry.id);
+  const { openRecord, confirmDiscard } = useEntryActions(entry);
+  // The server may already have an entry that has been attempted.
+  const canDiscard = entry.status === 'pending';
+
+  return (
+    <Card>
+      <EntryRow entry={entry} formatters={formatters} onPress={openRecord} />
+      {progress === null ? (
+        <CardFooter
+          text={getWaitingText(entry, entries, isOnline)}
+          right={
+            canDiscard ? (
+              <TextButton
+                label="Discard"
+                color="error"
+                onPress={confirmDiscard}
+                style={styles.discard}
+              />
+            ) : null
+          }
+        />
+      ) : (
+        <View style={styles.progress}>
+          <ProgressBar progress={progress} accessibilityLabel="Uploading" />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  discard: { marginVertical: -spacing.cardGap },
+  progress: { marginTop: spacing.md },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch } from 'react-redux';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  showErrorToast,
+  showSuccessToast,
+  useConfirm,
+} from '../../../components';
+import {
+  acceptCurrentPrices,
+  discardEntry,
+  retryEntry,
+} from '../../../store/queue/recoveryThunks';
+import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { getDiscardQuestion } from '../utils/entryText';
+import { useEntries } from './useQueue';
+
+function showError(error) {
+  showErrorToast(getErrorMessage(error));
+}
+
+export function useEntryActions(entry) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const entries = useEntries();
+  const { detailRoute, formRoute } = RECORD_TYPES[entry.entityType];
+  const params = { id: entry.recordId };
+
+  async function confirmDiscard() {
+    const isConfirmed = await confirm({
+      ...getDiscardQuestion(entry, entries),
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(discardEntry(entry.id)).catch(showError);
+    }
+  }
+
+  function acceptPrices() {
+    return dispatch(acceptCurrentPrices(entry)).then(
+      ({ isQueued }) =>
+        showSuccessToast(isQueued ? 'New prices accepted' : 'Order sent'),
+      showError,
+    );
+  }
+
+  return {
+    openRecord: () => navigation.push(detailRoute, params),
+    editRecord: () => navigation.push(formRoute, params),
+    retryEntry: () => dispatch(retryEntry(entry.id)).catch(showError),
+    confirmDiscard,
+    acceptPrices,
+  };
+}

@@ -1,0 +1,3 @@
+import { SyncScreen } from './screens/SyncScreen';
+
+export const syncRoutes = [{ name: 'Sync', component: SyncScreen }];

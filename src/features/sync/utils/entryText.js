@@ -1,0 +1,91 @@
+import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
+import { findDependency } from '../../../store/queue/entries';
+import { recordTypes } from '../../../store/recordTypes';
+import { getExpenseTitle } from '../../expenses/utils/expenseText';
+import { RECORD_TYPES } from '../../records/utils/recordTypes';
+
+function getActionLabel({ kind, entityType, method, preview }) {
+  const { noun } = RECORD_TYPES[entityType];
+  if (kind === 'receipt') {
+    return 'Receipt photo';
+  }
+  if (method === 'DELETE') {
+    return `Delete draft ${noun}`;
+  }
+  if (preview.number) {
+    return `Changes to ${preview.number}`;
+  }
+  return preview.status === 'draft' ? `Draft ${noun}` : `New ${noun}`;
+}
+
+/** Returns `{icon, title, actionLabel, amount}`. `amount` is null where it would mislead. */
+export function describeEntry(entry) {
+  const { kind, entityType, method, preview } = entry;
+  const isSave = kind === 'record' && method !== 'DELETE';
+  return {
+    icon: kind === 'receipt' ? 'image-outline' : RECORD_TYPES[entityType].icon,
+    title: preview.dealerName ?? getExpenseTitle(preview),
+    actionLabel: getActionLabel(entry),
+    amount: (isSave && recordTypes[entityType].getAmount(preview)) || null,
+  };
+}
+
+/** Says why the server refused `entry`, naming the product of a refused line. */
+export function getFailureText({ error, preview }) {
+  const fieldTexts = Object.entries(getFieldErrors(error)).map(
+    ([field, message]) => {
+      const lineIndex = /^lines\.(\d+)/.exec(field)?.[1];
+      const line = preview.lines?.[lineIndex];
+      return line ? `${line.productName}: ${message}` : message;
+    },
+  );
+  return fieldTexts.length > 0 ? fieldTexts.join('\n') : getErrorMessage(error);
+}
+
+/** Says what `entry`, which has not failed, is waiting for. */
+export function getWaitingText(entry, entries, isOnline) {
+  const dependency = findDependency(entries, entry);
+  if (dependency?.kind === 'receipt') {
+    return 'Follows the receipt photo';
+  }
+  if (dependency) {
+    const isSameRecord =
+      entry.kind === 'record' && dependency.recordId === entry.recordId;
+    const { noun } = RECORD_TYPES[dependency.entityType];
+    return isSameRecord ? 'Follows your earlier save' : `Follows its ${noun}`;
+  }
+  if (!isOnline) {
+    return "Sends when you're online";
+  }
+  if (entry.error) {
+    return 'No answer yet. Trying again';
+  }
+  return entry.status === 'sending' ? 'Sending…' : 'Next in line';
+}
+
+/** Returns the `title` and `message` that confirm discarding `entry`. */
+export function getDiscardQuestion(entry, entries) {
+  const { noun } = RECORD_TYPES[entry.entityType];
+  if (entry.kind === 'receipt') {
+    return {
+      title: 'Discard this photo?',
+      message: 'The expense stays, without this photo.',
+    };
+  }
+  if (entry.method !== 'POST') {
+    return {
+      title: 'Discard this change?',
+      message: `The ${noun} stays as the office has it.`,
+    };
+  }
+  const hasLinkedCollection = entries.some(
+    other => other.body?.orderId === entry.recordId,
+  );
+  const consequence = hasLinkedCollection
+    ? ' Payments linked to it are still sent, without the link.'
+    : '';
+  return {
+    title: `Discard this ${noun}?`,
+    message: `The office hasn't received it, so it will be gone for good.${consequence}`,
+  };
+}

@@ -1,0 +1,52 @@
+import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { describeEntry } from './entryText';
+
+const detailBuilders = {
+  order: (order, { formatMoney, formatQuantity }) => [
+    ...order.lines.map(
+      ({ productName, qty, unit, unitPrice }) =>
+        `${productName}: ${formatQuantity(qty)} ${unit} × ${formatMoney(unitPrice)}`,
+    ),
+    order.note,
+  ],
+  collection: (collection, { formatDate }) => [
+    `${PAYMENT_MODES[collection.mode].label} ${collection.reference}`.trim(),
+    `Collected on ${formatDate(collection.collectedOn)}`,
+    collection.orderNumber && `For ${collection.orderNumber}`,
+  ],
+  expense: (expense, { formatDate, formatQuantity }) => [
+    expense.spentOn && `Spent on ${formatDate(expense.spentOn)}`,
+    expense.vehicleRegistration,
+    expense.odometerKm !== null && `${formatQuantity(expense.odometerKm)} km`,
+    expense.description,
+  ],
+};
+
+/** Returns everything that the user entered in a queued save, one fact a line. */
+export function listEntryDetails(entry, formatters) {
+  const { kind, method, entityType, preview } = entry;
+  return kind === 'record' && method !== 'DELETE'
+    ? detailBuilders[entityType](preview, formatters).filter(Boolean)
+    : [];
+}
+
+function buildEntryText(entry, formatters) {
+  const { title, actionLabel, amount } = describeEntry(entry);
+  return [
+    `${actionLabel}: ${title}`,
+    ...listEntryDetails(entry, formatters),
+    amount && `Total ${formatters.formatMoney(amount)}`,
+    `Saved ${formatters.formatDateTime(entry.queuedAt)}`,
+    // The office must not enter it a second time unchecked.
+    entry.status === 'sending' && 'May already have reached the office',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+export function buildShareText(userName, entries, formatters) {
+  return [
+    `Unsent in Tillbook, from ${userName}`,
+    ...entries.map(entry => buildEntryText(entry, formatters)),
+  ].join('\n\n');
+}

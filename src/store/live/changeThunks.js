@@ -1,0 +1,77 @@
+// A change event names only a type and an ID, so the data is fetched.
+import { findAffectedDealerIds, refreshBalances } from '../cache/balanceThunks';
+import { selectItemsById } from '../cache/masterDataSelectors';
+import { fetchRecord } from '../cache/recordThunks';
+import { refreshResource } from '../cache/refreshThunks';
+import { recordTypes } from '../recordTypes';
+import { refreshUser } from '../session/sessionThunks';
+import { selectCachedRecord } from '../slices/recordsSlice';
+import { selectUser } from '../slices/sessionSlice';
+import { changesReported } from '../slices/syncSlice';
+import { refreshWorkingSet } from '../sync/refreshWorkingSet';
+
+// Beyond this, refreshing the working set costs less than a request per record.
+const MAX_SINGLE_REQUEST_COUNT = 20;
+
+function applyRecordChanges(entityType, ids) {
+  return async (dispatch, getState) => {
+    const getRecords = () =>
+      ids.map(id => selectCachedRecord(getState(), entityType, id));
+    const previousRecords = getRecords();
+    dispatch(refreshResource('dashboard'));
+    await Promise.all(ids.map(id => dispatch(fetchRecord(entityType, id))));
+
+    const records = [...previousRecords, ...getRecords()];
+    dispatch(refreshBalances(findAffectedDealerIds(entityType, records)));
+    // An approved expense moves the odometer of the user's vehicle.
+    const { vehicleId } = selectUser(getState());
+    if (vehicleId && records.some(record => record?.vehicleId === vehicleId)) {
+      await dispatch(refreshUser());
+    }
+  };
+}
+
+function applyDealerChanges(ids) {
+  return async (dispatch, getState) => {
+    const getRepIds = () => {
+      const dealers = selectItemsById(getState(), 'dealers');
+      return ids.map(id => dealers.get(id)?.repId).join();
+    };
+    const previousRepIds = getRepIds();
+    await dispatch(refreshResource('dealers'));
+    // A dealer's rep decides who sees its records and its balance.
+    const isReassigned = getRepIds() !== previousRepIds;
+    await dispatch(isReassigned ? refreshWorkingSet() : refreshBalances(ids));
+  };
+}
+
+function applyChangesOfType(entityType, ids) {
+  return async dispatch => {
+    if (entityType in recordTypes) {
+      await dispatch(applyRecordChanges(entityType, ids));
+    } else if (entityType === 'dealer') {
+      await dispatch(applyDealerChanges(ids));
+    } else if (entityType === 'product') {
+      await dispatch(refreshResource('products'));
+    } else if (entityType === 'vehicle') {
+      dispatch(refreshResource('vehicles'));
+      await dispatch(refreshUser());
+    }
+  };
+}
+
+/** Brings the cache and the open screens up to date with the changed `idsByType`. */
+export function applyChanges(idsByType) {
+  return async dispatch => {
+    if (Object.values(idsByType).flat().length > MAX_SINGLE_REQUEST_COUNT) {
+      await dispatch(refreshWorkingSet());
+      return;
+    }
+    dispatch(changesReported(Object.keys(idsByType)));
+    await Promise.all(
+      Object.entries(idsByType).map(([entityType, ids]) =>
+        dispatch(applyChangesOfType(entityType, ids)),
+      ),
+    );
+  };
+}

@@ -1,0 +1,32 @@
+// The running app and the background task share the IDs of the notifications
+// that this phone already knows, so that none gets a second banner.
+import { getNotificationText } from '../../utils/notificationText';
+import { readSection, writeSection } from '../cache/cacheStorage';
+import { getCacheOwner } from '../slices/sessionSlice';
+
+const SECTION_NAME = 'knownNotifications';
+
+export function showBanner(push, user, notification) {
+  const { id, entityType, entityId } = notification;
+  const { title, subject, detail } = getNotificationText(notification);
+  return push.showNotification({
+    id,
+    title,
+    body: `${subject}\n${detail}`,
+    data: { id, entityType, entityId, userId: user.id },
+  });
+}
+
+export async function readKnownIds({ storage }, user) {
+  const section = { name: SECTION_NAME, owner: getCacheOwner(user) };
+  return (await readSection(storage, section)) ?? [];
+}
+
+export function writeKnownIds({ storage, createId }, user, notifications) {
+  return writeSection(storage, {
+    name: SECTION_NAME,
+    owner: getCacheOwner(user),
+    writeId: createId(),
+    value: notifications.map(notification => notification.id),
+  });
+}

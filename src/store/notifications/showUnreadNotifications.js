@@ -1,0 +1,30 @@
+import { createApiClient } from '../../api/createApiClient';
+import { resources } from '../cache/resources';
+import { readSession } from '../session/sessionStorage';
+import { readKnownIds, showBanner, writeKnownIds } from './banners';
+
+const MAX_BANNER_COUNT = 5;
+
+/**
+ * Shows a banner for the newest unread notifications that this phone does not
+ * know yet. The system runs it while the app is closed, so it uses no store.
+ */
+export async function showUnreadNotifications(services) {
+  const session = await readSession(services);
+  if (!session) {
+    return;
+  }
+  const api = createApiClient(services);
+  api.setToken(session.token);
+  const { path, params } = resources.notifications;
+  const { items } = await api.request({ url: path, params });
+
+  const knownIds = await readKnownIds(services, session.user);
+  const newItems = items
+    .filter(item => !item.isRead && !knownIds.includes(item.id))
+    .slice(0, MAX_BANNER_COUNT);
+  for (const notification of newItems.reverse()) {
+    await showBanner(services.push, session.user, notification);
+  }
+  await writeKnownIds(services, session.user, items);
+}

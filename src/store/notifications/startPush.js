@@ -1,0 +1,46 @@
+// The app works without push, so every failure here is ignored.
+import {
+  pushTokenRegistered,
+  selectPushToken,
+  selectSession,
+  selectUser,
+} from '../slices/sessionSlice';
+import { selectConnectedOwner } from '../slices/syncSlice';
+import { watchState } from '../watchState';
+import { writeKnownIds } from './banners';
+import { selectNotificationPage } from './notificationThunks';
+
+/** Registers this installation for the signed-in user's banners. Returns a function that stops it. */
+export function startPush(store, { api, services }) {
+  const { push } = services;
+
+  async function registerToken() {
+    const pushToken = await push.register();
+    // The permission prompt can outlast the session.
+    if (selectConnectedOwner(store.getState())) {
+      const url = '/me/push-token';
+      await api.request({ method: 'PUT', url, data: { pushToken } });
+      store.dispatch(pushTokenRegistered(pushToken));
+    }
+  }
+
+  const unsubscribers = [
+    watchState(store, selectConnectedOwner, owner => {
+      if (owner && !selectPushToken(store.getState())) {
+        registerToken().catch(() => {});
+      }
+    }),
+    watchState(store, selectNotificationPage, page => {
+      if (page) {
+        const user = selectUser(store.getState());
+        writeKnownIds(services, user, page.items).catch(() => {});
+      }
+    }),
+    watchState(
+      store,
+      state => selectSession(state).status === 'signedOut',
+      isSignedOut => isSignedOut && push.unregister().catch(() => {}),
+    ),
+  ];
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+}
