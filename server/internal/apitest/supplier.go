@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"os"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -72,6 +73,42 @@ func (s *Supplier) CreateOrder(creator *Client, status api.OrderStatus, override
 		order = Decode[api.Order](MoveRecord(s.Superadmin, "/orders", order.ID, steps[index]), http.StatusOK)
 	}
 	return order
+}
+
+// BuildCollection returns today's cash collection of 5,000 from Dealer, with overrides applied.
+func (s *Supplier) BuildCollection(overrides ...Body) Body {
+	return mergeBodies(Body{"dealerId": s.Dealer.ID, "amount": 5000, "mode": "cash", "collectedOn": s.GetToday()}, overrides)
+}
+
+// CreateCollection creates BuildCollection(overrides...) as creator, and moves it to status.
+func (s *Supplier) CreateCollection(creator *Client, status api.CollectionStatus, overrides ...Body) api.Collection {
+	collection := Decode[api.Collection](creator.Post("/collections", s.BuildCollection(overrides...)), http.StatusCreated)
+	if collection.Status == status {
+		return collection
+	}
+	return Decode[api.Collection](MoveRecord(s.Superadmin, "/collections", collection.ID, string(status)), http.StatusOK)
+}
+
+// BuildExpense returns a submission of today's travel expense of 450, with overrides applied.
+func (s *Supplier) BuildExpense(overrides ...Body) Body {
+	return mergeBodies(Body{"category": "travel", "amount": 450, "spentOn": s.GetToday(), "shouldSubmit": true}, overrides)
+}
+
+// CreateExpense creates BuildExpense(overrides...) as creator, and moves it to status.
+func (s *Supplier) CreateExpense(creator *Client, status api.ExpenseStatus, overrides ...Body) api.Expense {
+	body := s.BuildExpense(overrides...)
+	body["shouldSubmit"] = status != api.ExpenseStatusDraft
+	expense := Decode[api.Expense](creator.Post("/expenses", body), http.StatusCreated)
+	if expense.Status == status {
+		return expense
+	}
+	return Decode[api.Expense](MoveRecord(s.Superadmin, "/expenses", expense.ID, string(status)), http.StatusOK)
+}
+
+// GetToday returns the clock's date in the company's time zone, Asia/Kolkata.
+func (s *Supplier) GetToday() string {
+	const utcOffset = 5*time.Hour + 30*time.Minute
+	return s.Clock.Now().UTC().Add(utcOffset).Format(time.DateOnly)
 }
 
 // MoveRecord requests a transition of the record id in the list at path, such as "/orders".

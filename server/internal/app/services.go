@@ -5,16 +5,20 @@ import (
 
 	"gorm.io/gorm"
 
+	"tillbook/server/internal/approvals"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/collections"
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/expenses"
 	"tillbook/server/internal/httpapi"
 	"tillbook/server/internal/jobs"
 	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/realtime"
+	"tillbook/server/internal/storage"
 	"tillbook/server/internal/users"
 	"tillbook/server/internal/vehicles"
 	"tillbook/server/internal/workflow"
@@ -48,6 +52,9 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 	notificationService := notifications.NewService(db, now, recordDefinitions)
 	recordDependencies := workflow.Dependencies{DB: db, Now: now, Observers: []workflow.Observer{recordObserver{a.hub}}}
 
+	orderService := orders.NewService(recordDependencies)
+	collectionService := collections.NewService(recordDependencies)
+	expenseService := expenses.NewService(recordDependencies, storage.NewBucket(cfg.S3))
 	return httpapi.Services{
 		DB:   db,
 		Auth: authService,
@@ -62,7 +69,10 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 		Vehicles:      vehicleService,
 		Notifications: notificationService,
 		Sockets:       realtime.NewServer(a.hub, authService, notificationService),
-		Orders:        orders.NewService(recordDependencies),
+		Orders:        orderService,
+		Collections:   collectionService,
+		Expenses:      expenseService,
+		Approvals:     &approvals.Service{DB: db, Orders: orderService, Collections: collectionService, Expenses: expenseService},
 		Dashboard:     dashboard.NewService(db),
 	}, nil
 }

@@ -8,6 +8,8 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/collections"
+	"tillbook/server/internal/expenses"
 	"tillbook/server/internal/orders"
 )
 
@@ -22,7 +24,14 @@ func NewService(db *gorm.DB) *Service {
 }
 
 // Get returns the count and the amount of principal's open records, by status.
-func (s *Service) Get(ctx context.Context, principal auth.Principal) (api.Dashboard, error) {
-	orderCounts, err := orders.Definition.CountOpenRecords(s.db.WithContext(ctx), principal)
-	return api.Dashboard{Orders: orderCounts}, err
+func (s *Service) Get(ctx context.Context, principal auth.Principal) (dashboard api.Dashboard, err error) {
+	db := s.db.WithContext(ctx)
+	if dashboard.Orders, err = orders.Definition.CountOpenRecords(db, principal); err != nil {
+		return dashboard, err
+	}
+	if dashboard.Collections, err = collections.Definition.CountOpenRecords(db, principal); err != nil {
+		return dashboard, err
+	}
+	dashboard.Expenses, err = expenses.Definition.CountOpenRecords(db, principal)
+	return dashboard, err
 }

@@ -1,10 +1,8 @@
 package database
 
 import (
-	"database/sql/driver"
-	"strings"
-
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
@@ -15,14 +13,12 @@ func MatchIDs(column string, ids []uuid.UUID) clause.Expr {
 	if len(ids) == 1 {
 		return gorm.Expr(column+" = ?", ids[0])
 	}
-	return gorm.Expr(column+" = ANY (?)", idArray(ids))
-}
-
-// idArray is bound as one array parameter, where GORM would expand a slice.
-type idArray []uuid.UUID
-
-func (a idArray) Value() (driver.Value, error) {
-	return "{" + strings.Join(uuid.UUIDs(a).Strings(), ",") + "}", nil
+	// GORM would expand a slice into one parameter per element.
+	array := pgtype.Array[pgtype.UUID]{Dims: []pgtype.ArrayDimension{{Length: int32(len(ids)), LowerBound: 1}}, Valid: true}
+	for _, id := range ids {
+		array.Elements = append(array.Elements, pgtype.UUID{Bytes: id, Valid: true})
+	}
+	return gorm.Expr(column+" = ANY (?)", array)
 }
 
 // ScanRows runs query, and for each row scans it into targets and calls handleRow.

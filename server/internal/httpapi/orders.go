@@ -47,3 +47,8 @@ func (h *handlers) TransitionOrder(ctx context.Context, request TransitionOrderR
 	}
 	return TransitionOrder200JSONResponse{OrderJSONResponse(*order)}, err
 }
+
+func (h *handlers) GetProductionTotals(ctx context.Context, _ GetProductionTotalsRequestObject) (GetProductionTotalsResponseObject, error) {
+	totals, err := h.Orders.GetProductionTotals(ctx, getPrincipal(ctx))
+	return GetProductionTotals200JSONResponse(totals), err
+}

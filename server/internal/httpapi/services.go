@@ -3,9 +3,12 @@ package httpapi
 import (
 	"gorm.io/gorm"
 
+	"tillbook/server/internal/approvals"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/collections"
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
+	"tillbook/server/internal/expenses"
 	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
@@ -25,6 +28,9 @@ type Services struct {
 	Notifications *notifications.Service
 	Sockets       *realtime.Server
 	Orders        *orders.Service
+	Collections   *collections.Service
+	Expenses      *expenses.Service
+	Approvals     *approvals.Service
 	Dashboard     *dashboard.Service
 }
 

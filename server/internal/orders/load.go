@@ -68,6 +68,7 @@ func (o *order) buildResponse(lines []api.OrderLine, canSeeAmounts bool) api.Ord
 		Version:         o.Version,
 		StatusEvents:    o.StatusEvents,
 		AllowedActions:  o.AllowedActions,
+		ApprovalHints:   o.ApprovalHints,
 	}
 	if lines == nil {
 		response.Lines = []api.OrderLine{}

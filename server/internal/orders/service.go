@@ -18,9 +18,14 @@ func NewService(dependencies workflow.Dependencies) *Service {
 	return &Service{workflow.Service[api.OrderInput, api.Order]{Dependencies: dependencies, Definition: Definition, Store: store{}}}
 }
 
-// List returns one page of the orders that principal may see, newest first.
+// List returns one page of the orders that principal may see.
 func (s *Service) List(ctx context.Context, principal auth.Principal, params api.ListOrdersParams) (api.OrderPage, error) {
-	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params), workflow.Paging{Limit: params.Limit, Cursor: params.Cursor})
+	paging := workflow.Paging{
+		Limit:         params.Limit,
+		Cursor:        params.Cursor,
+		IsOldestFirst: workflow.GetValue(params.Sort) == api.ListOrdersParamsSortOldest,
+	}
+	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params), paging)
 	return api.OrderPage{Items: items, NextCursor: nextCursor}, err
 }
 

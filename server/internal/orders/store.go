@@ -46,6 +46,11 @@ func (store) Save(write *workflow.Write, input api.OrderInput) error {
 	if err != nil {
 		return err
 	}
+	if write.IsDealerChanged() {
+		if err := requireNoCollections(write); err != nil {
+			return err
+		}
+	}
 	if err := write.SaveRow(row); err != nil {
 		return fmt.Errorf("save order: %w", err)
 	}
@@ -60,7 +65,7 @@ func (store) Save(write *workflow.Write, input api.OrderInput) error {
 	return write.Tx.Create(lines).Error
 }
 
-func (store) ValidateSubmission(write *workflow.Write) error {
+func (store) PrepareSubmission(write *workflow.Write) error {
 	var lines []api.OrderLineInput
 	err := write.Tx.Model(&orderLine{}).Where("order_id = ?", write.Record.ID).Order("position").Find(&lines).Error
 	if err != nil {
@@ -68,6 +73,18 @@ func (store) ValidateSubmission(write *workflow.Write) error {
 	}
 	_, _, err = buildOrder(write, api.OrderInput{DealerID: *write.Record.DealerID, Lines: &lines})
 	return err
+}
+
+// requireNoCollections keeps a collection and its linked order with one dealer.
+func requireNoCollections(write *workflow.Write) error {
+	var collectionCount int64
+	if err := write.Tx.Table("collections").Where("order_id = ?", write.Record.ID).Count(&collectionCount).Error; err != nil {
+		return fmt.Errorf("count linked collections: %w", err)
+	}
+	if collectionCount > 0 {
+		return apperror.InvalidField("dealerId", apperror.FieldNotAllowed, "dealerId can't change once a collection is linked to the order")
+	}
+	return nil
 }
 
 // buildOrder validates input, and returns the rows that store it.

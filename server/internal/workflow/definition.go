@@ -6,6 +6,7 @@ package workflow
 import (
 	"slices"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tillbook/server/api"
@@ -29,7 +30,7 @@ type Transition struct {
 	From, To Status
 	Action   api.Action
 	// Effect, if set, runs in the transition's transaction.
-	Effect func(tx *gorm.DB, record *Record) error
+	Effect func(write *Write) error
 }
 
 // Definition declares the rules of one record type.
@@ -52,6 +53,8 @@ type Definition struct {
 	Visibility map[api.Role]Scope
 	// CanCreate also governs editing and submitting.
 	CanCreate func(principal auth.Principal) bool
+	// LoadApprovalHints returns what an admin needs to decide the pending records ids.
+	LoadApprovalHints func(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]api.ApprovalHints, error)
 }
 
 // GetPendingStatus returns the status in which a record awaits a decision.

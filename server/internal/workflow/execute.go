@@ -50,6 +50,9 @@ func (s *Service[Input, Output]) execute(ctx context.Context, caller Caller, op 
 	for _, observer := range s.Observers {
 		observer.PublishChange(ctx, write.describeChange())
 	}
+	for _, effect := range write.afterCommit {
+		effect(ctx)
+	}
 	if write.Record == nil {
 		return nil, nil
 	}

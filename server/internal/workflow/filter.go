@@ -28,7 +28,7 @@ type Filter struct {
 func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter Filter) *gorm.DB {
 	query := d.QueryVisible(db, principal)
 	if search.Normalize(filter.SearchQuery) != "" {
-		query = query.Where(d.qualifyColumn("search_text")+" LIKE ?", search.BuildPattern(filter.SearchQuery))
+		query = query.Where(d.matchSearch(principal, filter))
 	}
 	if len(filter.Statuses) > 0 {
 		query = query.Where(d.qualifyColumn("status")+" IN ?", filter.Statuses)
@@ -51,11 +51,28 @@ func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter
 	return query
 }
 
+// matchSearch has two equivalent forms. Only LIKE can use the trigram index, which covers the whole
+// table, so reading it costs more than scanning the records of one user or one dealer.
+func (d *Definition) matchSearch(principal auth.Principal, filter Filter) clause.Expr {
+	column := d.qualifyColumn("search_text")
+	if d.Visibility[principal.Role].Extent == ExtentAll && filter.DealerID == nil && filter.CreatedBy == nil {
+		return gorm.Expr(column+" LIKE ?", search.BuildPattern(filter.SearchQuery))
+	}
+	return gorm.Expr("strpos("+column+", ?) > 0", search.Normalize(filter.SearchQuery))
+}
+
 func (d *Definition) compareDate(operator string, date time.Time, location *time.Location) clause.Expr {
 	if d.DateColumn != "" {
 		return gorm.Expr(d.qualifyColumn(d.DateColumn)+" "+operator+" ?", date.Format(time.DateOnly))
 	}
 	return gorm.Expr(d.qualifyColumn("created_at")+" "+operator+" ?", GetStartOfDay(date, location))
+}
+
+// RequireEqual adds the condition that column equals value, unless value is nil.
+func RequireEqual[T any](filter *Filter, column string, value *T) {
+	if value != nil {
+		filter.Conditions = append(filter.Conditions, gorm.Expr(column+" = ?", *value))
+	}
 }
 
 // ConvertStatuses converts the status parameter of a list.

@@ -13,7 +13,7 @@ import (
 )
 
 // LoadRows reads the records among ids that principal may see, in the order of ids, with their
-// display names, status events and allowed actions. columns selects the other fields of R.
+// display names, status events, allowed actions and approval hints. columns selects the other fields of R.
 func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID, columns string) ([]R, error) {
 	columns += ", " + definition.listColumns() + ", creators.name AS created_by_name"
 	tables := definition.Table + " JOIN users creators ON creators.id = created_by"
@@ -42,7 +42,28 @@ func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Princip
 	if err := definition.loadStatusEvents(db, principal, ids, recordsByID); err != nil {
 		return nil, fmt.Errorf("load %s: %w", definition.getEventTable(), err)
 	}
+	if err := definition.loadApprovalHints(db, principal, recordsByID); err != nil {
+		return nil, fmt.Errorf("load the approval hints of %s: %w", definition.Table, err)
+	}
 	return rows, nil
+}
+
+// loadApprovalHints gives an admin the hints of the pending records.
+func (d *Definition) loadApprovalHints(db *gorm.DB, principal auth.Principal, recordsByID map[uuid.UUID]*Record) error {
+	var pendingIDs []uuid.UUID
+	for id, record := range recordsByID {
+		if principal.IsAdmin() && record.Status == d.GetPendingStatus() {
+			pendingIDs = append(pendingIDs, id)
+		}
+	}
+	if len(pendingIDs) == 0 {
+		return nil
+	}
+	hintsByID, err := d.LoadApprovalHints(db, pendingIDs)
+	for _, id := range pendingIDs {
+		recordsByID[id].ApprovalHints = new(hintsByID[id])
+	}
+	return err
 }
 
 func sortRows[R Row](rows []R, ids []uuid.UUID) {

@@ -26,10 +26,11 @@ type Record struct {
 	UpdatedAt   time.Time `gorm:"autoUpdateTime:false"`
 
 	// LoadRows fills the remaining fields.
-	CreatedByName  string            `gorm:"->"`
-	DealerName     string            `gorm:"->"`
-	StatusEvents   []api.StatusEvent `gorm:"-"`
-	AllowedActions []api.Action      `gorm:"-"`
+	CreatedByName  string             `gorm:"->"`
+	DealerName     string             `gorm:"->"`
+	StatusEvents   []api.StatusEvent  `gorm:"-"`
+	AllowedActions []api.Action       `gorm:"-"`
+	ApprovalHints  *api.ApprovalHints `gorm:"-"`
 }
 
 // Row is a pointer to a struct that embeds Record.

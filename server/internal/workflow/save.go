@@ -65,9 +65,33 @@ func (s *Service[Input, Output]) Delete(ctx context.Context, caller Caller, id u
 		if write.previous, err = s.lockForAction(write, id, api.ActionDelete); err != nil {
 			return err
 		}
+		if s.BeforeDelete != nil {
+			if err := s.BeforeDelete(write, id); err != nil {
+				return err
+			}
+		}
 		return write.Tx.Exec("DELETE FROM "+s.Definition.Table+" WHERE id = ?", id).Error
 	}})
 	return err
+}
+
+// Amend lets a record's creator change it in any status, and raises its version.
+// request identifies the change among those with the same idempotency key.
+func (s *Service[Input, Output]) Amend(ctx context.Context, caller Caller, id uuid.UUID, request any, apply func(*Write) error) (*Output, error) {
+	return s.execute(ctx, caller, operation{id, []any{"amend", id, request}, func(write *Write) error {
+		record, err := s.Definition.LockRecord(write.Tx, write.Principal, id)
+		if err != nil {
+			return err
+		}
+		if record.CreatedBy != write.Principal.UserID {
+			return apperror.Forbidden(fmt.Sprintf("only its creator may change this %s", s.Definition.EntityType))
+		}
+		write.beginChange(record)
+		if err := apply(write); err != nil {
+			return err
+		}
+		return write.saveRecord()
+	}})
 }
 
 func (s *Service[Input, Output]) saveContent(write *Write, input Input) error {

@@ -17,8 +17,8 @@ type Store[Input, Output any] interface {
 	GetOptions(input Input) SaveOptions
 	// Save validates input and stores it through write.SaveRow.
 	Save(write *Write, input Input) error
-	// ValidateSubmission applies the rules of a submission to the stored content of write.Record.
-	ValidateSubmission(write *Write) error
+	// PrepareSubmission applies the rules of a submission to the stored content of write.Record, and may complete it.
+	PrepareSubmission(write *Write) error
 	// Load returns the records among ids that principal may see, in the order of ids.
 	Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]Output, error)
 }
@@ -35,6 +35,8 @@ type Service[Input, Output any] struct {
 	Dependencies
 	Definition *Definition
 	Store      Store[Input, Output]
+	// BeforeDelete, if set, runs in the transaction that deletes the record id.
+	BeforeDelete func(write *Write, id uuid.UUID) error
 }
 
 // Get returns one record that principal may see.
@@ -46,15 +48,23 @@ func (s *Service[Input, Output]) Get(ctx context.Context, principal auth.Princip
 	return GetValue(record), err
 }
 
-// ListPage returns one page of the records that match filter, newest first, and the cursor of the next page.
+// ListPage returns one page of the records that match filter, and the cursor of the next page.
 func (s *Service[Input, Output]) ListPage(ctx context.Context, principal auth.Principal, filter Filter, paging Paging) ([]Output, *string, error) {
 	db := s.DB.WithContext(ctx)
 	ids, nextCursor, err := s.Definition.findPage(db, principal, filter, paging)
-	if err != nil || len(ids) == 0 {
-		return []Output{}, nil, err
+	if err != nil {
+		return nil, nil, err
 	}
-	records, err := s.Store.Load(db, principal, ids)
+	records, err := s.Load(db, principal, ids)
 	return records, nextCursor, err
+}
+
+// Load returns the records among ids that principal may see, in the order of ids.
+func (s *Service[Input, Output]) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]Output, error) {
+	if len(ids) == 0 {
+		return []Output{}, nil
+	}
+	return s.Store.Load(db, principal, ids)
 }
 
 // find returns nil if the record doesn't exist or principal may not see it.

@@ -36,7 +36,7 @@ func (s *Service[Input, Output]) Transition(ctx context.Context, caller Caller, 
 		write.beginChange(record)
 		write.applyTransition(transition, note)
 		if write.IsSubmitting() {
-			if err := s.Store.ValidateSubmission(write); err != nil {
+			if err := s.Store.PrepareSubmission(write); err != nil {
 				return err
 			}
 		}
@@ -44,16 +44,18 @@ func (s *Service[Input, Output]) Transition(ctx context.Context, caller Caller, 
 	}})
 }
 
-// parseNote returns the note of the status event that action causes.
+// parseNote returns the note of the status event that action causes:
+// the reason of a rejection, or the optional remark on a stage change.
 func parseNote(action api.Action, request api.TransitionRequest) (string, error) {
-	if action != api.ActionReject {
+	isRejection := action == api.ActionReject
+	if !isRejection && action != api.ActionAdvance {
 		return "", nil
 	}
 	reason := strings.TrimSpace(GetValue(request.Reason))
 	switch length := utf8.RuneCountInString(reason); {
-	case length == 0:
+	case isRejection && length == 0:
 		return "", apperror.InvalidField("reason", apperror.FieldRequired, "reason is required for a rejection")
-	case length < minReasonLength:
+	case isRejection && length < minReasonLength:
 		return "", apperror.InvalidField("reason", apperror.FieldTooShort, fmt.Sprintf("reason must have at least %d characters", minReasonLength))
 	case length > maxReasonLength:
 		return "", apperror.InvalidField("reason", apperror.FieldTooLong, fmt.Sprintf("reason must have at most %d characters", maxReasonLength))

@@ -1,6 +1,7 @@
 package workflow
 
 import (
+	"context"
 	"fmt"
 	"time"
 
@@ -22,9 +23,10 @@ type Write struct {
 
 	definition *Definition
 	// previous is the state before the change, and nil for a new record.
-	previous   *Record
-	transition *Transition
-	note       string
+	previous    *Record
+	transition  *Transition
+	note        string
+	afterCommit []func(ctx context.Context)
 }
 
 // IsNew reports whether the write creates its record.
@@ -40,6 +42,16 @@ func (w *Write) IsSubmitting() bool {
 // GetToday returns the current calendar date in the company's time zone.
 func (w *Write) GetToday() time.Time {
 	return GetCalendarDate(w.Now, w.Principal.Company.Location)
+}
+
+// IsDealerChanged reports whether the write gives an existing record another dealer.
+func (w *Write) IsDealerChanged() bool {
+	return !w.IsNew() && !isSameID(w.previous.DealerID, w.Record.DealerID)
+}
+
+// RunAfterCommit defers an effect outside the database until the write is committed.
+func (w *Write) RunAfterCommit(effect func(ctx context.Context)) {
+	w.afterCommit = append(w.afterCommit, effect)
 }
 
 // SaveRow copies w.Record into row, then inserts or updates row.
@@ -107,7 +119,7 @@ func (w *Write) finishTransition(observers []Observer) error {
 		return fmt.Errorf("insert status event: %w", err)
 	}
 	if w.transition.Effect != nil {
-		if err := w.transition.Effect(w.Tx, w.Record); err != nil {
+		if err := w.transition.Effect(w); err != nil {
 			return err
 		}
 	}
