@@ -19,5 +19,7 @@ export function buildDefaultRoutes(user) {
     'GET /orders': buildPage(),
     'GET /collections': buildPage(),
     'GET /expenses': buildPage(),
+    'GET /approvals': buildPage(),
+    'GET /production/totals': { items: [] },
   };
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useApprovalCounts } from '../features/approvals/hooks/useApprovalCounts';
 import { usePushEvents } from '../features/notifications/hooks/usePushEvents';
 import { useSession } from '../hooks/useSession';
 import { TabBar } from './TabBar';
@@ -8,6 +9,7 @@ const Tabs = createBottomTabNavigator();
 
 export function TabNavigator() {
   const { user } = useSession();
+  const badgeCounts = { Approvals: useApprovalCounts().counts.all };
   usePushEvents();
   return (
     <Tabs.Navigator
@@ -20,7 +22,7 @@ export function TabNavigator() {
             key={name}
             name={name}
             component={component}
-            options={{ title, iconName: icon }}
+            options={{ title, iconName: icon, tabBarBadge: badgeCounts[name] }}
           />
         ),
       )}

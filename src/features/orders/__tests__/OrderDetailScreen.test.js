@@ -90,7 +90,7 @@ test('a rejected order is edited and resubmitted', async () => {
   await fillField('Quantity of Zinc sulphate', '4');
   await press('Resubmit order');
 
-  await screen.findByText('Next: Approved');
+  await screen.findByText('Awaiting approval');
   expect(api.getRequests('PUT /orders/:id')[0].body).toMatchObject({
     lines: [{ qty: 4 }],
     shouldSubmit: true,

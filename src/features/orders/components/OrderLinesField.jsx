@@ -1,39 +1,56 @@
-import { useFieldArray, useFormState } from 'react-hook-form';
+import { useState } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  Banner,
   Button,
   FieldAnchor,
   FieldError,
-  SectionHeader,
 } from '../../../components';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme';
 import { useOpenModal } from '../../records/hooks/useModalResult';
 import { createLine, MAX_LINE_COUNT, validateLines } from '../utils/orderForm';
+import { ItemsHeader } from './ItemsHeader';
 import { OrderLineField } from './OrderLineField';
 
 const LINES_RULES = { validate: validateLines };
 
-export function OrderLinesField() {
+/** `initialNotice` says how the lines differ from the order that they repeat. */
+export function OrderLinesField({ canRepeat, initialNotice = '' }) {
+  const [notice, setNotice] = useState(initialNotice);
+  const dealerId = useWatch({ name: 'dealerId' });
   const { canEditPrice } = usePermissions();
   const { fields, append, remove } = useFieldArray({
     name: 'lines',
     rules: LINES_RULES,
   });
+  const addedIds = fields.map(line => line.productId);
+
+  function addLines(lines) {
+    const newLines = lines.filter(line => !addedIds.includes(line.productId));
+    append(newLines, { shouldFocus: false });
+  }
+
   const openProductPicker = useOpenModal('ProductPicker', products =>
-    append(
-      products.map(product => createLine(product)),
-      { shouldFocus: false },
-    ),
+    addLines(products.map(product => createLine(product))),
   );
+
+  function addRepeatedLines(repetition) {
+    addLines(repetition.lines);
+    setNotice(repetition.notice);
+  }
 
   return (
     <View style={styles.lines}>
-      <SectionHeader
-        title={fields.length > 0 ? `Items (${fields.length})` : 'Items'}
+      <ItemsHeader
+        lineCount={fields.length}
+        dealerId={dealerId}
+        onRepeat={canRepeat ? addRepeatedLines : undefined}
       />
+      {notice !== '' && <Banner tone="info" message={notice} />}
       {fields.map((line, index) => (
         <OrderLineField
           key={line.id}
@@ -49,9 +66,7 @@ export function OrderLinesField() {
           label="Add products"
           icon="add"
           variant="dashed"
-          onPress={() =>
-            openProductPicker({ addedIds: fields.map(line => line.productId) })
-          }
+          onPress={() => openProductPicker({ addedIds, dealerId })}
         />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center">

@@ -1,27 +1,45 @@
+import Big from 'big.js';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components';
+import { AppText, IconLabel } from '../../../components';
+import { useBalance } from '../../../hooks/useBalances';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { getSubtotal } from '../utils/orderForm';
 
+/** The live subtotal, with a warning when it exceeds the dealer's available credit. */
 export function OrderSubtotal({ control }) {
   const { formatMoney } = useFormatters();
   const subtotal = useWatch({ control, name: 'lines', compute: getSubtotal });
+  const dealerId = useWatch({ control, name: 'dealerId' });
+  const availableCredit = useBalance(dealerId)?.availableCredit;
   const subtotalText = formatMoney(subtotal);
+  const excess =
+    subtotal > 0 && availableCredit != null
+      ? new Big(subtotal).minus(availableCredit).toNumber()
+      : 0;
 
   return (
-    <View
-      accessible
-      accessibilityLabel={`Subtotal ${subtotalText}`}
-      style={styles.row}
-    >
-      <AppText color="textSecondary">Subtotal</AppText>
-      <AppText variant="amount" isTabular>
-        {subtotalText}
-      </AppText>
-    </View>
+    <>
+      {excess > 0 && (
+        <IconLabel
+          icon="warning-outline"
+          color="warning"
+          text={`${formatMoney(excess, { shouldOmitZeroFraction: true })} over the credit limit. You can still submit.`}
+        />
+      )}
+      <View
+        accessible
+        accessibilityLabel={`Subtotal ${subtotalText}`}
+        style={styles.row}
+      >
+        <AppText color="textSecondary">Subtotal</AppText>
+        <AppText variant="amount" isTabular>
+          {subtotalText}
+        </AppText>
+      </View>
+    </>
   );
 }
 

@@ -11,7 +11,7 @@ import {
 } from '../utils/orderForm';
 
 /** Returns the order's `recordForm`, and the props of its `PriceChangeSheet`. */
-export function useOrderForm({ record, draft, dealerId }) {
+export function useOrderForm({ record, draft, dealerId, initialLines = [] }) {
   const { user } = useSession();
   const priceSheet = useDisclosure();
   const [priceChanges, setPriceChanges] = useState([]);
@@ -22,7 +22,11 @@ export function useOrderForm({ record, draft, dealerId }) {
     draft,
     defaultValues: record
       ? getFormValues(record)
-      : { dealerId: user.dealerId ?? dealerId ?? null, lines: [], note: '' },
+      : {
+          dealerId: user.dealerId ?? dealerId ?? null,
+          lines: initialLines,
+          note: '',
+        },
     buildInput: buildOrderInput,
     onRefusal: error => {
       if (error.code !== 'price_changed') {

@@ -9,19 +9,19 @@ import {
   Tag,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useProducts } from '../../../hooks/useMasterData';
 import { Checkmark } from '../../records/components/Checkmark';
 import { PickerScreen } from '../../records/components/PickerScreen';
 import { useCloseModal } from '../../records/hooks/useModalResult';
+import { useProductOptions } from '../hooks/useProductOptions';
 import { MAX_LINE_COUNT } from '../utils/orderForm';
 
 /** Returns the chosen products, in the order chosen, to the form that opened it. */
 export function ProductPickerScreen({ route }) {
-  const { addedIds } = route.params;
+  const { addedIds, dealerId } = route.params;
   const closeModal = useCloseModal();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState([]);
-  const products = useProducts({ q: searchText });
+  const products = useProductOptions({ dealerId, searchText });
 
   function isSelected(product) {
     return selection.some(({ id }) => id === product.id);
@@ -49,6 +49,7 @@ export function ProductPickerScreen({ route }) {
       renderItem={({ item }) => (
         <ProductOption
           product={item}
+          isUsual={products.usualIds.includes(item.id)}
           isAdded={addedIds.includes(item.id)}
           isSelected={isSelected(item)}
           onToggle={toggleProduct}
@@ -79,23 +80,24 @@ function getAddLabel(productCount) {
   return productCount === 1 ? 'Add 1 product' : `Add ${productCount} products`;
 }
 
-function ProductOption({ product, isAdded, isSelected, onToggle }) {
+function ProductOption({ product, isUsual, isAdded, isSelected, onToggle }) {
   const { formatMoney } = useFormatters();
   const priceText = `${formatMoney(product.unitPrice)} per ${product.unit}`;
+  const subtitle = isUsual ? `${priceText} · Usual` : priceText;
 
   return (
     <Card
       accessibilityRole="checkbox"
-      accessibilityLabel={`${product.name}, ${priceText}`}
+      accessibilityLabel={`${product.name}, ${subtitle}`}
       aria-checked={isSelected || isAdded}
       disabled={isAdded}
       isSelected={isSelected}
       onPress={() => onToggle(product)}
     >
       <CardRow
-        icon="cube-outline"
+        icon={isUsual ? 'star-outline' : 'cube-outline'}
         title={product.name}
-        subtitle={priceText}
+        subtitle={subtitle}
         trailing={
           isAdded ? (
             <Tag label="In order" tone="neutral" />

@@ -107,6 +107,9 @@ export function validateLines(lines, values) {
   if (values.shouldSubmit && lines.length === 0) {
     return 'Add at least one product.';
   }
+  if (lines.length > MAX_LINE_COUNT) {
+    return `An order holds up to ${MAX_LINE_COUNT} products. Remove ${lines.length - MAX_LINE_COUNT}.`;
+  }
   return (
     getSubtotal(lines) <= MAX_SUBTOTAL ||
     'The subtotal is too large. Split this into smaller orders.'

@@ -9,14 +9,18 @@ import {
 import { useDashboard } from '../../../hooks/useDashboard';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ProductionCard } from '../components/ProductionCard';
+import { ProductionTotalsCard } from '../components/ProductionTotalsCard';
 import { StageTabs } from '../components/StageTabs';
-import { STAGES } from '../utils/stages';
+import { useProductionTotals } from '../hooks/useProductionTotals';
+import { STAGES, UNPRODUCED_STAGES } from '../utils/stages';
 
 export function ProductionBoardScreen({ navigation, route }) {
   const stage = route.params?.stage ?? 'approved';
   const list = useRecordList('order', { status: [stage], sort: 'oldest' });
   const { dashboard, refresh: refreshCounts } = useDashboard();
+  const totals = useProductionTotals();
 
   const stageCounts = (dashboard?.orders ?? []).filter(
     ({ status }) => status in STAGES,
@@ -26,6 +30,7 @@ export function ProductionBoardScreen({ navigation, route }) {
   return (
     <Screen
       title="Production"
+      banner={<SyncBanner />}
       subtitle={
         dashboard && `${openCount} open ${openCount === 1 ? 'order' : 'orders'}`
       }
@@ -51,7 +56,15 @@ export function ProductionBoardScreen({ navigation, route }) {
       <PagedList
         key={stage}
         {...getPagedListProps(list)}
-        onRefresh={() => Promise.all([list.refresh(), refreshCounts()])}
+        onRefresh={() =>
+          Promise.all([list.refresh(), refreshCounts(), totals.refresh()])
+        }
+        header={
+          UNPRODUCED_STAGES.includes(stage) &&
+          list.records.length > 0 && (
+            <ProductionTotalsCard totals={totals.items} />
+          )
+        }
         items={list.records}
         renderItem={({ item }) => <ProductionCard order={item} />}
         empty={

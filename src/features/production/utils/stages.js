@@ -25,3 +25,6 @@ export const STAGES = {
     tone: 'info',
   },
 };
+
+/** The stages whose quantities are still to produce. */
+export const UNPRODUCED_STAGES = ['approved', 'in_production'];

@@ -9,7 +9,7 @@ import {
   useConfirm,
 } from '../../../components';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useRecordType } from '../hooks/useRecordType';
 
 const EDIT_LABELS = { draft: 'Edit draft', rejected: 'Edit and resubmit' };
 
@@ -17,7 +17,7 @@ export function CreatorButtons({ entityType, record }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { deleteRecord } = useRecordWrites(entityType);
-  const { noun, formRoute } = RECORD_TYPES[entityType];
+  const { noun, formRoute } = useRecordType(entityType);
 
   async function deleteAfterConfirmation() {
     const isConfirmed = await confirm({

@@ -56,7 +56,16 @@ export function DealerField({ onChange, children }) {
   );
 
   return (
-    <FormField name="dealerId" rules={{ required: 'Choose a dealer.' }}>
+    <FormField
+      name="dealerId"
+      rules={{
+        required: 'Choose a dealer.',
+        validate: (id, values) =>
+          dealer?.active !== false ||
+          !values.shouldSubmit ||
+          'This dealer has been deactivated.',
+      }}
+    >
       {() => (dealerId ? chosenDealer : prompt)}
     </FormField>
   );

@@ -1,13 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { Button, ButtonRow } from '../../../components';
 import { useStatusChange } from '../hooks/useStatusChange';
 import { RECORD_TYPES } from '../utils/recordTypes';
 
-export function DecisionButtons({ entityType, record }) {
-  const navigation = useNavigation();
+// Longer than a double tap, whose second half would otherwise decide the next record.
+const INPUT_DELAY_MS = 600;
+
+function useIsInputDelayed() {
+  const { isOpenedAutomatically = false } = useRoute().params;
+  const [isDelayed, setIsDelayed] = useState(isOpenedAutomatically);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDelayed(false), INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return isDelayed;
+}
+
+export function DecisionButtons({ entityType, record, onReject, onApproved }) {
   const changeStatus = useStatusChange();
+  const isDelayed = useIsInputDelayed();
   const { approveLabel, approvedStatus } = RECORD_TYPES[entityType];
+
+  async function approveRecord() {
+    const outcome = await changeStatus(entityType, record, {
+      to: approvedStatus,
+    });
+    if (outcome === 'changed') {
+      onApproved();
+    }
+  }
 
   return (
     <ButtonRow>
@@ -15,18 +40,15 @@ export function DecisionButtons({ entityType, record }) {
         label="Reject"
         icon="close"
         variant="danger"
-        onPress={() =>
-          navigation.navigate('RejectRecord', {
-            entityType,
-            id: record.id,
-          })
-        }
+        isDisabled={isDelayed}
+        onPress={onReject}
       />
       <Button
         label={approveLabel}
         icon="checkmark"
         variant="approve"
-        onPress={() => changeStatus(entityType, record, { to: approvedStatus })}
+        isDisabled={isDelayed}
+        onPress={approveRecord}
       />
     </ButtonRow>
   );

@@ -10,7 +10,7 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getDisplayStatus, RECORD_TYPES } from '../utils/recordTypes';
 
-/** A list row that opens the record. A rejection reason replaces `summary`. */
+/** A list row that opens the record, unless it has `onPress`. A rejection reason replaces `summary`. */
 export function RecordCard({
   entityType,
   record,
@@ -19,6 +19,7 @@ export function RecordCard({
   subtitle,
   amount,
   summary,
+  onPress,
 }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
@@ -28,6 +29,10 @@ export function RecordCard({
       ? undefined
       : formatMoney(amount, { shouldOmitZeroFraction: true });
   const footerText = status === 'rejected' ? record.rejectionReason : summary;
+
+  function openDetail() {
+    navigation.push(RECORD_TYPES[entityType].detailRoute, { id: record.id });
+  }
 
   return (
     <Card
@@ -40,11 +45,7 @@ export function RecordCard({
       ]
         .filter(Boolean)
         .join(', ')}
-      onPress={() =>
-        navigation.push(RECORD_TYPES[entityType].detailRoute, {
-          id: record.id,
-        })
-      }
+      onPress={onPress ?? openDetail}
     >
       <CardRow
         icon={icon}

@@ -3,6 +3,11 @@ import { useRoute } from '@react-navigation/native';
 import { Screen, ScreenScroll } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useRecord';
+import { useSession } from '../../../hooks/useSession';
+import { ApprovalHints } from '../../approvals/components/ApprovalHints';
+import { useNextApproval } from '../../approvals/hooks/useNextApproval';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useOpenModal } from '../hooks/useModalResult';
 import { getRecordName } from '../utils/recordTypes';
 import { CreatorButtons } from './CreatorButtons';
 import { DecisionButtons } from './DecisionButtons';
@@ -26,14 +31,30 @@ export function RecordDetail({
   const { formatDay } = useFormatters();
   const query = useRecord(entityType, params.id);
   const { record } = query;
+  const { user } = useSession();
+  const openNextApproval = useNextApproval();
+  const openRejection = useOpenModal('RejectRecord', outcome => {
+    if (outcome === 'changed') {
+      openNextApproval();
+    }
+  });
 
   if (!record) {
     return <RecordPlaceholder entityType={entityType} query={query} />;
   }
 
+  const canDecide = record.allowedActions.includes('approve');
+
   function renderButtons() {
-    if (record.allowedActions.includes('approve')) {
-      return <DecisionButtons entityType={entityType} record={record} />;
+    if (canDecide) {
+      return (
+        <DecisionButtons
+          entityType={entityType}
+          record={record}
+          onReject={() => openRejection({ entityType, id: record.id })}
+          onApproved={openNextApproval}
+        />
+      );
     }
     if (record.allowedActions.includes('edit')) {
       return <CreatorButtons entityType={entityType} record={record} />;
@@ -43,14 +64,16 @@ export function RecordDetail({
 
   return (
     <Screen
-      title={getRecordName(entityType, record)}
+      title={getRecordName(entityType, record, user?.role)}
       subtitle={`By ${record.createdByName} · ${formatDay(record.createdAt)}`}
       actions={renderHeaderActions?.(record)}
       footer={renderButtons()}
+      banner={<SyncBanner />}
     >
       <ScreenScroll isRefreshing={query.isRefreshing} onRefresh={query.refresh}>
         {renderSummary(record)}
         <RecordNotice entityType={entityType} record={record} />
+        {canDecide && <ApprovalHints entityType={entityType} record={record} />}
         {renderBody(record)}
         {record.statusEvents.length > 0 && (
           <StatusHistory entityType={entityType} record={record} />

@@ -6,7 +6,7 @@ import {
   TextButton,
 } from '../../../components';
 import { spacing } from '../../../theme';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useRecordType } from '../hooks/useRecordType';
 import { RejectionNotice } from './RecordNotices';
 
 /** The screen around the fields of `recordForm`, a result of `useRecordForm`. */
@@ -18,7 +18,7 @@ export function RecordForm({
   children,
 }) {
   const { entityType, record, form, hasChanges } = recordForm;
-  const { noun, statuses } = RECORD_TYPES[entityType];
+  const { noun, statuses } = useRecordType(entityType);
   const isRejected = record?.status === 'rejected';
   const canSaveDraft = statuses.includes('draft') && !record?.number;
 

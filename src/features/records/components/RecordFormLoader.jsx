@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { EmptyState, Screen } from '../../../components';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useRecord } from '../../../hooks/useRecord';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useRecordType } from '../hooks/useRecordType';
 import { RecordPlaceholder } from './RecordPlaceholder';
 
 /**
@@ -42,7 +42,7 @@ export function RecordFormLoader({ entityType, sourceId, children }) {
 
 function LockedRecord({ entityType }) {
   const navigation = useNavigation();
-  const { label, noun } = RECORD_TYPES[entityType];
+  const { label, noun } = useRecordType(entityType);
 
   return (
     <Screen title={label}>

@@ -13,21 +13,22 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { spacing } from '../../../theme';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { VoiceSearchBar } from '../../voice/components/VoiceSearchBar';
 import { useListFilters } from '../hooks/useListFilters';
+import { useRecordType } from '../hooks/useRecordType';
 import { getPagedListProps } from '../utils/pagedListProps';
-import { RECORD_TYPES } from '../utils/recordTypes';
 import { RecordFilterChips } from './RecordFilterChips';
 import { RecordFilterSheet } from './RecordFilterSheet';
 
 /** The list screen of one record type. Reads the route params `filters` and `title`. */
 export function RecordList({
   entityType,
-  title = RECORD_TYPES[entityType].pluralLabel,
-  statuses = RECORD_TYPES[entityType].statuses,
+  statuses,
   searchPlaceholder,
   emptyMessage,
   canCreate,
-  createLabel = `New ${RECORD_TYPES[entityType].noun}`,
+
   renderRecord,
 }) {
   const navigation = useNavigation();
@@ -45,13 +46,23 @@ export function RecordList({
   } = useListFilters(params?.filters);
   const list = useRecordList(entityType, { ...filters, q: searchText });
 
-  const { icon, formRoute } = RECORD_TYPES[entityType];
-  const statusOptions = statuses.map(status => ({
+  const recordType = useRecordType(entityType);
+  const { icon, formRoute, noun, pluralLabel: title } = recordType;
+  const createLabel = `New ${noun}`;
+  const statusOptions = (statuses ?? recordType.statuses).map(status => ({
     value: status,
     label: getStatusLabel(status),
   }));
   const hasRecordsToFilter =
     isFiltered || list.isLoading || list.records.length > 0;
+
+  const searchProps = {
+    value: searchText,
+    onChangeText: setSearchText,
+    placeholder: searchPlaceholder,
+    filterCount,
+    onFilterPress: filterSheet.open,
+  };
 
   function openForm() {
     navigation.navigate(formRoute, { dealerId: filters.dealerId });
@@ -79,6 +90,7 @@ export function RecordList({
   return (
     <Screen
       title={params?.title ?? title}
+      banner={<SyncBanner />}
       subtitle={
         list.updatedAt
           ? `Updated ${formatRelativeTime(list.updatedAt)}`
@@ -97,13 +109,11 @@ export function RecordList({
     >
       <View style={styles.controls}>
         <View style={styles.search}>
-          <SearchBar
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={searchPlaceholder}
-            filterCount={filterCount}
-            onFilterPress={filterSheet.open}
-          />
+          {entityType === 'expense' ? (
+            <SearchBar {...searchProps} />
+          ) : (
+            <VoiceSearchBar entityType={entityType} {...searchProps} />
+          )}
         </View>
         {hasRecordsToFilter && (
           <RecordFilterChips

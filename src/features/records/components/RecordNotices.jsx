@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { Banner } from '../../../components';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useRecordType } from '../hooks/useRecordType';
 
 export function RejectionNotice({ reason }) {
   return (
@@ -22,7 +22,7 @@ export function RecordNotice({ entityType, record }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { isAdmin } = usePermissions();
-  const { noun, pendingStatus } = RECORD_TYPES[entityType];
+  const { noun, pendingStatus } = useRecordType(entityType);
 
   if (record.syncState === 'failed') {
     return (

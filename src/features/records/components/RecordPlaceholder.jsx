@@ -8,12 +8,14 @@ import {
   ScreenScroll,
   SkeletonList,
 } from '../../../components';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useRecordType } from '../hooks/useRecordType';
 
 /** The screen shown while `query`, a result of `useRecord`, has no record. */
 export function RecordPlaceholder({ entityType, query, backIcon }) {
+  const { label } = useRecordType(entityType);
+
   return (
-    <Screen title={RECORD_TYPES[entityType].label} backIcon={backIcon}>
+    <Screen title={label} backIcon={backIcon}>
       <PlaceholderBody entityType={entityType} query={query} />
     </Screen>
   );
@@ -21,7 +23,7 @@ export function RecordPlaceholder({ entityType, query, backIcon }) {
 
 function PlaceholderBody({ entityType, query }) {
   const navigation = useNavigation();
-  const { label, icon } = RECORD_TYPES[entityType];
+  const { label, icon } = useRecordType(entityType);
 
   if (query.isNotFound) {
     return (

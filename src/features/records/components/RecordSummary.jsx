@@ -18,7 +18,8 @@ import {
 /** The first card of a detail: who, how much, and how far the record has come. */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
   const { formatMoney } = useFormatters();
-  const { statusSequence } = RECORD_TYPES[entityType];
+  const { statusSequence, pendingStatus, pendingLabel } =
+    RECORD_TYPES[entityType];
   const status = getDisplayStatus(record);
   const completedCount = statusSequence.indexOf(status) + 1;
   const nextStatus = getNextStatus(entityType, status);
@@ -43,7 +44,9 @@ export function RecordSummary({ entityType, record, title, amount, aside }) {
         <StatusChip status={status} />
         {nextStatus && (
           <AppText variant="caption" color="textSecondary">
-            Next: {getStatusLabel(nextStatus)}
+            {status === pendingStatus
+              ? pendingLabel
+              : `Next: ${getStatusLabel(nextStatus)}`}
           </AppText>
         )}
       </View>

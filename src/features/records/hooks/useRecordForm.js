@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
 import { showSuccessToast, useConfirm } from '../../../components';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useServices } from '../../../services/ServicesContext';
-import { RECORD_TYPES } from '../utils/recordTypes';
+import { useAutosave } from './useAutosave';
+import { useRecordType } from './useRecordType';
 
 /**
  * Connects a react-hook-form form to autosave and the write queue.
@@ -17,7 +18,7 @@ import { RECORD_TYPES } from '../utils/recordTypes';
  * @param {object} options
  * @param {(values: object) => object} options.buildInput Returns the request body.
  * @param {(error: object) => boolean} [options.onRefusal] Returns true if it shows the error itself.
- * @param {(id: string, values: object) => Promise<void>} [options.onSaved] Runs before the form closes.
+ * @param {(values: object) => Promise<void>} [options.onClosed] Runs after a save or a discard.
  */
 export function useRecordForm({
   entityType,
@@ -26,37 +27,21 @@ export function useRecordForm({
   defaultValues,
   buildInput,
   onRefusal,
-  onSaved,
+  onClosed,
 }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { haptics } = useServices();
   const { saveRecord } = useRecordWrites(entityType);
-  const { recordId, draftValues, saveDraft, clearDraft } = draft;
+  const { recordId, draftValues } = draft;
   const form = useForm({ defaultValues: draftValues ?? defaultValues });
-  const [hasChanges, setHasChanges] = useState(Boolean(draftValues));
+  const { hasChanges, closeDraft } = useAutosave(form, draft);
   const isSavingRef = useRef(false);
-  const isClosedRef = useRef(false);
-  const { label, detailRoute } = RECORD_TYPES[entityType];
+  const { label, detailRoute } = useRecordType(entityType);
 
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ name, values }) => {
-          if (name && name !== 'shouldSubmit' && !isClosedRef.current) {
-            saveDraft(values);
-            setHasChanges(true);
-          }
-        },
-      }),
-    [saveDraft, subscribe],
-  );
-
-  async function closeDraft() {
-    isClosedRef.current = true;
-    await clearDraft();
+  async function closeForm(values) {
+    await closeDraft();
+    await onClosed?.(values);
   }
 
   function showRefusal(error) {
@@ -80,14 +65,15 @@ export function useRecordForm({
     const id = record?.id ?? recordId;
     let isQueued;
     try {
-      ({ isQueued } = await saveRecord(id, buildInput(values)));
-      await onSaved?.(id, values);
+      ({ isQueued } = await saveRecord(id, buildInput(values), {
+        receipt: values.receipt,
+      }));
     } catch (error) {
       showRefusal(error);
       return;
     }
 
-    await closeDraft();
+    await closeForm(values);
     haptics.notifySuccess();
     if (isQueued) {
       showSuccessToast(`${label} saved on this phone`);
@@ -95,6 +81,10 @@ export function useRecordForm({
       showSuccessToast(
         values.shouldSubmit ? `${label} submitted` : 'Draft saved',
       );
+    }
+    // The user may have left while the save was on its way.
+    if (!navigation.isFocused()) {
+      return;
     }
     if (record) {
       navigation.popTo(detailRoute, { id });
@@ -125,7 +115,7 @@ export function useRecordForm({
       isDestructive: true,
     });
     if (isConfirmed) {
-      await closeDraft();
+      await closeForm(form.getValues());
       navigation.goBack();
     }
   }

@@ -26,6 +26,7 @@ export const RECORD_TYPES = {
       'delivered',
     ],
     pendingStatus: 'submitted',
+    pendingLabel: 'Awaiting approval',
     approvedStatus: 'approved',
     approveLabel: 'Approve',
     rejectionReasons: [
@@ -46,6 +47,7 @@ export const RECORD_TYPES = {
     statuses: ['pending', 'confirmed', 'rejected'],
     statusSequence: ['pending', 'confirmed'],
     pendingStatus: 'pending',
+    pendingLabel: 'Awaiting confirmation',
     approvedStatus: 'confirmed',
     approveLabel: 'Confirm',
     rejectionReasons: [
@@ -66,6 +68,7 @@ export const RECORD_TYPES = {
     statuses: ['draft', 'submitted', 'approved', 'rejected'],
     statusSequence: ['submitted', 'approved'],
     pendingStatus: 'submitted',
+    pendingLabel: 'Awaiting approval',
     approvedStatus: 'approved',
     approveLabel: 'Approve',
     rejectionReasons: [
@@ -77,6 +80,21 @@ export const RECORD_TYPES = {
   },
 };
 
+// What the company collects is, to a dealer, a payment.
+const DEALER_COLLECTION_TYPE = {
+  ...RECORD_TYPES.collection,
+  noun: 'payment',
+  label: 'Payment',
+  pluralLabel: 'Payments',
+};
+
+/** Returns the entry of `RECORD_TYPES` in the words of a user with `role`. */
+export function getRecordType(entityType, role) {
+  return entityType === 'collection' && role === 'dealer'
+    ? DEALER_COLLECTION_TYPE
+    : RECORD_TYPES[entityType];
+}
+
 /** Returns the status that follows `status` when all goes well, if there is one. */
 export function getNextStatus(entityType, status) {
   const { statusSequence } = RECORD_TYPES[entityType];
@@ -85,8 +103,8 @@ export function getNextStatus(entityType, status) {
 }
 
 /** Returns the record's number, or a description while it has none. */
-export function getRecordName(entityType, record) {
-  const { label, noun } = RECORD_TYPES[entityType];
+export function getRecordName(entityType, record, role) {
+  const { label, noun } = getRecordType(entityType, role);
   if (record.number) {
     return record.number;
   }

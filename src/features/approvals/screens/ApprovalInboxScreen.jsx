@@ -1,0 +1,117 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup, Screen, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
+import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { ApprovalList } from '../components/ApprovalList';
+import { BulkResultSheet } from '../components/BulkResultSheet';
+import { SelectionBar } from '../components/SelectionBar';
+import { useApprovalCounts } from '../hooks/useApprovalCounts';
+import { useApprovalInbox } from '../hooks/useApprovalInbox';
+import { useBulkApproval } from '../hooks/useBulkApproval';
+import { useSelection } from '../hooks/useSelection';
+import { canDecide } from '../utils/pendingItems';
+
+const TYPE_LABELS = [
+  ['all', 'All'],
+  ...Object.entries(RECORD_TYPES).map(([entityType, { pluralLabel }]) => [
+    entityType,
+    pluralLabel,
+  ]),
+];
+
+/** The route param `entityType` limits the inbox to one type. */
+export function ApprovalInboxScreen({ navigation, route }) {
+  const entityType = route.params?.entityType;
+  const inbox = useApprovalInbox(entityType);
+  const { counts, refresh: refreshCounts } = useApprovalCounts();
+  const selection = useSelection(inbox.items);
+  const { approveItems, progress, results, resultSheet } = useBulkApproval();
+
+  async function approveSelection() {
+    const itemResults = await approveItems(selection.selectedItems);
+    // An item that failed but is still pending stays selected for another try.
+    if (itemResults?.every(({ error }) => !error || isFinal(error))) {
+      selection.endSelection();
+    }
+  }
+
+  return (
+    <Screen
+      title="Approvals"
+      banner={<SyncBanner />}
+      subtitle={getSubtitle(selection, counts.all)}
+      actions={<SelectionToggle items={inbox.items} selection={selection} />}
+      footer={
+        (selection.isActive || progress) && (
+          <SelectionBar
+            items={inbox.items}
+            selection={selection}
+            progress={progress}
+            onApprove={approveSelection}
+          />
+        )
+      }
+    >
+      <View style={styles.filters}>
+        <ChipGroup
+          isScrollable
+          accessibilityLabel="Type"
+          options={TYPE_LABELS.map(([value, label]) => ({
+            value,
+            label: `${label} ${counts[value] ?? ''}`.trim(),
+          }))}
+          value={entityType ?? 'all'}
+          onChange={value =>
+            navigation.setParams({
+              entityType: value === 'all' ? undefined : value,
+            })
+          }
+        />
+      </View>
+      <ApprovalList
+        inbox={inbox}
+        entityType={entityType}
+        selection={selection}
+        onRefresh={() => Promise.all([inbox.refresh(), refreshCounts()])}
+      />
+      <BulkResultSheet
+        isOpen={resultSheet.isOpen}
+        onClose={resultSheet.close}
+        results={results}
+      />
+    </Screen>
+  );
+}
+
+function isFinal(error) {
+  return error.status >= 400 && error.status < 500;
+}
+
+function getSubtitle(selection, pendingCount) {
+  if (selection.isActive) {
+    return `${selection.selectedItems.length} selected`;
+  }
+  if (pendingCount === undefined) {
+    return 'Oldest first';
+  }
+  return pendingCount === 0
+    ? 'Nothing waiting'
+    : `${pendingCount} waiting · oldest first`;
+}
+
+function SelectionToggle({ items, selection }) {
+  if (selection.isActive) {
+    return <TextButton label="Cancel" onPress={selection.endSelection} />;
+  }
+  return (
+    items.some(canDecide) && (
+      <TextButton label="Select" onPress={() => selection.selectItems([])} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingTop: spacing.md },
+});

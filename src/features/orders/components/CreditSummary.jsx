@@ -1,0 +1,60 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Divider, ProgressBar } from '../../../components';
+import { useBalance } from '../../../hooks/useBalances';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useDealer } from '../../../hooks/useMasterData';
+import { spacing } from '../../../theme';
+
+/** The chosen dealer's available credit, if they have a limit that the user may see. */
+export function CreditSummary() {
+  const { formatMoney } = useFormatters();
+  const dealerId = useWatch({ name: 'dealerId' });
+  const creditLimit = useDealer(dealerId)?.creditLimit;
+  const availableCredit = useBalance(dealerId)?.availableCredit;
+
+  if (creditLimit == null || availableCredit == null) {
+    return null;
+  }
+
+  const formatAmount = amount =>
+    formatMoney(amount, { shouldOmitZeroFraction: true });
+  const isOverLimit = availableCredit < 0;
+  const label = isOverLimit ? 'Over the credit limit' : 'Credit available';
+  const value = isOverLimit
+    ? `by ${formatAmount(-availableCredit)}`
+    : `${formatAmount(availableCredit)} of ${formatAmount(creditLimit)}`;
+  const usedShare =
+    availableCredit > 0 ? Math.max(1 - availableCredit / creditLimit, 0) : 1;
+
+  return (
+    <>
+      <Divider />
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <AppText variant="label" color={isOverLimit ? 'error' : 'textPrimary'}>
+          {value}
+        </AppText>
+      </View>
+      <ProgressBar
+        progress={usedShare}
+        color={isOverLimit ? 'error' : 'brand'}
+        accessibilityLabel="Credit used"
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    marginBottom: spacing.sm,
+  },
+});

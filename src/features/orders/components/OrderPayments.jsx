@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  AppText,
+  Banner,
+  CardList,
+  CardRow,
+  getStatusLabel,
+  ProgressBar,
+  SectionHeader,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecordList } from '../../../hooks/useRecordList';
+import { spacing } from '../../../theme';
+import { sumAmounts } from '../../../utils/money';
+import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { getDisplayStatus } from '../../records/utils/recordTypes';
+
+/** The collections linked to `order`. Only confirmed ones count as collected. */
+export function OrderPayments({ order }) {
+  const navigation = useNavigation();
+  const { formatMoney, formatDay } = useFormatters();
+  const list = useRecordList('collection', {
+    orderId: order.id,
+    status: ['pending', 'confirmed'],
+  });
+  const collections = list.records;
+
+  // The total needs every page.
+  const loadMore = useEffectEvent(() => list.loadMore());
+  useEffect(() => {
+    if (list.hasMore) {
+      loadMore();
+    }
+  }, [list.hasMore, collections.length]);
+
+  if (collections.length === 0 && (list.isLoading || !order.approvedAt)) {
+    return null;
+  }
+
+  return (
+    <>
+      <SectionHeader title="Payments" />
+      {list.error && collections.length === 0 ? (
+        <Banner
+          tone="neutral"
+          message={getErrorMessage(list.error)}
+          actionLabel="Try again"
+          onAction={list.refresh}
+        />
+      ) : (
+        <CardList>
+          <CollectedAmount order={order} collections={collections} />
+          {collections.map(collection => (
+            <CardRow
+              key={collection.id}
+              title={PAYMENT_MODES[collection.mode].description}
+              subtitle={[collection.number, formatDay(collection.collectedOn)]
+                .filter(Boolean)
+                .join(' · ')}
+              value={formatMoney(collection.amount)}
+              valueCaption={getStatusLabel(getDisplayStatus(collection))}
+              onPress={() =>
+                navigation.push('CollectionDetail', { id: collection.id })
+              }
+            />
+          ))}
+        </CardList>
+      )}
+    </>
+  );
+}
+
+function CollectedAmount({ order, collections }) {
+  const { formatMoney } = useFormatters();
+  const formatAmount = amount =>
+    formatMoney(amount, { shouldOmitZeroFraction: true });
+  const sumByStatus = status =>
+    sumAmounts(
+      collections
+        .filter(collection => collection.status === status)
+        .map(collection => collection.amount),
+    );
+  const collectedAmount = sumByStatus('confirmed');
+  const pendingAmount = sumByStatus('pending');
+  const text = `${formatAmount(collectedAmount)} of ${formatAmount(order.subtotal)} collected`;
+
+  return (
+    <View style={styles.summary}>
+      <AppText variant="bodyStrong">{text}</AppText>
+      <ProgressBar
+        progress={
+          collectedAmount < order.subtotal
+            ? collectedAmount / order.subtotal
+            : 1
+        }
+        accessibilityLabel={text}
+      />
+      {pendingAmount > 0 && (
+        <AppText variant="caption" color="textSecondary">
+          {formatAmount(pendingAmount)} more is not confirmed yet
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+});

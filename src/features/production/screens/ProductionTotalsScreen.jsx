@@ -1,0 +1,51 @@
+import {
+  Card,
+  CardRow,
+  EmptyState,
+  PagedList,
+  Screen,
+} from '../../../components';
+import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
+import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { useProductionTotals } from '../hooks/useProductionTotals';
+import { UNPRODUCED_STAGES } from '../utils/stages';
+
+export function ProductionTotalsScreen({ navigation }) {
+  const totals = useProductionTotals();
+  const formatLineQuantity = useQuantityFormatter();
+
+  function openOrders({ productId, productName }) {
+    navigation.navigate('OrderList', {
+      title: productName,
+      filters: { status: UNPRODUCED_STAGES, productId },
+    });
+  }
+
+  return (
+    <Screen title="To produce" subtitle="Approved and in production">
+      <PagedList
+        {...getPagedListProps(totals)}
+        items={totals.items}
+        keyExtractor={total => `${total.productId}:${total.unit}`}
+        renderItem={({ item }) => (
+          <Card onPress={() => openOrders(item)}>
+            <CardRow
+              icon="cube-outline"
+              title={item.productName}
+              subtitle={`In ${item.orderCount} ${item.orderCount === 1 ? 'order' : 'orders'}`}
+              value={formatLineQuantity(item)}
+              hasChevron
+            />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="layers-outline"
+            title="Nothing to produce"
+            message="The products of approved orders will add up here."
+          />
+        }
+      />
+    </Screen>
+  );
+}
