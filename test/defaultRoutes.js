@@ -1,5 +1,5 @@
 import { reply } from './createFakeApi';
-import { buildDashboard, buildPage } from './fixtures';
+import { buildDashboard, buildMonthSummary, buildPage } from './fixtures';
 
 /** The responses of a company that has `user` and no records. */
 export function buildDefaultRoutes(user) {
@@ -10,6 +10,7 @@ export function buildDefaultRoutes(user) {
     'GET /me': user,
     'PUT /me/push-token': reply(204),
     'GET /dashboard': buildDashboard(),
+    'GET /reports/summary': buildMonthSummary(),
     'GET /users': buildPage(),
     'GET /dealers': buildPage(),
     'GET /products': buildPage(),

@@ -3,6 +3,7 @@ import { sizes, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 
 export function SwitchRow({
+  leading,
   label,
   description,
   value,
@@ -12,6 +13,7 @@ export function SwitchRow({
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
+      {leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{label}</AppText>
         {description ? (

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from '../theme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { ConfirmProvider } from './sheets/ConfirmProvider';
 import { OverlayProvider } from './sheets/OverlayProvider';
 import { ToastHost } from './Toast';
@@ -14,9 +15,11 @@ export function UiProvider({ themePreference, children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <OverlayProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
-            </OverlayProvider>
+            <ErrorBoundary>
+              <OverlayProvider>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </OverlayProvider>
+            </ErrorBoundary>
             <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>

@@ -1,4 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { collectionRoutes } from '../features/collections/routes';
+import { expenseRoutes } from '../features/expenses/routes';
+import { homeRoutes } from '../features/home/routes';
+import { masterDataRoutes } from '../features/masterData/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { productionRoutes } from '../features/production/routes';
@@ -11,6 +15,10 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator();
 
 const ROUTES = [
+  ...collectionRoutes,
+  ...expenseRoutes,
+  ...homeRoutes,
+  ...masterDataRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...productionRoutes,

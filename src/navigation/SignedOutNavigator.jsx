@@ -1,4 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ForgotPasswordScreen } from '../features/auth/screens/ForgotPasswordScreen';
+import { SetPasswordScreen } from '../features/auth/screens/SetPasswordScreen';
 import { SetupScreen } from '../features/auth/screens/SetupScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { useApiQuery } from '../hooks/useApiQuery';
@@ -15,7 +17,14 @@ export function SignedOutNavigator() {
           {() => <SetupScreen onAlreadySetUp={refresh} />}
         </Stack.Screen>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen
+            name="ForgotPassword"
+            component={ForgotPasswordScreen}
+          />
+          <Stack.Screen name="SetPassword" component={SetPasswordScreen} />
+        </>
       )}
     </Stack.Navigator>
   );

@@ -4,6 +4,7 @@ import { usePushEvents } from '../features/notifications/hooks/usePushEvents';
 import { useSession } from '../hooks/useSession';
 import { TabBar } from './TabBar';
 import { TABS_BY_ROLE } from './tabs';
+import { useRecordLinks } from './useRecordLinks';
 
 const Tabs = createBottomTabNavigator();
 
@@ -11,6 +12,7 @@ export function TabNavigator() {
   const { user } = useSession();
   const badgeCounts = { Approvals: useApprovalCounts().counts.all };
   usePushEvents();
+  useRecordLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

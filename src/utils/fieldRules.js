@@ -1,4 +1,5 @@
 // Validation rules for react-hook-form fields. The server enforces the same limits.
+import { parseDecimal } from './parseDecimal';
 
 const MAX_NAME_LENGTH = 120;
 const MIN_PASSWORD_LENGTH = 8;
@@ -33,3 +34,20 @@ export const NEW_PASSWORD_RULES = {
       'This password is too long',
   },
 };
+
+/** A typed, non-negative number of at most `max`. It is optional without `requiredMessage`. */
+export function createDecimalRules({
+  requiredMessage,
+  max,
+  maxFractionDigits,
+}) {
+  return {
+    validate: text => {
+      const { value, error } = parseDecimal(text, { maxFractionDigits });
+      if (value === null) {
+        return error ?? requiredMessage ?? true;
+      }
+      return value <= max || 'This number is too large';
+    },
+  };
+}

@@ -1,8 +1,17 @@
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Banner, Button, EmailField, FormTextField } from '../../../components';
+import {
+  Banner,
+  Button,
+  EmailField,
+  FormTextField,
+  TextButton,
+} from '../../../components';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSession } from '../../../hooks/useSession';
+import { spacing } from '../../../theme';
+import { LockedQueueNotice } from '../../sync/components/LockedQueueNotice';
 import { AuthForm } from '../components/AuthForm';
 
 const SIGN_OUT_MESSAGES = {
@@ -10,7 +19,7 @@ const SIGN_OUT_MESSAGES = {
   account_disabled: getErrorMessage({ code: 'account_disabled' }),
 };
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { signIn, signOutReason } = useSession();
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const submitForm = useFormSubmit(form, ({ email, password }) =>
@@ -31,6 +40,7 @@ export function SignInScreen() {
       {signOutReason && !isSubmitted ? (
         <Banner message={SIGN_OUT_MESSAGES[signOutReason]} />
       ) : null}
+      <LockedQueueNotice />
       <EmailField nextField="password" />
       <FormTextField
         name="password"
@@ -43,6 +53,35 @@ export function SignInScreen() {
         onSubmitEditing={submitForm}
       />
       <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
+      <View style={styles.links}>
+        <TextButton
+          label="I have an invite code"
+          onPress={() =>
+            navigation.navigate('SetPassword', {
+              email: form.getValues('email'),
+              codeType: 'invite',
+            })
+          }
+        />
+        <TextButton
+          label="Forgot password?"
+          onPress={() =>
+            navigation.navigate('ForgotPassword', {
+              email: form.getValues('email'),
+            })
+          }
+        />
+      </View>
     </AuthForm>
   );
 }
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    marginTop: -spacing.sm,
+  },
+});

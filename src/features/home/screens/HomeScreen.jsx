@@ -8,15 +8,24 @@ import {
   Touchable,
 } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
+import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { getRoleLabel } from '../../../utils/roles';
+import { NotificationBell } from '../../notifications/components/NotificationBell';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { AttentionSection } from '../components/AttentionSection';
 import { HomeSkeleton } from '../components/HomeSkeleton';
+import { MonthSummary } from '../components/MonthSummary';
+import { QuickActions } from '../components/QuickActions';
+import { SetupChecklist } from '../components/SetupChecklist';
 import { WorkTiles } from '../components/WorkTiles';
+import { useSyncNow } from '../../sync/hooks/useSyncNow';
+import { getQuickActions } from '../utils/quickActions';
 import { getWorkTiles } from '../utils/workTiles';
 
 export function HomeScreen({ navigation }) {
   const { user } = useSession();
-  const { dashboard, error, isRefreshing, refresh } = useDashboard();
+  const { syncNow, isSyncing } = useSyncNow();
   const [firstName] = user.name.split(' ');
 
   return (
@@ -31,35 +40,40 @@ export function HomeScreen({ navigation }) {
           <Avatar name={user.name} />
         </Touchable>
       }
+      actions={<NotificationBell />}
+      banner={<SyncBanner />}
     >
-      <ScreenScroll isRefreshing={isRefreshing} onRefresh={refresh}>
-        <HomeContent
-          user={user}
-          dashboard={dashboard}
-          error={error}
-          onRetry={refresh}
-        />
+      <ScreenScroll isRefreshing={isSyncing} onRefresh={syncNow}>
+        <HomeContent user={user} onRetry={syncNow} />
       </ScreenScroll>
     </Screen>
   );
 }
 
-function HomeContent({ user, dashboard, error, onRetry }) {
-  if (!dashboard) {
-    return error ? (
+function HomeContent({ user, onRetry }) {
+  const { dashboard, error } = useDashboard();
+  const { isAdmin, canSeeAmounts } = usePermissions();
+
+  if (error) {
+    return (
       <ErrorState
         message={getErrorMessage(error)}
         isOffline={error.code === 'offline'}
         onRetry={onRetry}
       />
-    ) : (
-      <HomeSkeleton />
     );
+  }
+  if (!dashboard) {
+    return <HomeSkeleton />;
   }
   return (
     <>
+      {isAdmin ? <SetupChecklist /> : null}
+      {canSeeAmounts ? <MonthSummary /> : null}
+      <QuickActions actions={getQuickActions(user)} />
       <SectionHeader title="Your work" />
-      <WorkTiles tiles={getWorkTiles(user.role, dashboard)} />
+      <WorkTiles tiles={getWorkTiles(user, dashboard)} />
+      <AttentionSection role={user.role} />
     </>
   );
 }

@@ -1,6 +1,13 @@
 import { getStatusIcon, getStatusLabel } from '../../../components';
 import { sumAmounts } from '../../../utils/money';
 
+const ORDERS = { dashboardKey: 'orders', routeName: 'OrderList' };
+const COLLECTIONS = {
+  dashboardKey: 'collections',
+  routeName: 'CollectionList',
+};
+const EXPENSES = { dashboardKey: 'expenses', routeName: 'ExpenseList' };
+
 const PRODUCTION_STATUSES = [
   'approved',
   'in_production',
@@ -8,62 +15,104 @@ const PRODUCTION_STATUSES = [
   'dispatched',
 ];
 
-function createOrderTile(title, icon, statuses) {
-  return {
-    title,
-    icon,
-    statuses,
-    dashboardKey: 'orders',
-    routeName: 'OrderList',
-  };
+function createTile(source, title, icon, statuses) {
+  return { ...source, title, icon, statuses };
 }
 
-const DRAFT_ORDERS = createOrderTile('Draft orders', 'create-outline', [
+const DRAFT_ORDERS = createTile(ORDERS, 'Draft orders', 'create-outline', [
   'draft',
 ]);
-const PENDING_ORDERS = createOrderTile('Pending orders', 'time-outline', [
+const PENDING_ORDERS = createTile(ORDERS, 'Pending orders', 'time-outline', [
   'submitted',
 ]);
-const REJECTED_ORDERS = createOrderTile(
-  'Rejected orders',
-  'close-circle-outline',
-  ['rejected'],
-);
-const ORDERS_IN_PROGRESS = createOrderTile(
+const ORDERS_IN_PROGRESS = createTile(
+  ORDERS,
   'Orders in progress',
   'construct-outline',
   PRODUCTION_STATUSES,
 );
-const OPEN_ORDERS = createOrderTile('Open orders', 'receipt-outline', [
+const OPEN_ORDERS = createTile(ORDERS, 'Open orders', 'receipt-outline', [
   'submitted',
   ...PRODUCTION_STATUSES,
 ]);
-const DISPATCHED_ORDERS = createOrderTile('On the way', 'navigate-outline', [
+const DISPATCHED_ORDERS = createTile(ORDERS, 'On the way', 'navigate-outline', [
   'dispatched',
 ]);
+const PENDING_COLLECTIONS = createTile(
+  COLLECTIONS,
+  'Pending collections',
+  'wallet-outline',
+  ['pending'],
+);
+const PENDING_PAYMENTS = createTile(
+  COLLECTIONS,
+  'Pending payments',
+  'wallet-outline',
+  ['pending'],
+);
+const REJECTED_PAYMENTS = createTile(
+  COLLECTIONS,
+  'Rejected payments',
+  'close-circle-outline',
+  ['rejected'],
+);
+const DRAFT_EXPENSES = createTile(
+  EXPENSES,
+  'Draft expenses',
+  'create-outline',
+  ['draft'],
+);
+const PENDING_EXPENSES = createTile(
+  EXPENSES,
+  'Pending expenses',
+  'car-outline',
+  ['submitted'],
+);
 
-const ADMIN_TILES = [PENDING_ORDERS, ORDERS_IN_PROGRESS];
-
-const TILES_BY_ROLE = {
-  rep: [DRAFT_ORDERS, PENDING_ORDERS, REJECTED_ORDERS, ORDERS_IN_PROGRESS],
-  admin: ADMIN_TILES,
-  superadmin: ADMIN_TILES,
-  factory: PRODUCTION_STATUSES.map(status =>
-    createOrderTile(getStatusLabel(status), getStatusIcon(status), [status]),
-  ),
-  dealer: [OPEN_ORDERS, DISPATCHED_ORDERS],
-};
+function getTilesForUser({ role, canOrder }) {
+  switch (role) {
+    case 'rep':
+      return [
+        DRAFT_ORDERS,
+        PENDING_ORDERS,
+        PENDING_COLLECTIONS,
+        PENDING_EXPENSES,
+        ORDERS_IN_PROGRESS,
+        DRAFT_EXPENSES,
+      ];
+    case 'dealer':
+      return [
+        OPEN_ORDERS,
+        PENDING_PAYMENTS,
+        DISPATCHED_ORDERS,
+        canOrder ? DRAFT_ORDERS : REJECTED_PAYMENTS,
+      ];
+    case 'factory':
+      return PRODUCTION_STATUSES.map(status =>
+        createTile(ORDERS, getStatusLabel(status), getStatusIcon(status), [
+          status,
+        ]),
+      );
+    default:
+      return [
+        PENDING_ORDERS,
+        PENDING_COLLECTIONS,
+        PENDING_EXPENSES,
+        ORDERS_IN_PROGRESS,
+      ];
+  }
+}
 
 /**
- * Returns the role's tiles, each with the count and amount of the list that it opens.
+ * Returns the user's tiles, each with the count and amount of the list that it opens.
  *
- * @param {import('../../../api/schema').components['schemas']['Role']} role
+ * @param {import('../../../api/schema').components['schemas']['Profile']} user
  * @param {import('../../../api/schema').components['schemas']['Dashboard']} dashboard
  */
-export function getWorkTiles(role, dashboard) {
-  return TILES_BY_ROLE[role].map(tile => {
-    const statusCounts = (dashboard[tile.dashboardKey] ?? []).filter(
-      ({ status }) => tile.statuses.includes(status),
+export function getWorkTiles(user, dashboard) {
+  return getTilesForUser(user).map(tile => {
+    const statusCounts = dashboard[tile.dashboardKey].filter(({ status }) =>
+      tile.statuses.includes(status),
     );
     return {
       ...tile,

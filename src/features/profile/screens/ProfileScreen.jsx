@@ -8,11 +8,16 @@ import {
 } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
 import { useServices } from '../../../services/ServicesContext';
+import { DealerAccessCard } from '../../users/components/DealerAccessCard';
+import { VehicleRow } from '../../vehicles/components/VehicleRow';
+import { SpeechLanguageRow } from '../../voice/components/SpeechLanguageRow';
+import { DigestSwitch } from '../components/DigestSwitch';
 import { ProfileCard } from '../components/ProfileCard';
 import { SignOutButton } from '../components/SignOutButton';
+import { SyncRow } from '../../sync/components/SyncRow';
 import { ThemeRow } from '../components/ThemeRow';
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }) {
   const { user } = useSession();
   const { appVersion } = useServices();
 
@@ -24,19 +29,26 @@ export function ProfileScreen() {
           <CardRow
             icon="business-outline"
             title={user.company.name}
-            subtitle="Company"
+            subtitle={user.role === 'dealer' ? 'Your supplier' : 'Your company'}
           />
-          {user.dealerName ? (
-            <CardRow
-              icon="storefront-outline"
-              title={user.dealerName}
-              subtitle="Your shop"
-            />
+          {user.role === 'rep' || user.vehicle ? (
+            <VehicleRow vehicle={user.vehicle} />
           ) : null}
         </CardList>
+        {user.role === 'dealer' ? <DealerAccessCard user={user} /> : null}
         <SectionHeader title="Settings" />
         <CardList>
           <ThemeRow />
+          <SpeechLanguageRow />
+          <DigestSwitch />
+          <CardRow
+            icon="lock-closed-outline"
+            title="Change password"
+            accessibilityLabel="Change password"
+            hasChevron
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+          <SyncRow />
         </CardList>
         <SignOutButton />
         <AppText variant="caption" color="textSecondary" align="center">

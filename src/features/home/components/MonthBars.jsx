@@ -1,0 +1,57 @@
+import { View } from 'react-native';
+import { Touchable } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { createThemedStyles, spacing } from '../../../theme';
+import { formatMonth } from '../../../utils/dates';
+
+const CHART_HEIGHT = 48;
+const MIN_BAR_HEIGHT = 4;
+
+/** Approved orders by month, oldest first, with the current month highlighted. */
+export function MonthBars({ months, onPress }) {
+  const styles = useStyles();
+  const { formatMoney } = useFormatters();
+  const maxAmount = Math.max(...months.map(({ amount }) => amount), 1);
+  const description = months
+    .map(
+      ({ month, amount }) =>
+        `${formatMonth(month)}: ${formatMoney(amount, { shouldOmitZeroFraction: true })}`,
+    )
+    .join(', ');
+
+  return (
+    <Touchable
+      accessibilityHint="Opens the reports"
+      onPress={onPress}
+      accessibilityLabel={`Approved orders by month. ${description}`}
+      style={styles.chart}
+    >
+      {months.map(({ month, amount }, index) => (
+        <View
+          key={month}
+          style={[
+            styles.bar,
+            index === months.length - 1 && styles.currentBar,
+            {
+              height: Math.max(
+                (amount / maxAmount) * CHART_HEIGHT,
+                MIN_BAR_HEIGHT,
+              ),
+            },
+          ]}
+        />
+      ))}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chart: {
+    height: CHART_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+  },
+  bar: { width: 11, borderRadius: 3, backgroundColor: colors.onHeaderMuted },
+  currentBar: { backgroundColor: colors.onHeaderAmount },
+}));

@@ -1,0 +1,3 @@
+import { AttentionScreen } from './screens/AttentionScreen';
+
+export const homeRoutes = [{ name: 'Attention', component: AttentionScreen }];

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import {
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchBar,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { SyncBanner } from '../../sync/components/SyncBanner';
+import { MASTER_DATA_TYPES } from '../utils/masterDataTypes';
+
+/**
+ * A searchable list with filter chips and a create button. `filter` is a result of
+ * `useMasterDataFilter`, and `list` the result of a list hook for that filter.
+ */
+export function MasterDataList({
+  type,
+  list,
+  filter,
+  searchPlaceholder,
+  emptyMessage,
+  actions,
+  renderItem,
+}) {
+  const navigation = useNavigation();
+  const { noun, pluralLabel, icon, formRoute } = MASTER_DATA_TYPES[type];
+  const createLabel = `New ${noun}`;
+  const openForm = () => navigation.navigate(formRoute);
+
+  const emptyState = filter.isFiltered ? (
+    <EmptyState
+      icon="search-outline"
+      title="No matches"
+      message="Try other words, or clear the search and filter."
+      actionLabel={`Show all ${noun}s`}
+      onAction={filter.clearFilter}
+    />
+  ) : (
+    <EmptyState
+      icon={icon}
+      title={`No ${noun}s yet`}
+      message={emptyMessage}
+      actionLabel={createLabel}
+      actionIcon="add"
+      onAction={openForm}
+    />
+  );
+
+  return (
+    <Screen
+      title={pluralLabel}
+      banner={<SyncBanner />}
+      actions={
+        <>
+          {actions}
+          <IconButton
+            icon="add"
+            variant="primary"
+            accessibilityLabel={createLabel}
+            onPress={openForm}
+          />
+        </>
+      }
+    >
+      <View style={styles.search}>
+        <SearchBar
+          value={filter.searchText}
+          onChangeText={filter.setSearchText}
+          placeholder={searchPlaceholder}
+        />
+      </View>
+      <ChipGroup
+        isScrollable
+        accessibilityLabel="Filter"
+        options={filter.options}
+        value={filter.value}
+        onChange={filter.setValue}
+      />
+      <PagedList
+        {...getPagedListProps(list)}
+        items={list.items}
+        renderItem={({ item }) => renderItem(item)}
+        empty={emptyState}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

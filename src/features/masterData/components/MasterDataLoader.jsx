@@ -1,0 +1,66 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  ScreenScroll,
+  SkeletonList,
+} from '../../../components';
+import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useFormDraft } from '../../../hooks/useFormDraft';
+import { MASTER_DATA_TYPES } from '../utils/masterDataTypes';
+
+/** Loads the item that the route param `id` names, and renders `children(item, query)`. */
+export function MasterDataLoader({ type, backIcon, children }) {
+  const id = useRoute().params?.id;
+  const { path, label } = MASTER_DATA_TYPES[type];
+  const query = useApiQuery(id ? `${path}/${id}` : null);
+
+  if (!id || query.data) {
+    return children(query.data, query);
+  }
+  return (
+    <Screen title={label} backIcon={backIcon}>
+      <ScreenScroll>
+        <Placeholder type={type} query={query} />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+/** Also restores the autosaved input, and renders `children({ item, draft })`. `item` is null for a new one. */
+export function MasterDataFormLoader({ type, children }) {
+  const id = useRoute().params?.id;
+  const draft = useFormDraft(`${type}:${id ?? 'new'}`);
+  return (
+    <MasterDataLoader type={type} backIcon="close">
+      {item => (draft.isRestoring ? null : children({ item, draft }))}
+    </MasterDataLoader>
+  );
+}
+
+function Placeholder({ type, query: { error, refresh } }) {
+  const navigation = useNavigation();
+  const { label, icon } = MASTER_DATA_TYPES[type];
+  if (error?.code === 'not_found') {
+    return (
+      <EmptyState
+        icon={icon}
+        title={`${label} not found`}
+        actionLabel="Go back"
+        onAction={navigation.goBack}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <ErrorState
+        message={getErrorMessage(error)}
+        isOffline={error.code === 'offline'}
+        onRetry={refresh}
+      />
+    );
+  }
+  return <SkeletonList count={3} />;
+}

@@ -1,0 +1,58 @@
+import { Card, CardRow, IconButton } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useProducts } from '../../../hooks/useMasterData';
+import { MasterDataList } from '../../masterData/components/MasterDataList';
+import { useMasterDataFilter } from '../../masterData/hooks/useMasterDataFilter';
+import { filterByActivity } from '../../masterData/utils/filterByActivity';
+
+export function ProductListScreen({ navigation }) {
+  const filter = useMasterDataFilter();
+  const { q, active } = filter.params;
+  const products = useProducts({ q, shouldIncludeInactive: true });
+
+  return (
+    <MasterDataList
+      type="product"
+      list={filterByActivity(products, active)}
+      filter={filter}
+      actions={
+        <IconButton
+          icon="document-attach-outline"
+          accessibilityLabel="Import products"
+          onPress={() =>
+            navigation.navigate('Import', { resource: 'products' })
+          }
+        />
+      }
+      searchPlaceholder="Search products"
+      emptyMessage="Add what you sell, with its price, so that your team can take orders."
+      renderItem={product => (
+        <ProductCard
+          product={product}
+          onPress={() => navigation.navigate('ProductForm', { id: product.id })}
+        />
+      )}
+    />
+  );
+}
+
+function ProductCard({ product, onPress }) {
+  const { formatMoney } = useFormatters();
+  const price = formatMoney(product.unitPrice);
+  const statusText = product.active ? 'Active' : 'Deactivated';
+  return (
+    <Card
+      accessibilityLabel={`${product.name}, ${price} per ${product.unit}, ${statusText}`}
+      onPress={onPress}
+    >
+      <CardRow
+        icon={product.active ? 'cube-outline' : 'ban-outline'}
+        tone={product.active ? 'brand' : 'neutral'}
+        title={product.name}
+        subtitle={statusText}
+        value={price}
+        valueCaption={`per ${product.unit}`}
+      />
+    </Card>
+  );
+}
