@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { collectionRoutes } from '../features/collections/routes';
+import { dealerRoutes } from '../features/dealers/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { homeRoutes } from '../features/home/routes';
 import { masterDataRoutes } from '../features/masterData/routes';
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator();
 
 const ROUTES = [
   ...collectionRoutes,
+  ...dealerRoutes,
   ...expenseRoutes,
   ...homeRoutes,
   ...masterDataRoutes,

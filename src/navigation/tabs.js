@@ -1,5 +1,7 @@
 import { ApprovalInboxScreen } from '../features/approvals/screens/ApprovalInboxScreen';
 import { CollectionListScreen } from '../features/collections/screens/CollectionListScreen';
+import { DealerAccountScreen } from '../features/dealers/screens/DealerAccountScreen';
+import { DealerListScreen } from '../features/dealers/screens/DealerListScreen';
 import { ExpenseListScreen } from '../features/expenses/screens/ExpenseListScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { MoreScreen } from '../features/more/screens/MoreScreen';
@@ -20,6 +22,16 @@ const EXPENSES = {
   icon: 'car',
   component: ExpenseListScreen,
 };
+const DEALERS = {
+  name: 'Dealers',
+  icon: 'storefront',
+  component: DealerListScreen,
+};
+const ACCOUNT = {
+  name: 'Account',
+  icon: 'storefront',
+  component: DealerAccountScreen,
+};
 const APPROVALS = {
   name: 'Approvals',
   icon: 'checkmark-done-circle',
@@ -36,9 +48,9 @@ const PROFILE = { name: 'Profile', icon: 'person', component: ProfileScreen };
 const ADMIN_TABS = [HOME, APPROVALS, ORDERS, COLLECTIONS, MORE];
 
 export const TABS_BY_ROLE = {
-  rep: [HOME, ORDERS, COLLECTIONS, EXPENSES],
+  rep: [HOME, ORDERS, COLLECTIONS, EXPENSES, DEALERS],
   admin: ADMIN_TABS,
   superadmin: ADMIN_TABS,
   factory: [HOME, PRODUCTION, ORDERS, PROFILE],
-  dealer: [HOME, ORDERS, PAYMENTS],
+  dealer: [HOME, ORDERS, PAYMENTS, ACCOUNT],
 };

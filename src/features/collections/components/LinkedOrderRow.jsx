@@ -1,0 +1,31 @@
+import { CardRow } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useRecord } from '../../../hooks/useRecord';
+import { getRecordName } from '../../records/utils/recordTypes';
+
+/** The order that a collection pays for. `orderNumber` shows until the order has loaded. */
+export function LinkedOrderRow({ orderId, orderNumber, ...rowProps }) {
+  const { formatMoney, formatDay } = useFormatters();
+  const { record: order } = useRecord('order', orderId);
+
+  if (!order) {
+    return (
+      <CardRow
+        icon="receipt-outline"
+        title={orderNumber ?? 'Order'}
+        {...rowProps}
+      />
+    );
+  }
+  const amountText = formatMoney(order.subtotal, {
+    shouldOmitZeroFraction: true,
+  });
+  return (
+    <CardRow
+      icon="receipt-outline"
+      title={getRecordName('order', order)}
+      subtitle={`${amountText} · ${formatDay(order.createdAt)}`}
+      {...rowProps}
+    />
+  );
+}

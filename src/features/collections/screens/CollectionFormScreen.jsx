@@ -1,0 +1,57 @@
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
+import { AmountAndDateFields } from '../../records/components/AmountAndDateFields';
+import { DealerField } from '../../records/components/DealerField';
+import { RecordForm } from '../../records/components/RecordForm';
+import { RecordFormLoader } from '../../records/components/RecordFormLoader';
+import { useRecordForm } from '../../records/hooks/useRecordForm';
+import { DuplicateWarning } from '../components/DuplicateWarning';
+import { LinkedOrderField } from '../components/LinkedOrderField';
+import { OutstandingRow } from '../components/OutstandingRow';
+import { PaymentFields } from '../components/PaymentFields';
+import { buildCollectionInput, getFormValues } from '../utils/collectionForm';
+
+export function CollectionFormScreen({ route }) {
+  const { dealerId, orderId } = route.params ?? {};
+
+  return (
+    <RecordFormLoader entityType="collection">
+      {loaded => (
+        <CollectionForm {...loaded} dealerId={dealerId} orderId={orderId} />
+      )}
+    </RecordFormLoader>
+  );
+}
+
+function CollectionForm({ record, draft, dealerId, orderId }) {
+  const { user } = useSession();
+  const { getToday } = useFormatters();
+  const recordForm = useRecordForm({
+    entityType: 'collection',
+    record,
+    draft,
+    defaultValues: record
+      ? getFormValues(record)
+      : {
+          dealerId: user.dealerId ?? dealerId ?? null,
+          orderId: orderId ?? null,
+          amount: '',
+          mode: null,
+          reference: '',
+          collectedOn: getToday(),
+        },
+    buildInput: buildCollectionInput,
+  });
+
+  return (
+    <RecordForm recordForm={recordForm}>
+      <DealerField onChange={() => recordForm.form.setValue('orderId', null)}>
+        <OutstandingRow />
+      </DealerField>
+      <AmountAndDateFields dateName="collectedOn" />
+      <PaymentFields />
+      <DuplicateWarning collectionId={record?.id ?? draft.recordId} />
+      <LinkedOrderField />
+    </RecordForm>
+  );
+}

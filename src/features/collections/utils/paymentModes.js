@@ -1,0 +1,27 @@
+/** The label of each payment mode, and the name of the reference that it comes with. */
+export const PAYMENT_MODES = {
+  cash: {
+    label: 'Cash',
+    description: 'Payment in cash',
+    referenceLabel: 'Receipt number',
+    isReferenceRequired: false,
+  },
+  cheque: {
+    label: 'Cheque',
+    description: 'Payment by cheque',
+    referenceLabel: 'Cheque number',
+    isReferenceRequired: true,
+  },
+  bank_transfer: {
+    label: 'Bank transfer',
+    description: 'Payment by bank transfer',
+    referenceLabel: 'Transfer reference',
+    isReferenceRequired: true,
+  },
+  upi_other: {
+    label: 'UPI / other',
+    description: 'Payment by UPI / other',
+    referenceLabel: 'Transaction reference',
+    isReferenceRequired: false,
+  },
+};

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { Card, CardFooter, CardRow, IconLabel, Tag } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
+
+/** Returns the one fact about `balance` that most needs attention, if any. */
+function getCreditNotice({ availableCredit, ageingBuckets }, formatAmount) {
+  const oldestBucket = ageingBuckets.at(-1);
+  if (availableCredit < 0) {
+    const text = `${formatAmount(-availableCredit)} over credit limit`;
+    return { icon: 'alert-circle-outline', color: 'error', text };
+  }
+  if (oldestBucket.amount > 0) {
+    const text = `${formatAmount(oldestBucket.amount)} due over 90 days`;
+    return { icon: 'time-outline', color: 'warning', text };
+  }
+  if (availableCredit !== null) {
+    const text = `${formatAmount(availableCredit)} credit available`;
+    return { icon: 'shield-checkmark-outline', color: 'textSecondary', text };
+  }
+  return null;
+}
+
+/** @param {import('../utils/dealerRows').DealerRow} props */
+export const DealerCard = memo(function DealerCard({ dealer, balance }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { formatMoney } = useFormatters();
+  const formatAmount = amount =>
+    formatMoney(amount, { shouldOmitZeroFraction: true });
+
+  const subtitle = [dealer.region, dealer.repId !== user.id && dealer.repName]
+    .filter(Boolean)
+    .join(' · ');
+  const value = balance && formatAmount(Math.abs(balance.outstandingAmount));
+  const valueCaption =
+    balance && (balance.outstandingAmount < 0 ? 'in advance' : 'outstanding');
+  const notice = balance && getCreditNotice(balance, formatAmount);
+  const labelParts = [
+    dealer.name,
+    subtitle,
+    balance && `${value} ${valueCaption}`,
+    notice?.text,
+    !dealer.active && 'Inactive',
+  ];
+
+  return (
+    <Card
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('DealerAccount', { id: dealer.id })}
+    >
+      <CardRow
+        icon="storefront-outline"
+        tone={dealer.active ? 'brand' : 'neutral'}
+        title={dealer.name}
+        subtitle={subtitle}
+        value={value}
+        valueCaption={valueCaption}
+        hasChevron={!balance}
+      />
+      {(notice || !dealer.active) && (
+        <CardFooter
+          left={notice && <IconLabel {...notice} />}
+          right={!dealer.active && <Tag label="Inactive" tone="neutral" />}
+        />
+      )}
+    </Card>
+  );
+});

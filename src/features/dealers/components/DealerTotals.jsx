@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+
+/** The count and the outstanding total of `list`, a result of `useDealerRows`. */
+export function DealerTotals({ list: { rows, outstandingAmount } }) {
+  const { formatMoney, formatQuantity } = useFormatters();
+
+  return (
+    <View accessible style={styles.row}>
+      <AppText variant="label" color="textSecondary">
+        {formatQuantity(rows.length)} {rows.length === 1 ? 'dealer' : 'dealers'}
+      </AppText>
+      {outstandingAmount !== null && (
+        <AppText variant="label">
+          {formatMoney(outstandingAmount, { shouldOmitZeroFraction: true })}{' '}
+          outstanding
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, CardRow } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useRecordList } from '../../../hooks/useRecordList';
+import { spacing } from '../../../theme';
+import { summarizeProducts } from '../../orders/utils/orderText';
+import { RECORD_TYPES } from '../../records/utils/recordTypes';
+
+/** The dealer's latest order, with a button that repeats it. */
+export function LastOrderCard({ dealer }) {
+  const navigation = useNavigation();
+  const { formatDay } = useFormatters();
+  const { canCreateOrder } = usePermissions();
+  const [order] = useRecordList('order', {
+    dealerId: dealer.id,
+    status: RECORD_TYPES.order.statusSequence,
+  }).records;
+  if (!order) {
+    return null;
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.order}>
+        <CardRow
+          icon="receipt-outline"
+          title={`Last order · ${formatDay(order.createdAt)}`}
+          subtitle={summarizeProducts(order.lines)}
+          onPress={() => navigation.push('OrderDetail', { id: order.id })}
+        />
+      </View>
+      {canCreateOrder && dealer.active && (
+        <Button
+          label="Repeat"
+          accessibilityLabel="Repeat last order"
+          variant="tonal"
+          onPress={() =>
+            navigation.navigate('OrderForm', { repeatOrderId: order.id })
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  order: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { CardRow } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { describeEntry } from '../utils/statementText';
+
+const ENTRY_ICONS = {
+  order: { icon: 'receipt-outline', tone: 'brand' },
+  collection: { icon: 'wallet-outline', tone: 'success' },
+  adjustment: { icon: 'swap-vertical-outline', tone: 'warning' },
+};
+
+/** @param {{entry: import('../../../api/schema').components['schemas']['StatementEntry']}} props */
+export function StatementRow({ entry }) {
+  const navigation = useNavigation();
+  const { formatMoney, formatDay } = useFormatters();
+  const detailRoute = RECORD_TYPES[entry.type]?.detailRoute;
+
+  const title = describeEntry(entry);
+  const subtitle = `${entry.number ?? entry.reason} · ${formatDay(entry.date)}`;
+  const [amountText, balanceText] = [entry.amount, entry.balance].map(amount =>
+    formatMoney(amount, { shouldOmitZeroFraction: true }),
+  );
+
+  return (
+    <CardRow
+      {...ENTRY_ICONS[entry.type]}
+      title={title}
+      subtitle={subtitle}
+      value={amountText}
+      valueCaption={balanceText}
+      accessibilityLabel={`${title}, ${subtitle}, ${amountText}, balance ${balanceText}`}
+      onPress={
+        detailRoute && (() => navigation.push(detailRoute, { id: entry.id }))
+      }
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  AppText,
+  Banner,
+  Button,
+  CardList,
+  DetailRow,
+  SectionHeader,
+  SkeletonList,
+} from '../../../components';
+import { useGuardedPress } from '../../../components/useGuardedPress';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useShareStatement } from '../hooks/useShareStatement';
+import { StatementPeriodChips } from './StatementPeriodChips';
+import { StatementRow } from './StatementRow';
+
+/** `statement` is the result of `useStatement`. */
+export function StatementSection({ dealer, statement }) {
+  const { data, error, period } = statement;
+  const share = useGuardedPress(useShareStatement(dealer, period.range));
+  const shareLabel = share.isPending ? 'Preparing…' : 'Share PDF';
+
+  return (
+    <>
+      <SectionHeader
+        title="Statement"
+        actionLabel={data ? shareLabel : undefined}
+        onAction={share.handlePress}
+      />
+      <StatementPeriodChips period={period} onChange={statement.setPeriod} />
+      {statement.isLoading && <SkeletonList count={2} />}
+      {data && <StatementEntries statement={statement} />}
+      {error && <StatementError error={error} onRetry={statement.refresh} />}
+    </>
+  );
+}
+
+function StatementEntries({ statement }) {
+  const { formatMoney, formatDate } = useFormatters();
+  const { items, data, hasMore, period } = statement;
+  const { from, to } = period.range;
+
+  function renderBalance(label, amount) {
+    const value = formatMoney(amount, { shouldOmitZeroFraction: true });
+    return <DetailRow label={label} value={value} />;
+  }
+
+  return (
+    <>
+      <CardList>
+        {to &&
+          renderBalance(`Balance on ${formatDate(to)}`, data.closingBalance)}
+        {items.length === 0 && (
+          <AppText color="textSecondary">
+            {from
+              ? 'No orders or payments in this period.'
+              : 'Approved orders and confirmed payments will appear here.'}
+          </AppText>
+        )}
+        {items.map(entry => (
+          <StatementRow key={`${entry.type}:${entry.id}`} entry={entry} />
+        ))}
+        {from &&
+          !hasMore &&
+          renderBalance(`Before ${formatDate(from)}`, data.openingBalance)}
+      </CardList>
+      {hasMore && (
+        <Button
+          label="Show earlier entries"
+          variant="secondary"
+          onPress={statement.loadMore}
+        />
+      )}
+    </>
+  );
+}
+
+function StatementError({ error, onRetry }) {
+  if (error.code === 'offline') {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message="Connect to the internet to load the statement."
+      />
+    );
+  }
+  return (
+    <Banner
+      tone="error"
+      title="Couldn't load the statement"
+      message={getErrorMessage(error)}
+      actionLabel="Try again"
+      onAction={onRetry}
+    />
+  );
+}

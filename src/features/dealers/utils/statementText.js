@@ -1,0 +1,17 @@
+import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { ADJUSTMENT_KINDS } from './adjustmentForm';
+
+/** @param {import('../../../api/schema').components['schemas']['StatementEntry']} entry */
+export function describeEntry({ type, mode, kind }) {
+  if (type === 'collection') {
+    return PAYMENT_MODES[mode].description;
+  }
+  return type === 'adjustment' ? ADJUSTMENT_KINDS[kind].label : 'Order';
+}
+
+/** "1 Mar 2026 – 9 Mar 2026", or "All dates" for an empty range. */
+export function describeRange({ from, to }, formatDate) {
+  return from
+    ? [...new Set([from, to])].map(date => formatDate(date)).join(' – ')
+    : 'All dates';
+}

@@ -1,0 +1,54 @@
+import {
+  Banner,
+  Button,
+  IconLabel,
+  OptionSheet,
+  SectionHeader,
+} from '../../../components';
+import { useReceiptUpload } from '../../../hooks/useReceiptUpload';
+import { useSession } from '../../../hooks/useSession';
+import { useReceiptPicker } from '../hooks/useReceiptPicker';
+import { QueuedReceipt } from './QueuedReceipt';
+import { UploadedReceipt } from './UploadedReceipt';
+
+/** A detail's receipt. The creator can add a first one at any status, and replace a draft's. */
+export function ReceiptSection({ expense }) {
+  const { user } = useSession();
+  const receiptUpload = useReceiptUpload(expense.id);
+  const picker = useReceiptPicker(receiptUpload.attachReceipt);
+  const isCreator = expense.createdBy === user.id;
+  const hasReceipt = Boolean(receiptUpload.upload ?? expense.receiptUrl);
+  const canReplace = isCreator && hasReceipt && expense.status === 'draft';
+
+  function renderReceipt() {
+    if (receiptUpload.upload) {
+      return <QueuedReceipt {...receiptUpload} />;
+    }
+    if (expense.receiptUrl) {
+      return <UploadedReceipt receiptUrl={expense.receiptUrl} />;
+    }
+    return isCreator ? (
+      <Button
+        label="Add receipt photo"
+        icon="camera-outline"
+        variant="dashed"
+        onPress={picker.openPicker}
+      />
+    ) : (
+      <IconLabel icon="image-outline" text="No receipt attached" />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title="Receipt"
+        actionLabel={canReplace ? 'Replace photo' : undefined}
+        onAction={picker.openPicker}
+      />
+      {picker.errorBannerProps && <Banner {...picker.errorBannerProps} />}
+      {renderReceipt()}
+      <OptionSheet {...picker.sheetProps} />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { Button, IconSquare } from '../../../components';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { RecordDetail } from '../../records/components/RecordDetail';
+import { RecordSummary } from '../../records/components/RecordSummary';
+import { ExpenseDetails } from '../components/ExpenseDetails';
+import { ReceiptSection } from '../components/ReceiptSection';
+import { EXPENSE_CATEGORIES } from '../utils/expenseText';
+
+export function ExpenseDetailScreen({ navigation }) {
+  const { canCreateExpense } = usePermissions();
+
+  return (
+    <RecordDetail
+      entityType="expense"
+      renderSummary={expense => (
+        <RecordSummary
+          entityType="expense"
+          record={expense}
+          title={EXPENSE_CATEGORIES[expense.category].label}
+          amount={expense.amount}
+          aside={
+            <IconSquare icon={EXPENSE_CATEGORIES[expense.category].icon} />
+          }
+        />
+      )}
+      renderBody={expense => (
+        <>
+          <ExpenseDetails expense={expense} />
+          <ReceiptSection expense={expense} />
+        </>
+      )}
+      renderFooter={expense =>
+        canCreateExpense &&
+        expense.status === 'rejected' && (
+          <Button
+            label="Copy to a new expense"
+            icon="copy-outline"
+            onPress={() =>
+              navigation.navigate('ExpenseForm', { copyExpenseId: expense.id })
+            }
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import { parseDecimal } from '../../../utils/parseDecimal';
+
+export const MAX_EXPENSE_AMOUNT = 1_000_000;
+export const MAX_EXPENSE_AGE_DAYS = 90;
+export const MAX_DESCRIPTION_LENGTH = 1000;
+const MAX_DISTANCE_KM = 20_000;
+const MAX_ODOMETER_KM = 9_999_999;
+
+/**
+ * Returns the values that a form starts with. `receipt` is a newly chosen photo,
+ * and `vehicleId` the vehicle for which the reading was entered.
+ *
+ * @param {Partial<import('../../../api/schema').components['schemas']['Expense']>} expense
+ */
+export function getFormValues(expense, { today, vehicle }) {
+  return {
+    category: expense.category ?? null,
+    subcategories: expense.subcategories ?? [],
+    vehicleId: expense.vehicleId ?? vehicle?.id ?? null,
+    odometerKm: String(expense.odometerKm ?? ''),
+    amount: String(expense.amount ?? ''),
+    spentOn: expense.spentOn ?? today,
+    description: expense.description ?? '',
+    receipt: null,
+  };
+}
+
+function parseOdometer(text) {
+  return parseDecimal(text, { maxFractionDigits: 0 });
+}
+
+/**
+ * `vehicle` is the one that the form shows.
+ *
+ * @returns {import('../../../api/schema').components['schemas']['ExpenseInput']}
+ */
+export function buildExpenseInput(values, vehicle) {
+  const maintenanceFields = values.category === 'vehicle_maintenance' && {
+    subcategories: values.subcategories,
+    vehicleId: vehicle?.id ?? null,
+    odometerKm: parseOdometer(values.odometerKm).value,
+  };
+  return {
+    category: values.category,
+    ...maintenanceFields,
+    amount: parseDecimal(values.amount).value,
+    spentOn: values.spentOn,
+    description: values.description.trim(),
+    shouldSubmit: values.shouldSubmit,
+  };
+}
+
+/** Returns true, or what is wrong with the typed reading. A draft's may be blank or out of range. */
+export function validateOdometer(
+  text,
+  { shouldSubmit, lastOdometerKm, formatQuantity },
+) {
+  const { value, error } = parseOdometer(text);
+  if (error) {
+    return error;
+  }
+  if (!shouldSubmit) {
+    return value <= MAX_ODOMETER_KM || 'This reading is too high.';
+  }
+  if (value === null) {
+    return 'Enter the odometer reading.';
+  }
+  if (value < lastOdometerKm) {
+    return `Enter ${formatQuantity(lastOdometerKm)} km or more, the last reading.`;
+  }
+  const maxKm = Math.min(lastOdometerKm + MAX_DISTANCE_KM, MAX_ODOMETER_KM);
+  return (
+    value <= maxKm ||
+    `Enter ${formatQuantity(maxKm)} km or less. If the reading is right, contact your admin.`
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import {
+  FormDateField,
+  FormTextField,
+  useIsCompact,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { spacing } from '../../../theme';
+import { addDays } from '../../../utils/dates';
+import { validateAmount, validateDate } from '../utils/amountAndDateRules';
+
+const MAX_AMOUNT = 999_999_999_999.99;
+
+function isDraft(values) {
+  return values.shouldSubmit === false;
+}
+
+/** The form's `amount`, and its calendar date `dateName`, which is never in the future. */
+export function AmountAndDateFields({
+  dateName,
+  maxAmount = MAX_AMOUNT,
+  maxAgeDays,
+}) {
+  const { currencySymbol, formatMoney, getToday } = useFormatters();
+  const isCompact = useIsCompact();
+  const today = getToday();
+  const fieldStyle = !isCompact && styles.field;
+
+  const amountRules = {
+    validate: (text, values) =>
+      validateAmount(text, {
+        isRequired: !isDraft(values),
+        maxAmount,
+        maxAmountText: formatMoney(maxAmount, { shouldOmitZeroFraction: true }),
+      }),
+  };
+  const dateRules = {
+    validate: (date, values) =>
+      isDraft(values) || validateDate(date, { today: getToday(), maxAgeDays }),
+  };
+
+  return (
+    <View style={[styles.fields, !isCompact && styles.row]}>
+      <FormTextField
+        name="amount"
+        label="Amount"
+        prefix={currencySymbol}
+        inputMode="decimal"
+        returnKeyType="done"
+        rules={amountRules}
+        containerStyle={fieldStyle}
+      />
+      <FormDateField
+        name={dateName}
+        label="Date"
+        today={today}
+        minDate={maxAgeDays && addDays(today, -maxAgeDays)}
+        maxDate={today}
+        rules={dateRules}
+        containerStyle={fieldStyle}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  field: { flexGrow: 1, flexBasis: 150 },
+});
