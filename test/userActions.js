@@ -34,11 +34,30 @@ export async function openOrder(text) {
   await screen.findByText(/^Items \(\d+\)$/);
 }
 
-export async function openNewOrderForm() {
-  await openTab('Orders');
+/** Opens a tab, then presses the create button in its header. */
+export async function openNewForm(tabName, buttonName) {
+  await openTab(tabName);
   const [headerButton] = await screen.findAllByRole('button', {
-    name: 'New order',
+    name: buttonName,
   });
   await userEvent.setup().press(headerButton);
-  await screen.findByText('Subtotal');
+  await screen.findByRole('button', { name: /^Submit / });
+}
+
+export function openNewOrderForm() {
+  return openNewForm('Orders', 'New order');
+}
+
+export async function chooseWorkDone(...labels) {
+  await press('Work done');
+  for (const label of labels) {
+    await press(label, 'checkbox');
+  }
+  await press('Done');
+}
+
+export async function takeReceiptPhoto() {
+  await press('Add receipt photo');
+  await press('Take a photo');
+  await screen.findByRole('button', { name: 'View receipt' });
 }
