@@ -19,6 +19,17 @@ export function calculateSubtotal(lines) {
   );
 }
 
+/** Returns `lines` at the current prices from a `price_changed` refusal. */
+export function applyCurrentPrices(lines, priceChanges) {
+  const currentPrices = new Map(
+    priceChanges.map(change => [change.productId, change.currentPrice]),
+  );
+  return lines.map(line => ({
+    ...line,
+    unitPrice: currentPrices.get(line.productId) ?? line.unitPrice,
+  }));
+}
+
 /** Returns the symbol, or the ISO 4217 code of a currency without one. */
 export function getCurrencySymbol(currency) {
   return CURRENCY_SYMBOLS[currency] ?? currency;

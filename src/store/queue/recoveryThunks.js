@@ -1,5 +1,6 @@
 // What the user can do about an entry that the server cannot already have.
 import { ApiError } from '../../api/errors';
+import { applyCurrentPrices } from '../../utils/money';
 import { selectEntry } from '../slices/queueSlice';
 import { UNSENT_STATE } from './entries';
 import { dropEntry, storeEntries } from './entryThunks';
@@ -27,16 +28,6 @@ export function retryEntry(entryId) {
 
 export function discardEntry(entryId) {
   return changeUnsentEntry(entryId, dropEntry);
-}
-
-export function applyCurrentPrices(lines, priceChanges) {
-  const currentPrices = new Map(
-    priceChanges.map(change => [change.productId, change.currentPrice]),
-  );
-  return lines.map(line => ({
-    ...line,
-    unitPrice: currentPrices.get(line.productId) ?? line.unitPrice,
-  }));
 }
 
 /** Saves the order of an entry refused with `price_changed` again, at the current prices. */

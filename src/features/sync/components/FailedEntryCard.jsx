@@ -24,7 +24,10 @@ export function FailedEntryCard({ entry }) {
       <Banner tone="error" message={getFailureText(entry)} />
       {hasPriceChanges ? (
         <>
-          <PriceChanges entry={entry} />
+          <PriceChanges
+            lines={entry.preview.lines}
+            priceChanges={entry.error.priceChanges}
+          />
           <Button
             label={
               entry.body.shouldSubmit ? 'Accept and submit' : 'Accept and save'

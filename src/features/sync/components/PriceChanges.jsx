@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
-import { calculateSubtotal } from '../../../utils/money';
-import { applyCurrentPrices } from '../../../store/queue/recoveryThunks';
+import { applyCurrentPrices, calculateSubtotal } from '../../../utils/money';
 
 /** The old and new prices of an order refused with `price_changed`, and its new total. */
-export function PriceChanges({ entry: { preview, error } }) {
-  const currentLines = applyCurrentPrices(preview.lines, error.priceChanges);
+export function PriceChanges({ lines, priceChanges }) {
+  const currentLines = applyCurrentPrices(lines, priceChanges);
   return (
     <View style={styles.list}>
-      {error.priceChanges.map(change => (
+      {priceChanges.map(change => (
         <PriceRow
           key={change.productId}
           label={change.productName}
@@ -21,7 +20,7 @@ export function PriceChanges({ entry: { preview, error } }) {
       ))}
       <PriceRow
         label="Subtotal"
-        previousAmount={preview.subtotal}
+        previousAmount={calculateSubtotal(lines)}
         currentAmount={calculateSubtotal(currentLines)}
       />
     </View>

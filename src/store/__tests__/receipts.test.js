@@ -1,0 +1,153 @@
+import { reply } from '../../../test/createFakeApi';
+import { buildPage } from '../../../test/fixtures';
+import { advanceTime, startStore } from '../../../test/startStore';
+import { selectRecord } from '../cache/recordSelectors';
+import { discardEntry } from '../queue/recoveryThunks';
+import { saveRecord } from '../queue/writeThunks';
+import { selectUploadProgress } from '../slices/queueSlice';
+
+const UPLOAD_ROUTE = 'POST /expenses/:id/receipt';
+const RECEIPT_URL = '/expenses/a/receipt?v=2';
+
+function buildServerExpense(overrides) {
+  const createdAt = '2026-03-09T05:00:00Z';
+  return { id: 'a', status: 'submitted', version: 1, createdAt, ...overrides };
+}
+
+function startWithExpenses(routes) {
+  return startStore({
+    routes: {
+      'POST /expenses': buildServerExpense(),
+      'PUT /expenses/:id': buildServerExpense({ version: 3 }),
+      'GET /expenses/:id': buildServerExpense({
+        version: 2,
+        receiptUrl: RECEIPT_URL,
+      }),
+      [UPLOAD_ROUTE]: { receiptUrl: RECEIPT_URL },
+      ...routes,
+    },
+  });
+}
+
+function saveExpense(phone, { shouldSubmit = true, name = 'bill.jpg' } = {}) {
+  const receipt = phone.services.fileStorage.createFile({
+    name,
+    type: 'image/jpeg',
+    content: name,
+  });
+  const input = { category: 'food', amount: 240, shouldSubmit };
+  return phone.run(
+    saveRecord({ entityType: 'expense', id: 'a', input, receipt }),
+  );
+}
+
+test('a receipt is uploaded after its expense, and its file is then deleted', async () => {
+  const phone = await startWithExpenses();
+
+  await saveExpense(phone);
+  await advanceTime(5000);
+
+  const expense = phone.select(selectRecord, 'expense', 'a');
+  expect(expense.receiptUrl).toBe(RECEIPT_URL);
+  expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('a receipt that cannot be uploaded holds up no other entry', async () => {
+  const phone = await startWithExpenses({
+    [UPLOAD_ROUTE]: reply(503, { code: 'unavailable' }),
+  });
+  await saveExpense(phone);
+
+  const actual = await phone.saveOrder('order');
+
+  expect(actual).toEqual({ isQueued: false });
+  expect(phone.getEntries()).toMatchObject([{ kind: 'receipt' }]);
+});
+
+test('a request in flight counts as uploading', async () => {
+  const phone = await startWithExpenses();
+  phone.api.on(UPLOAD_ROUTE, () => new Promise(() => {}));
+
+  await saveExpense(phone);
+
+  expect(phone.select(selectUploadProgress, phone.getEntries()[0].id)).toBe(0);
+});
+
+test('a newer photo replaces an unsent one', async () => {
+  const phone = await startWithExpenses();
+  await phone.setOnline(false);
+  await saveExpense(phone, { shouldSubmit: false, name: 'first.jpg' });
+
+  await saveExpense(phone, { name: 'second.jpg' });
+
+  expect(phone.getEntries()).toMatchObject([
+    { kind: 'record' },
+    { file: { name: 'second.jpg' } },
+  ]);
+  expect(phone.services.fileStorage.listStoredKeys()).toHaveLength(1);
+});
+
+test('a draft’s receipt is replaced before the draft is submitted', async () => {
+  const draft = buildServerExpense({ status: 'draft', receiptUrl: '/old' });
+  const phone = await startWithExpenses({
+    'GET /expenses': buildPage([draft]),
+  });
+  let submitCountAtUpload;
+  phone.api.on(UPLOAD_ROUTE, () => {
+    submitCountAtUpload = phone.api.getRequests('PUT /expenses/a').length;
+    return { receiptUrl: RECEIPT_URL };
+  });
+
+  const actual = await saveExpense(phone);
+
+  expect(submitCountAtUpload).toBe(0);
+  expect(actual).toEqual({ isQueued: false });
+});
+
+test('a refusal at the form takes the receipt back too', async () => {
+  const phone = await startWithExpenses({
+    'POST /expenses': reply(422, { code: 'vehicle_changed' }),
+  });
+
+  await saveExpense(phone).catch(() => {});
+
+  expect(phone.getEntries()).toEqual([]);
+  expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('discarding an unsent expense discards its receipt', async () => {
+  const phone = await startWithExpenses();
+  await phone.setOnline(false);
+  await saveExpense(phone);
+
+  await phone.run(discardEntry(phone.getEntries()[0].id));
+
+  expect(phone.getEntries()).toEqual([]);
+  expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('a receipt whose file is gone needs attention', async () => {
+  const phone = await startWithExpenses();
+  await phone.setOnline(false);
+  await saveExpense(phone);
+  await phone.services.fileStorage.deleteFile(phone.getEntries()[1].file);
+
+  await phone.setOnline(true);
+
+  expect(phone.getEntries()).toMatchObject([
+    { kind: 'receipt', status: 'failed', error: { code: 'file_missing' } },
+  ]);
+});
+
+test('a photo that cannot be copied fails the save', async () => {
+  const phone = await startWithExpenses();
+  jest
+    .spyOn(phone.services.fileStorage, 'saveFile')
+    .mockRejectedValue(new Error('disk full'));
+
+  await expect(saveExpense(phone)).rejects.toMatchObject({
+    code: 'storage_failed',
+  });
+
+  expect(phone.getEntries()).toEqual([]);
+});
