@@ -9,12 +9,12 @@ import (
 	"net/http/httptest"
 
 	"github.com/alicebob/miniredis/v2"
-	"github.com/aws/aws-sdk-go-v2/credentials"
 	"github.com/aws/aws-sdk-go-v2/service/s3"
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
 
 	"tillbook/server/internal/config"
+	"tillbook/server/internal/storage"
 )
 
 var defaults = map[string]string{
@@ -90,12 +90,7 @@ func (s *StandIns) startRedis() error {
 }
 
 func createBucket(ctx context.Context, cfg config.S3) error {
-	client := s3.New(s3.Options{
-		BaseEndpoint: &cfg.Endpoint,
-		Region:       cfg.Region,
-		UsePathStyle: true,
-		Credentials:  credentials.NewStaticCredentialsProvider(cfg.AccessKeyID, cfg.SecretAccessKey, ""),
-	})
+	client := storage.NewClient(cfg)
 	_, createErr := client.CreateBucket(ctx, &s3.CreateBucketInput{Bucket: &cfg.Bucket})
 	// Creating fails when the bucket exists, with an error that differs between servers.
 	if _, err := client.HeadBucket(ctx, &s3.HeadBucketInput{Bucket: &cfg.Bucket}); err != nil {

@@ -25,7 +25,7 @@ import (
 )
 
 // recordDefinitions are the record types that cause notifications and live events.
-var recordDefinitions = []*workflow.Definition{orders.Definition}
+var recordDefinitions = []*workflow.Definition{orders.Definition, collections.Definition, expenses.Definition}
 
 // recordObserver writes notifications within a record's transaction, and live events after it.
 type recordObserver struct {
