@@ -23,10 +23,21 @@ type AccessCase struct {
 	CreateRecord func() uuid.UUID
 	UpdateBody   Body
 	Requests     []string
-	// PermittedRequests succeed for this user in at least one status.
-	PermittedRequests []string
+	// Row holds the user's Expected value for every status. A request in none of them is forbidden, not stale.
+	Row []string
 	// Expected lists the requests that succeed, separated by spaces, or is Hidden.
 	Expected string
+}
+
+// GetTableUser returns the user that a row of the table names, for records that OtherRep creates for Dealer.
+func (s *Supplier) GetTableUser(name string) *Client {
+	if name == "other rep" {
+		return s.CreateUser(api.RoleRep)
+	}
+	return map[string]*Client{
+		"creator": s.OtherRep, "dealer's rep": s.Rep, "dealer": s.DealerUser, "other dealer": s.OtherDealerUser,
+		"admin": s.Admin, "superadmin": s.Superadmin, "factory": s.Factory,
+	}[name]
 }
 
 // Check asserts that the list, the detail, allowedActions and every request agree with Expected.
@@ -67,7 +78,7 @@ func (c AccessCase) getExpectedStatus(request string) int {
 	switch {
 	case c.Expected == Hidden:
 		return http.StatusNotFound
-	case !slices.Contains(c.PermittedRequests, request):
+	case !slices.Contains(strings.Fields(strings.Join(c.Row, " ")), request):
 		return http.StatusForbidden
 	case !slices.Contains(strings.Fields(c.Expected), request):
 		return http.StatusConflict

@@ -32,9 +32,9 @@ type Supplier struct {
 }
 
 // StartSupplier starts a server and creates a Supplier's users and master data.
-func StartSupplier(t *testing.T) *Supplier {
+func StartSupplier(t *testing.T, overrides ...Variables) *Supplier {
 	t.Helper()
-	s := &Supplier{Server: StartServer(t)}
+	s := &Supplier{Server: StartServer(t, overrides...)}
 	s.Admin, s.Factory = s.CreateUser(api.RoleAdmin), s.CreateUser(api.RoleFactory)
 	s.Rep, s.OtherRep = s.CreateUser(api.RoleRep), s.CreateUser(api.RoleRep)
 	s.Dealer = s.CreateDealer("Green Valley Agro", Body{"repId": s.Rep.ID})

@@ -41,6 +41,21 @@ func TestFactoryCountsOnlyProductionStages(t *testing.T) {
 	assert.Equal(t, []string{"approved 1", "in_production 0", "ready 2", "dispatched 0"}, formatCounts(getDashboard(s.Factory).Orders))
 }
 
+func TestCollectionsAndExpensesAreCountedForTheRolesThatSeeThem(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	s.CreateCollection(s.Rep, "pending")
+	s.CreateCollection(s.Rep, "confirmed")
+	s.CreateExpense(s.Rep, "draft", apitest.Body{"amount": nil})
+	s.CreateExpense(s.OtherRep, "submitted")
+
+	assert.Equal(t, []string{"pending 1", "rejected 0"}, formatCounts(getDashboard(s.DealerUser).Collections))
+	assert.Equal(t, []string{"draft 1", "submitted 0"}, formatCounts(getDashboard(s.Rep).Expenses))
+	assert.Equal(t, []string{"draft 1", "submitted 1"}, formatCounts(getDashboard(s.Admin).Expenses))
+	assert.Empty(t, getDashboard(s.DealerUser).Expenses)
+	assert.Empty(t, getDashboard(s.Factory).Collections)
+}
+
 func TestAmountIsTheSumOfTheCountedOrders(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
