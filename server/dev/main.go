@@ -71,7 +71,7 @@ func run(ctx context.Context, opts options) error {
 		return err
 	}
 	if opts.shouldSeed {
-		seedOptions := seed.Options{UsersPath: demoUsersPath, BcryptCost: standIns.Config.BcryptCost, Now: database.GetCurrentTime()}
+		seedOptions := seed.Options{UsersPath: demoUsersPath, Config: standIns.Config, Now: database.GetCurrentTime()}
 		if err := seed.Run(ctx, application.DB, seedOptions); err != nil {
 			return errors.Join(err, application.Close())
 		}

@@ -75,3 +75,15 @@ var productCatalog = []productEntry{
 	{"Red onion seed", "kg", "1900"},
 	{"Chickpea seed 30 kg bag", "bag", "2460"},
 }
+
+type vehicleEntry struct {
+	registration, model string
+	currentKm           int
+}
+
+// The reps take the vehicles in order, and the last one is spare.
+var vehicleCatalog = []vehicleEntry{
+	{"MH 15 AB 1234", "Mahindra Bolero", 42_000},
+	{"MH 12 CD 5678", "Maruti Suzuki Swift", 67_400},
+	{"MH 15 EF 9012", "Tata Yodha", 18_250},
+}

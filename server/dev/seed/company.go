@@ -12,6 +12,7 @@ import (
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/products"
+	"tillbook/server/internal/vehicles"
 )
 
 type demoUser struct {
@@ -38,7 +39,7 @@ func (s *seeder) createCompany(options Options) error {
 	s.principals = map[uuid.UUID]auth.Principal{}
 	for _, user := range users {
 		if user.Role != api.RoleDealer {
-			if err := s.createUser(user, nil, options.BcryptCost); err != nil {
+			if err := s.createUser(user, nil, options.Config.BcryptCost); err != nil {
 				return err
 			}
 		}
@@ -48,10 +49,13 @@ func (s *seeder) createCompany(options Options) error {
 	}
 	for _, user := range users {
 		if user.Role == api.RoleDealer {
-			if err := s.createUser(user, new(s.dealers[user.DealerName].ID), options.BcryptCost); err != nil {
+			if err := s.createUser(user, new(s.dealers[user.DealerName].ID), options.Config.BcryptCost); err != nil {
 				return err
 			}
 		}
+	}
+	if err := s.createVehicles(); err != nil {
+		return err
 	}
 	return s.createProducts()
 }
@@ -117,6 +121,21 @@ func (s *seeder) createProducts() (err error) {
 		request := api.ProductCreate{Name: entry.name, Unit: entry.unit, UnitPrice: decimal.RequireFromString(entry.unitPrice)}
 		if s.products[entry.name], err = service.Create(s.ctx, s.admin, request); err != nil {
 			return fmt.Errorf("create product %s: %w", entry.name, err)
+		}
+	}
+	return nil
+}
+
+func (s *seeder) createVehicles() error {
+	const distanceInHistoryKm = 11_000
+	service := vehicles.NewService(s.tx)
+	for index, entry := range vehicleCatalog {
+		request := api.VehicleCreate{Registration: entry.registration, Model: entry.model, LastOdometerKm: &entry.currentKm}
+		if index < len(s.reps) {
+			request.AssignedUserID, request.LastOdometerKm = &s.reps[index].UserID, new(entry.currentKm-distanceInHistoryKm)
+		}
+		if _, err := service.Create(s.ctx, s.admin, request); err != nil {
+			return fmt.Errorf("create vehicle %s: %w", entry.registration, err)
 		}
 	}
 	return nil

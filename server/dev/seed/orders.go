@@ -1,6 +1,8 @@
 package seed
 
 import (
+	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -8,12 +10,11 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
-	"tillbook/server/internal/workflow"
 )
 
 const historyDayCount = 182
 
-var approvedPath = []api.OrderStatus{"approved", "in_production", "ready", "dispatched", "delivered"}
+var productionStages = []api.OrderStatus{"in_production", "ready", "dispatched", "delivered"}
 
 type item struct {
 	productName string
@@ -40,13 +41,14 @@ func (s *seeder) planOrderHistory() {
 		}
 		dealer := s.dealers[dealerCatalog[orderCount%len(dealerCatalog)].name]
 		orderCount++
-		s.planOrder(orderPlan{
+		plan := orderPlan{
 			creator:    s.principals[*dealer.RepID],
 			dealerName: dealer.Name,
 			items:      s.pickItems(orderCount % len(dealerCatalog)),
 			createdAt:  s.pickWorkingTime(age),
 			status:     api.OrderStatusDelivered,
-		})
+		}
+		s.planPayment(s.planOrder(plan), plan, age)
 	}
 }
 
@@ -63,13 +65,12 @@ func (s *seeder) pickItems(dealerIndex int) []item {
 	return items
 }
 
-// planOpenOrders leaves orders in every open status.
+// planOpenOrders leaves orders in every open status, and one past its dealer's credit limit.
 func (s *seeder) planOpenOrders() {
 	firstRep, secondRep, dealerUser := s.reps[0], s.reps[1], s.dealerUser
 	const urea, dap, maize, neem, zinc = "Urea 50 kg bag", "DAP 50 kg bag", "Hybrid maize seed", "Neem oil", "Zinc sulphate"
 	for _, plan := range []orderPlan{
 		{firstRep, "Green Valley Agro", []item{{dap, 40}, {zinc, 50}}, "", s.pickWorkingTime(7), "dispatched", ""},
-		{firstRep, "Sunrise Seeds", []item{{maize, 200}}, "Unload at the rear godown", s.pickWorkingTime(6), "dispatched", ""},
 		{secondRep, "Deccan Farm Supply", []item{{"Gypsum 50 kg bag", 40}}, "", s.pickWorkingTime(5), "ready", ""},
 		{firstRep, "Kisan Seva Kendra", []item{{"Mancozeb 75% WP", 30}, {neem, 20}}, "", s.pickWorkingTime(5), "ready", ""},
 		{secondRep, "Patil Krishi Bhandar", []item{{dap, 60}, {urea, 100}, {neem, 25}}, "", s.pickWorkingTime(4), "in_production", ""},
@@ -106,41 +107,25 @@ func (s *seeder) planOrder(plan orderPlan) uuid.UUID {
 	}
 	planCreation(s, &s.orders.Service, plan.createdAt, plan.creator, input)
 
-	decidedAt := plan.createdAt.Add(time.Duration(20+s.random.IntN(140)) * time.Minute)
 	switch plan.status {
 	case api.OrderStatusDraft, api.OrderStatusSubmitted:
 	case api.OrderStatusRejected:
-		planTransition(s, &s.orders.Service, decidedAt, s.admin, id, api.TransitionRequest{To: "rejected", Reason: &plan.rejectionReason})
+		planDecision(s, &s.orders.Service, plan.createdAt, id, "rejected", plan.rejectionReason)
 	default:
-		s.planProduction(id, decidedAt, plan.status)
+		approvedAt := planDecision(s, &s.orders.Service, plan.createdAt, id, "approved", "")
+		s.planProduction(id, approvedAt, plan.status)
 	}
 	return id
 }
 
-// planProduction approves an order at approvedAt, then moves it one stage a day up to lastStatus.
-func (s *seeder) planProduction(id uuid.UUID, approvedAt time.Time, lastStatus api.OrderStatus) {
-	at, actor := approvedAt, s.admin
-	for _, status := range approvedPath {
-		planTransition(s, &s.orders.Service, at, actor, id, api.TransitionRequest{To: string(status)})
-		if status == lastStatus {
-			return
+// planProduction moves an order that is approved at the given time one stage a day, up to lastStatus.
+func (s *seeder) planProduction(id uuid.UUID, at time.Time, lastStatus api.OrderStatus) {
+	for _, stage := range productionStages[:slices.Index(productionStages, lastStatus)+1] {
+		at = at.Add(day + time.Duration(s.random.IntN(80)-40)*time.Minute)
+		request := api.TransitionRequest{To: string(stage)}
+		if stage == api.OrderStatusDispatched {
+			request.Reason = new(fmt.Sprintf("Truck MH 15 GV 4471, delivery note %d", 2000+at.YearDay()))
 		}
-		at, actor = at.Add(day+time.Duration(s.random.IntN(80)-40)*time.Minute), s.factory
+		planTransition(s, &s.orders.Service, at, s.factory, id, request)
 	}
-}
-
-func planCreation[Input, Output any](s *seeder, service *workflow.Service[Input, Output], at time.Time, creator auth.Principal, input Input) {
-	s.schedule(at, func() error {
-		_, err := service.Create(s.ctx, workflow.Caller{Principal: creator}, input)
-		return err
-	})
-}
-
-func planTransition[Input, Output any](
-	s *seeder, service *workflow.Service[Input, Output], at time.Time, actor auth.Principal, id uuid.UUID, request api.TransitionRequest,
-) {
-	s.schedule(at, func() error {
-		_, err := service.Transition(s.ctx, workflow.Caller{Principal: actor}, id, request)
-		return err
-	})
 }

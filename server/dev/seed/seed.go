@@ -13,7 +13,11 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/collections"
+	"tillbook/server/internal/config"
+	"tillbook/server/internal/expenses"
 	"tillbook/server/internal/orders"
+	"tillbook/server/internal/storage"
 	"tillbook/server/internal/workflow"
 )
 
@@ -31,15 +35,17 @@ type seeder struct {
 	dealers  map[string]api.Dealer
 	products map[string]api.Product
 
-	orders *orders.Service
+	orders      *orders.Service
+	collections *collections.Service
+	expenses    *expenses.Service
 }
 
 // Options are the inputs of Run.
 type Options struct {
 	// UsersPath is the JSON file of the demo logins.
-	UsersPath  string
-	BcryptCost int
-	Now        time.Time
+	UsersPath string
+	Config    config.Config
+	Now       time.Time
 }
 
 // Run creates six months of demo data that ends at options.Now. It does nothing if db has a user.
@@ -55,11 +61,20 @@ func Run(ctx context.Context, db *gorm.DB, options Options) error {
 			return fmt.Errorf("seed the company: %w", err)
 		}
 
-		dependencies := workflow.Dependencies{DB: tx, Now: s.getCurrentTime}
+		dependencies := workflow.Dependencies{DB: tx, Now: s.getCurrentTime, Observers: []workflow.Observer{notifier{since: s.now.Add(-notificationHistory)}}}
 		s.orders = orders.NewService(dependencies)
+		s.collections = collections.NewService(dependencies)
+		s.expenses = expenses.NewService(dependencies, storage.NewBucket(options.Config.S3))
+
 		s.planOrderHistory()
 		s.planOpenOrders()
-		return s.runSteps()
+		s.planOpenCollections()
+		s.planExpenseHistory()
+		s.planOpenExpenses()
+		if err := s.runSteps(); err != nil {
+			return err
+		}
+		return s.settleNotifications()
 	})
 }
 
@@ -68,4 +83,12 @@ func (s *seeder) pickWorkingTime(age int) time.Time {
 	location := s.admin.Company.Location
 	date := workflow.GetCalendarDate(s.now, location).AddDate(0, 0, -age)
 	return workflow.GetStartOfDay(date, location).Add(9*time.Hour + time.Duration(s.random.IntN(8*60))*time.Minute).UTC()
+}
+
+func (s *seeder) getDate(instant time.Time) api.Date {
+	return api.Date{Time: workflow.GetCalendarDate(instant, s.admin.Company.Location)}
+}
+
+func pickItem[T any](s *seeder, items []T) T {
+	return items[s.random.IntN(len(items))]
 }

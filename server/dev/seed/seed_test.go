@@ -5,7 +5,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/crypto/bcrypt"
 
 	"tillbook/server/dev/seed"
 	"tillbook/server/internal/apitest"
@@ -13,7 +12,7 @@ import (
 
 func runSeed(t *testing.T, server *apitest.Server) {
 	t.Helper()
-	options := seed.Options{UsersPath: "../../../dev/demoUsers.json", BcryptCost: bcrypt.MinCost, Now: server.Clock.Now()}
+	options := seed.Options{UsersPath: "../../../dev/demoUsers.json", Config: server.Config, Now: server.Clock.Now()}
 	require.NoError(t, seed.Run(t.Context(), server.DB, options))
 }
 
@@ -23,7 +22,7 @@ func TestSeedCreatesRecordsInEveryStatus(t *testing.T) {
 
 	runSeed(t, server)
 
-	for table, expected := range map[string]int64{"orders": 8} {
+	for table, expected := range map[string]int64{"orders": 8, "collections": 3, "expenses": 4} {
 		var actual int64
 		require.NoError(t, server.DB.Table(table).Distinct("status").Count(&actual).Error)
 		assert.Equal(t, expected, actual, table)

@@ -1,0 +1,36 @@
+package seed
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"tillbook/server/internal/notifications"
+	"tillbook/server/internal/workflow"
+)
+
+const (
+	notificationHistory = 4 * day
+	unreadPeriod        = day
+)
+
+// notifier writes the notifications of the changes after since.
+type notifier struct {
+	since time.Time
+}
+
+func (n notifier) RecordTransition(tx *gorm.DB, change workflow.Change) error {
+	if change.At.Before(n.since) {
+		return nil
+	}
+	return notifications.RecordTransition(tx, change)
+}
+
+// PublishChange does nothing, because nobody is connected before the server listens.
+func (notifier) PublishChange(context.Context, workflow.Change) {}
+
+// settleNotifications leaves the last day's unread, and keeps all of them out of the first digest.
+func (s *seeder) settleNotifications() error {
+	return s.tx.Exec("UPDATE notifications SET is_mailed = true, is_read = created_at < ?", s.now.Add(-unreadPeriod)).Error
+}
