@@ -67,11 +67,12 @@ module.exports = () => ({
       monochromeImage: `${IMAGE_DIRECTORY}/adaptive-icon-monochrome.png`,
       backgroundColor: NAVY,
     },
-    // The system's pickers need none of these.
+    // Libraries declare these, for features that the app does not use.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [

@@ -4,7 +4,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
-  EXPO_NO_WEB_SETUP: '1',
+  // Skips the download of the standalone debugger.
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
 
 module.exports = { EXPO_ENVIRONMENT };

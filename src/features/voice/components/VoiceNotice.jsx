@@ -4,7 +4,7 @@ import { useServices } from '../../../services/ServicesContext';
 const ERROR_MESSAGES = {
   no_speech: "Didn't catch that",
   permission_denied:
-    'Voice search needs the microphone and speech recognition. You can still type.',
+    'Voice search needs the microphone and speech recognition.',
   network_required:
     'Voice search needs a connection on this phone. You can still type.',
   unavailable:
