@@ -1973,7 +1973,7 @@ components:
           { type: array, items: { $ref: '#/components/schemas/MonthTotal' } }
     ReportGroup:
       type: object
-      required: [key, count, amount]
+      required: [key, amount]
       properties:
         key:
           description: A month as YYYY-MM, a mode, a category, or the ID of a dealer, a product or the records' creator.
@@ -1984,7 +1984,11 @@ components:
             type: string,
             description: "A dealer's region, a product's unit or a user's role.",
           }
-        count: { type: integer, description: The number of records. }
+        count:
+          {
+            type: integer,
+            description: The number of records. Absent for a product.,
+          }
         amount: { $ref: '#/components/schemas/Amount' }
         qty: { $ref: '#/components/schemas/Quantity' }
     Report:

@@ -7,17 +7,21 @@ import (
 
 	"tillbook/server/internal/approvals"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/balances"
 	"tillbook/server/internal/collections"
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/expenses"
+	"tillbook/server/internal/exports"
 	"tillbook/server/internal/httpapi"
+	"tillbook/server/internal/imports"
 	"tillbook/server/internal/jobs"
 	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/realtime"
+	"tillbook/server/internal/reports"
 	"tillbook/server/internal/storage"
 	"tillbook/server/internal/users"
 	"tillbook/server/internal/vehicles"
@@ -55,6 +59,7 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 	orderService := orders.NewService(recordDependencies)
 	collectionService := collections.NewService(recordDependencies)
 	expenseService := expenses.NewService(recordDependencies, storage.NewBucket(cfg.S3))
+	balanceService := balances.NewService(db, now, a.hub.PublishDealerChange)
 	return httpapi.Services{
 		DB:   db,
 		Auth: authService,
@@ -74,5 +79,9 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 		Expenses:      expenseService,
 		Approvals:     &approvals.Service{DB: db, Orders: orderService, Collections: collectionService, Expenses: expenseService},
 		Dashboard:     dashboard.NewService(db),
+		Balances:      balanceService,
+		Reports:       reports.NewService(db, now),
+		Exports:       exports.NewService(db, now, balanceService),
+		Imports:       imports.NewService(db, now, a.hub.PublishResync),
 	}, nil
 }

@@ -5,14 +5,18 @@ import (
 
 	"tillbook/server/internal/approvals"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/balances"
 	"tillbook/server/internal/collections"
 	"tillbook/server/internal/dashboard"
 	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/expenses"
+	"tillbook/server/internal/exports"
+	"tillbook/server/internal/imports"
 	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/products"
 	"tillbook/server/internal/realtime"
+	"tillbook/server/internal/reports"
 	"tillbook/server/internal/users"
 	"tillbook/server/internal/vehicles"
 )
@@ -32,6 +36,10 @@ type Services struct {
 	Expenses      *expenses.Service
 	Approvals     *approvals.Service
 	Dashboard     *dashboard.Service
+	Balances      *balances.Service
+	Reports       *reports.Service
+	Exports       *exports.Service
+	Imports       *imports.Service
 }
 
 // handlers implements StrictServerInterface, with one file per resource.

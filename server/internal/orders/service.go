@@ -25,18 +25,6 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 		Cursor:        params.Cursor,
 		IsOldestFirst: workflow.GetValue(params.Sort) == api.ListOrdersParamsSortOldest,
 	}
-	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params), paging)
+	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params, principal.Company.Location), paging)
 	return api.OrderPage{Items: items, NextCursor: nextCursor}, err
-}
-
-// BuildFilter converts the parameters of the order list.
-func BuildFilter(params api.ListOrdersParams) workflow.Filter {
-	return workflow.Filter{
-		SearchQuery: workflow.GetValue(params.Q),
-		Statuses:    workflow.ConvertStatuses(params.Status),
-		From:        params.From,
-		To:          params.To,
-		DealerID:    params.DealerID,
-		CreatedBy:   params.CreatedBy,
-	}
 }

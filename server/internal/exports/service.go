@@ -1,0 +1,89 @@
+// Package exports writes the records of a list, and dealer balances, as workbooks.
+package exports
+
+import (
+	"context"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+
+	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/balances"
+	"tillbook/server/internal/spreadsheet"
+)
+
+const maxRowCount = 500_000
+
+// Service builds exports.
+type Service struct {
+	db       *gorm.DB
+	now      func() time.Time
+	balances *balances.Service
+	// slot admits one export at a time, which bounds their memory and database connections.
+	slot chan struct{}
+}
+
+// NewService returns a Service on db.
+func NewService(db *gorm.DB, now func() time.Time, balanceService *balances.Service) *Service {
+	return &Service{db: db, now: now, balances: balanceService, slot: make(chan struct{}, 1)}
+}
+
+// total is the sum of the rows of an export.
+type total struct {
+	// count is the number of records or dealers. An order with several lines counts once.
+	count  int
+	amount decimal.Decimal
+}
+
+// export is the content of one workbook.
+type export struct {
+	title     string
+	columns   []spreadsheet.Column
+	writeRows func(writer *spreadsheet.Writer) (total, error)
+}
+
+var summaryColumns = []spreadsheet.Column{
+	buildTextColumn("Company", 32), buildDateTimeColumn("Exported"), buildTextColumn("Exported by", 22), buildTextColumn("Currency", 10),
+	buildNumberColumn("Count"), buildAmountColumn("Total"),
+}
+
+// buildWorkbook puts the total on a sheet of its own, so that the rows can be sorted, filtered and summed.
+func (s *Service) buildWorkbook(ctx context.Context, principal auth.Principal, content export) (spreadsheet.File, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return spreadsheet.File{}, err
+	}
+	select {
+	case s.slot <- struct{}{}:
+		defer func() { <-s.slot }()
+	case <-ctx.Done():
+		return spreadsheet.File{}, ctx.Err()
+	}
+
+	writer := spreadsheet.NewWriter()
+	defer writer.Close()
+	writer.AddSheet(content.title, content.columns)
+	total, err := content.writeRows(writer)
+	if err != nil {
+		return spreadsheet.File{}, fmt.Errorf("export %s: %w", content.title, err)
+	}
+	now := s.now().In(principal.Company.Location)
+	writer.AddSheet("Summary", summaryColumns)
+	writer.AddRow(principal.Company.Name, now, principal.Name, principal.Company.Currency, total.count, total.amount)
+	return writer.Finish(strings.ToLower(content.title) + "-" + now.Format(time.DateOnly) + ".xlsx")
+}
+
+// checkRowCount stops counting at the limit, so that the refusal is quick.
+func checkRowCount(db, query *gorm.DB) error {
+	var rowCount int64
+	if err := db.Table("(?) selected", query.Select("1").Limit(maxRowCount+1)).Count(&rowCount).Error; err != nil {
+		return err
+	}
+	if rowCount > maxRowCount {
+		return apperror.Unprocessable("too_many_rows", fmt.Sprintf("an export must have at most %d rows; narrow the filter", maxRowCount))
+	}
+	return nil
+}

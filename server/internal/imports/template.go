@@ -1,0 +1,49 @@
+package imports
+
+import (
+	"strings"
+
+	"tillbook/server/internal/auth"
+	"tillbook/server/internal/spreadsheet"
+)
+
+var helpColumns = []spreadsheet.Column{
+	{Title: "Column", Format: spreadsheet.FormatText, Width: 18},
+	{Title: "Needed", Format: spreadsheet.FormatText, Width: 10},
+	{Title: "Example", Format: spreadsheet.FormatText, Width: 22},
+	{Title: "Notes", Format: spreadsheet.FormatText, Width: 95},
+}
+
+// BuildDealerTemplate returns an empty dealer file.
+func BuildDealerTemplate(principal auth.Principal) (spreadsheet.File, error) {
+	return buildTemplate(principal, dealerLayout)
+}
+
+// BuildProductTemplate returns an empty price list.
+func BuildProductTemplate(principal auth.Principal) (spreadsheet.File, error) {
+	return buildTemplate(principal, productLayout)
+}
+
+// buildTemplate keeps its examples on a second sheet, so that none is imported by accident.
+func buildTemplate(principal auth.Principal, layout layout) (spreadsheet.File, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return spreadsheet.File{}, err
+	}
+	writer := spreadsheet.NewWriter()
+	defer writer.Close()
+
+	var columns []spreadsheet.Column
+	for _, column := range layout.columns {
+		columns = append(columns, column.Column)
+	}
+	writer.AddSheet(layout.sheetName, columns)
+	writer.AddSheet("Help", helpColumns)
+	for _, column := range layout.columns {
+		requirement := "Optional"
+		if column.isRequired {
+			requirement = "Yes"
+		}
+		writer.AddRow(column.Title, requirement, column.example, column.help)
+	}
+	return writer.Finish(strings.ToLower(layout.sheetName) + "-template.xlsx")
+}
