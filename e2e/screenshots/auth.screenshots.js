@@ -43,3 +43,28 @@ captureScreen('setup currency', {}, async ({ page, app }) => {
   await openSetup({ page, app });
   await app.press('Currency');
 });
+
+captureScreen('invite code', {}, ({ app }) =>
+  app.press('I have an invite code'),
+);
+
+captureScreen('invite code refused', {}, async ({ page, app }) => {
+  await page.getByLabel('Email', { exact: true }).fill('nobody@example.com');
+  await app.press('I have an invite code');
+  await page.getByLabel('Invite code', { exact: true }).fill('ABCD-EFGH');
+  await page.getByLabel('New password').fill('a-long-password');
+  await app.press('Join and sign in');
+  await page.getByText('wrong or has expired').waitFor();
+});
+
+captureScreen('forgot password', {}, ({ app }) =>
+  app.press('Forgot password?'),
+);
+
+captureScreen('reset code', {}, async ({ page, app }) => {
+  await app.stubResponse('/auth/password-reset', {}, 202);
+  await page.getByLabel('Email', { exact: true }).fill('nobody@example.com');
+  await app.press('Forgot password?');
+  await app.press('Email me a code');
+  await page.getByText('Check your email').waitFor();
+});

@@ -19,3 +19,9 @@ captureScreen('sign out', { as: 'rep' }, async ({ app }) => {
   await app.press('Open profile');
   await app.press('Sign out');
 });
+
+captureScreen('change password', { as: 'rep' }, async ({ app }) => {
+  await app.press('Open profile');
+  await app.press('Change password');
+  await app.press('Save password');
+});

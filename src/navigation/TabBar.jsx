@@ -1,6 +1,9 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Icon, Touchable } from '../components';
 import { createThemedStyles, fonts, radii, spacing } from '../theme';
+
+// On a narrower phone a long label takes width from its neighbours.
+const MIN_WIDTH_FOR_EQUAL_TABS = 360;
 
 /** Reads the options `title`, `iconName` (a filled Ionicon) and `tabBarBadge` of each screen. */
 export function TabBar({ state, descriptors, navigation, insets }) {
@@ -43,6 +46,7 @@ function Tab({
   onPress,
 }) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const color = isSelected ? 'brand' : 'textSecondary';
   return (
     <Touchable
@@ -53,7 +57,10 @@ function Tab({
       accessibilityLargeContentTitle={title}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.tab}
+      style={[
+        styles.tab,
+        width >= MIN_WIDTH_FOR_EQUAL_TABS && styles.equalWidth,
+      ]}
     >
       <View>
         <Icon
@@ -91,12 +98,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 56,
+    minWidth: 48,
     alignItems: 'center',
     gap: 2,
     paddingTop: spacing.cardGap,
     paddingBottom: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   badge: {
     position: 'absolute',
     top: -5,

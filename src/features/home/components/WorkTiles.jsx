@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   Card,
@@ -10,6 +10,9 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { radii, spacing } from '../../../theme';
+
+// On a narrower phone the longest title fits on one line only without its icon.
+const MIN_WIDTH_FOR_ICON = 360;
 
 export function WorkTiles({ tiles }) {
   const isCompact = useIsCompact();
@@ -30,7 +33,8 @@ export function WorkTiles({ tiles }) {
 
 function WorkTile({ title, icon, count, amount, statuses, routeName }) {
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatQuantity } = useFormatters();
+  const { width } = useWindowDimensions();
   const amountText =
     amount > 0
       ? formatMoney(amount, { shouldOmitZeroFraction: true })
@@ -46,14 +50,16 @@ function WorkTile({ title, icon, count, amount, statuses, routeName }) {
       style={styles.tile}
     >
       <HeaderGradient style={styles.header}>
-        <Icon name={icon} size={16} color="onHeader" />
+        {width >= MIN_WIDTH_FOR_ICON ? (
+          <Icon name={icon} size={16} color="onHeader" />
+        ) : null}
         <AppText variant="label" color="onHeader" style={styles.title}>
           {title}
         </AppText>
       </HeaderGradient>
       <View style={styles.body}>
         <View style={styles.figures}>
-          <AppText variant="display">{count}</AppText>
+          <AppText variant="display">{formatQuantity(count)}</AppText>
           {amountText ? (
             <AppText variant="caption" color="textSecondary">
               {amountText}
@@ -72,7 +78,6 @@ const styles = StyleSheet.create({
   fullCell: { flexBasis: '100%' },
   tile: { flexGrow: 1, padding: 0 },
   header: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -82,8 +87,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.card - 1,
     borderTopRightRadius: radii.card - 1,
   },
-  title: { flex: 1 },
+  title: { flex: 1, letterSpacing: -0.15 },
   body: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

@@ -1,8 +1,15 @@
-import { screen } from '@testing-library/react-native';
-import { buildDealer, buildPage, buildUser } from '../../../../test/fixtures';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { reply } from '../../../../test/createFakeApi';
+import {
+  buildDealer,
+  buildPage,
+  buildUser,
+  buildVehicle,
+} from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 import {
   chooseDealer,
+  fillField,
   openNewOrderForm,
   press,
 } from '../../../../test/userActions';
@@ -69,5 +76,61 @@ test('warns about unsent entries before signing out', async () => {
 
   expect(
     await screen.findByText(/1 entry hasn't been sent yet/),
+  ).toBeOnTheScreen();
+});
+
+test("shows a rep's vehicle with its reading", async () => {
+  await renderProfile({ signedInAs: buildUser({ vehicle: buildVehicle() }) });
+
+  expect(
+    await screen.findByText('Mahindra Bolero · 42,000 km'),
+  ).toBeOnTheScreen();
+});
+
+test('turns the email digest off', async () => {
+  const user = buildUser();
+  const { api } = await renderProfile({
+    signedInAs: user,
+    routes: { 'PATCH /me': user },
+  });
+
+  fireEvent(await screen.findByLabelText('Email digest'), 'valueChange', false);
+
+  await waitFor(() =>
+    expect(api.getRequests('PATCH /me')).toMatchObject([
+      { body: { isDigestEnabled: false } },
+    ]),
+  );
+});
+
+test('puts the digest switch back when the change fails', async () => {
+  await renderProfile({
+    routes: { 'PATCH /me': reply(503, { code: 'unavailable' }) },
+  });
+
+  fireEvent(await screen.findByLabelText('Email digest'), 'valueChange', false);
+
+  await screen.findByText(/The server is busy/);
+  expect(screen.getByLabelText('Email digest')).toHaveProp('value', true);
+});
+
+test('explains a wrong current password', async () => {
+  const fieldErrors = [{ field: 'currentPassword', code: 'incorrect' }];
+  await renderProfile({
+    routes: {
+      'PUT /me/password': reply(422, {
+        code: 'validation_failed',
+        fieldErrors,
+      }),
+    },
+  });
+  await press('Change password');
+  await fillField('Current password', 'wrong-password');
+  await fillField('New password', 'a-long-password');
+
+  await press('Save password');
+
+  expect(
+    await screen.findByText('This is not your current password'),
   ).toBeOnTheScreen();
 });

@@ -24,14 +24,22 @@ function buildInviteText({ user, companyName, inviteCode }) {
   ].join('\n');
 }
 
-/** The server returns a code only when it issues one, so the route param `inviteCode` holds it. */
+/** Returns what the route param `invite` keeps of a response that issued a code. */
+export function pickInvite({ inviteCode, email, role }) {
+  return { inviteCode, email, role };
+}
+
+/** The server returns a code only when it issues one, so the route param `invite` holds it. */
 export function InviteCard({ user }) {
-  const { inviteCode } = useRoute().params;
   const styles = useStyles();
+  const { invite } = useRoute().params;
+  // A change of email or role can revoke the code.
+  const isCodeCurrent =
+    invite?.email === user.email && invite.role === user.role;
   return (
     <Card style={styles.card}>
-      {inviteCode ? (
-        <IssuedCode user={user} inviteCode={inviteCode} />
+      {isCodeCurrent ? (
+        <IssuedCode user={user} inviteCode={invite.inviteCode} />
       ) : (
         <IssueCodePrompt user={user} />
       )}
@@ -82,11 +90,11 @@ function IssueCodePrompt({ user }) {
       return;
     }
     try {
-      const { inviteCode } = await mutate({
+      const invitedUser = await mutate({
         method: 'post',
         url: `/users/${user.id}/invite`,
       });
-      navigation.setParams({ inviteCode });
+      navigation.setParams({ invite: pickInvite(invitedUser) });
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }

@@ -24,6 +24,8 @@ function UserDetail({ user, query }) {
   const { user: viewer } = useSession();
   const canManage = getManageableRoles(viewer).includes(user.role);
   const canManageAccess = canManage && user.id !== viewer.id;
+  const inviteCard =
+    canManageAccess && user.active ? <InviteCard user={user} /> : null;
 
   return (
     <Screen
@@ -53,9 +55,10 @@ function UserDetail({ user, query }) {
             message="Only a superadmin can change an admin's account."
           />
         )}
-        {canManageAccess && user.active ? <InviteCard user={user} /> : null}
+        {user.hasPassword ? null : inviteCard}
         {user.role === 'dealer' ? <DealerAccessCard user={user} /> : null}
         {user.role === 'rep' ? <RepAssignments rep={user} /> : null}
+        {user.hasPassword ? inviteCard : null}
         {canManageAccess ? (
           <ActivationButton
             type="user"

@@ -9,6 +9,7 @@ import { MasterDataFormLoader } from '../../masterData/components/MasterDataLoad
 import { useMasterDataForm } from '../../masterData/hooks/useMasterDataForm';
 import { VehicleField } from '../../vehicles/components/VehicleField';
 import { DealerAccessFields } from '../components/DealerAccessFields';
+import { pickInvite } from '../components/InviteCard';
 import { getManageableRoles } from '../utils/userRules';
 
 const ROLE_DESCRIPTIONS = {
@@ -74,8 +75,11 @@ function UserForm({ item: user, draft }) {
     draft,
     defaultValues: getDefaultValues(user),
     buildBody,
-    onCreated: ({ id, inviteCode }) =>
-      navigation.replace('UserDetail', { id, inviteCode }),
+    onCreated: newUser =>
+      navigation.replace('UserDetail', {
+        id: newUser.id,
+        invite: pickInvite(newUser),
+      }),
   });
   const role = useWatch({ control: editor.form.control, name: 'role' });
   const roleOptions = getManageableRoles(viewer).map(value => ({
