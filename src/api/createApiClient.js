@@ -64,10 +64,12 @@ export function createApiClient(
     headers: { 'X-App-Version': appVersion },
     validateStatus: null,
   });
-  let session = { token: null, controller: new AbortController() };
+  let token = null;
+  const activeControllers = new Set();
 
   async function sendRequest(config) {
-    const { token, controller } = session;
+    const controller = new AbortController();
+    activeControllers.add(controller);
     const { response, error } = await http
       .request({
         signal: controller.signal,
@@ -82,6 +84,7 @@ export function createApiClient(
         result => ({ response: result, error: findResponseError(result) }),
         cause => ({ error: toTransportError(cause) }),
       );
+    activeControllers.delete(controller);
 
     if (controller.signal.aborted) {
       throw new ApiError({ code: 'session_changed' });
@@ -101,12 +104,12 @@ export function createApiClient(
   return {
     getUrl: (url, params) =>
       http.getUri({ url, params: toQueryParams(params) }),
-    getToken: () => session.token,
+    getToken: () => token,
 
     /** Starts a session. Requests of the previous one reject with `session_changed`. */
-    setToken(token) {
-      session.controller.abort();
-      session = { token, controller: new AbortController() };
+    setToken(nextToken) {
+      token = nextToken;
+      activeControllers.forEach(controller => controller.abort());
     },
 
     /** Sends an axios request, and returns the response body, or null without one. */
