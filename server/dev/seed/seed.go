@@ -71,6 +71,7 @@ func Run(ctx context.Context, db *gorm.DB, options Options) error {
 		s.planOpenCollections()
 		s.planExpenseHistory()
 		s.planOpenExpenses()
+		s.planAdjustments()
 		if err := s.runSteps(); err != nil {
 			return err
 		}
