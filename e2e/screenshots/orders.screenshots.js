@@ -154,3 +154,23 @@ captureScreen('reject without a reason', { as: 'admin' }, async context => {
   await context.app.press(/^Reject$/);
   await context.app.press('Reject order');
 });
+
+captureScreen('form over the credit limit', { as: 'rep' }, async context => {
+  await fillOrder(context);
+  await context.page.getByLabel('Quantity of').first().fill('2500');
+});
+captureScreen('form repeating an order', { as: 'rep' }, async context => {
+  await openOrder(context, 'Delivered');
+  await context.app.press('Repeat order');
+});
+captureScreen(
+  'detail with payments',
+  { as: 'admin' },
+  async ({ page, app }) => {
+    const { items } = await app.api.get('/collections?limit=500');
+    const { orderNumber } = items.find(collection => collection.orderNumber);
+    await app.openTab('Orders');
+    await page.getByLabel('Search', { exact: true }).fill(orderNumber);
+    await app.press(orderNumber);
+  },
+);

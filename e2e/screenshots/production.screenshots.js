@@ -28,3 +28,8 @@ captureScreen('stage change', { as: 'factory' }, async ({ page, app }) => {
   await app.openTab(/^Ready/);
   await page.getByRole('button', { name: 'Mark dispatched' }).first().click();
 });
+
+captureScreen('totals', { as: 'factory' }, async ({ app }) => {
+  await app.openTab(/^Production/);
+  await app.press('To produce');
+});

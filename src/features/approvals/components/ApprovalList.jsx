@@ -52,7 +52,7 @@ export function ApprovalList({ inbox, entityType, selection, onRefresh }) {
         item={item}
         onPress={() => openItem(item)}
         onLongPress={() => selection.selectItems([item])}
-        onReveal={closeOtherRow}
+        onSwipe={closeOtherRow}
       />
     );
   }

@@ -1,27 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  SwipeDirection,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText, Icon, Touchable } from '../../../components';
 import { useGuardedPress } from '../../../components/useGuardedPress';
-import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { useStatusChange } from '../../records/hooks/useStatusChange';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { ApprovalCard } from './ApprovalCard';
-
-const ACTION_WIDTH = 104;
+import { SwipeButton, SwipePanel } from './SwipeAction';
 
 /**
- * An inbox row whose swipe only reveals a decision: a tap takes it. `onReveal`
+ * An inbox row whose swipe only reveals a decision: a tap takes it. `onSwipe`
  * receives the ref of the row's `ReanimatedSwipeable`.
  */
-export function SwipeableApproval({ item, onPress, onLongPress, onReveal }) {
-  const styles = useStyles();
+export function SwipeableApproval({ item, onPress, onLongPress, onSwipe }) {
   const navigation = useNavigation();
   const changeStatus = useStatusChange();
   const swipeableRef = useRef(null);
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
+  const [revealedDecision, setRevealedDecision] = useState(null);
   const { entityType, record } = item;
   const { approveLabel, approvedStatus } = RECORD_TYPES[entityType];
 
@@ -35,102 +34,57 @@ export function SwipeableApproval({ item, onPress, onLongPress, onReveal }) {
     navigation.navigate('RejectRecord', { entityType, id: record.id });
   }
 
-  function handleDragStart() {
-    setIsRevealed(true);
-    onReveal(swipeableRef);
+  function startSwipe() {
+    setIsSwiped(true);
+    onSwipe(swipeableRef);
   }
 
-  const actionHandlers = {
-    approve: approval.handlePress,
-    reject: openRejection,
+  const actions = {
+    approve: {
+      decision: 'approve',
+      label: approveLabel,
+      isBusy: approval.isPending,
+      onPress: approval.handlePress,
+    },
+    reject: { decision: 'reject', label: 'Reject', onPress: openRejection },
   };
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      overshootLeft={false}
-      overshootRight={false}
-      containerStyle={styles.container}
-      onSwipeableOpenStartDrag={handleDragStart}
-      onSwipeableClose={() => setIsRevealed(false)}
-      renderLeftActions={() => (
-        <SwipeAction
-          label={approveLabel}
-          icon="checkmark-circle"
-          isRevealed={isRevealed}
-          isBusy={approval.isPending}
-          onPress={() => void approval.handlePress()}
-          style={styles.approve}
-        />
-      )}
-      renderRightActions={() => (
-        <SwipeAction
-          label="Reject"
-          icon="close-circle"
-          isRevealed={isRevealed}
-          onPress={openRejection}
-          style={styles.reject}
-        />
-      )}
-    >
-      <ApprovalCard
-        item={item}
-        onPress={() => isRevealed || onPress()}
-        onLongPress={() => isRevealed || onLongPress()}
-        accessibilityActions={[
-          { name: 'approve', label: approveLabel },
-          { name: 'reject', label: 'Reject' },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          void actionHandlers[nativeEvent.actionName]?.()
+    <View>
+      <ReanimatedSwipeable
+        ref={swipeableRef}
+        overshootLeft={false}
+        overshootRight={false}
+        containerStyle={styles.container}
+        onSwipeableOpenStartDrag={startSwipe}
+        onSwipeableWillOpen={direction =>
+          setRevealedDecision(
+            direction === SwipeDirection.RIGHT ? 'approve' : 'reject',
+          )
         }
-      />
-    </ReanimatedSwipeable>
+        onSwipeableWillClose={() => setRevealedDecision(null)}
+        onSwipeableClose={() => setIsSwiped(false)}
+        renderLeftActions={() => <SwipePanel {...actions.approve} />}
+        renderRightActions={() => <SwipePanel {...actions.reject} />}
+      >
+        <ApprovalCard
+          item={item}
+          onPress={() => !isSwiped && onPress()}
+          onLongPress={() => !isSwiped && onLongPress()}
+          accessibilityActions={Object.values(actions).map(action => ({
+            name: action.decision,
+            label: action.label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            void actions[nativeEvent.actionName]?.onPress()
+          }
+        />
+      </ReanimatedSwipeable>
+      {revealedDecision && <SwipeButton {...actions[revealedDecision]} />}
+    </View>
   );
 }
 
-function SwipeAction({ label, icon, isRevealed, isBusy, onPress, style }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-
-  return (
-    <Touchable
-      accessibilityLabel={label}
-      aria-hidden={!isRevealed}
-      aria-busy={isBusy}
-      onPress={onPress}
-      style={[styles.action, style]}
-    >
-      {isBusy ? (
-        <ActivityIndicator color={colors.onDecision} />
-      ) : (
-        <Icon name={icon} size={26} color="onDecision" />
-      )}
-      <AppText variant="label" color="onDecision" maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
-
-// Each action extends under the card, which hides the card's rounded corner.
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   container: { overflow: 'visible' },
-  action: {
-    width: ACTION_WIDTH + radii.card * 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.card,
-  },
-  approve: {
-    marginRight: -radii.card * 2,
-    paddingRight: radii.card * 2,
-    backgroundColor: colors.approve,
-  },
-  reject: {
-    marginLeft: -radii.card * 2,
-    paddingLeft: radii.card * 2,
-    backgroundColor: colors.reject,
-  },
-}));
+});

@@ -203,9 +203,12 @@ describe('when a price has changed', () => {
   test('the old and new price and subtotal are shown', async () => {
     await submitTwoUnits();
 
-    for (const text of ['Was ₹250.50', '₹260.00', 'Was ₹501.00', '₹520.00']) {
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    }
+    expect(
+      screen.getByLabelText('Zinc sulphate: was ₹250.50, now ₹260.00'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Subtotal: was ₹501.00, now ₹520.00'),
+    ).toBeOnTheScreen();
   });
 
   test('one tap submits at the new price', async () => {

@@ -1,56 +1,32 @@
-import { AppText, Button, CardList, CardRow, Sheet } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { AppText, Button, Card, Sheet } from '../../../components';
+import { PriceChanges } from '../../sync/components/PriceChanges';
 
-/** Shows the old and new prices of a `price_changed` refusal. */
-export function PriceChangeSheet({
-  isOpen,
-  onClose,
-  priceChanges,
-  previousSubtotal,
-  currentSubtotal,
-  acceptLabel,
-  onAccept,
-}) {
-  const { formatMoney } = useFormatters();
-
-  function renderChange(key, title, previousAmount, currentAmount) {
-    return (
-      <CardRow
-        key={key}
-        title={title}
-        subtitle={`Was ${formatMoney(previousAmount)}`}
-        value={formatMoney(currentAmount)}
-      />
-    );
+/** Asks the user to accept `refusal`, the `{input, priceChanges}` of a `price_changed`. */
+export function PriceChangeSheet({ isOpen, onClose, refusal, onAccept }) {
+  if (!refusal) {
+    return null;
   }
+  const { input, priceChanges } = refusal;
 
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
       title="Prices have changed"
-      footer={<Button label={acceptLabel} onPress={onAccept} />}
+      footer={
+        <Button
+          label={input.shouldSubmit ? 'Accept and submit' : 'Accept and save'}
+          onPress={onAccept}
+        />
+      }
     >
       <AppText color="textSecondary">
         Head office changed these prices after you added the products. The order
         hasn&apos;t been sent.
       </AppText>
-      <CardList>
-        {priceChanges.map(change =>
-          renderChange(
-            change.productId,
-            change.productName,
-            change.previousPrice,
-            change.currentPrice,
-          ),
-        )}
-        {renderChange(
-          'subtotal',
-          'New subtotal',
-          previousSubtotal,
-          currentSubtotal,
-        )}
-      </CardList>
+      <Card>
+        <PriceChanges lines={input.lines} priceChanges={priceChanges} />
+      </Card>
     </Sheet>
   );
 }

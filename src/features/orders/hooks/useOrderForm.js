@@ -2,19 +2,24 @@ import { useState } from 'react';
 
 import { useDisclosure } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
+import { applyCurrentPrices } from '../../../utils/money';
 import { useRecordForm } from '../../records/hooks/useRecordForm';
-import {
-  applyPriceChanges,
-  buildOrderInput,
-  getFormValues,
-  getSubtotal,
-} from '../utils/orderForm';
+import { buildOrderInput, getFormValues } from '../utils/orderForm';
 
 /** Returns the order's `recordForm`, and the props of its `PriceChangeSheet`. */
 export function useOrderForm({ record, draft, dealerId, initialLines = [] }) {
   const { user } = useSession();
   const priceSheet = useDisclosure();
-  const [priceChanges, setPriceChanges] = useState([]);
+  const [refusal, setRefusal] = useState(null);
+
+  function showPriceChanges({ code, priceChanges }, input) {
+    if (code !== 'price_changed') {
+      return false;
+    }
+    setRefusal({ input, priceChanges });
+    priceSheet.open();
+    return true;
+  }
 
   const recordForm = useRecordForm({
     entityType: 'order',
@@ -28,25 +33,17 @@ export function useOrderForm({ record, draft, dealerId, initialLines = [] }) {
           note: '',
         },
     buildInput: buildOrderInput,
-    onRefusal: error => {
-      if (error.code !== 'price_changed') {
-        return false;
-      }
-      setPriceChanges(error.priceChanges);
-      priceSheet.open();
-      return true;
-    },
+    onRefusal: showPriceChanges,
   });
 
-  const { lines, shouldSubmit } = recordForm.form.getValues();
-  const repricedLines = applyPriceChanges(lines, priceChanges);
-
   function acceptPrices() {
-    repricedLines.forEach((line, index) =>
-      recordForm.form.setValue(`lines.${index}.unitPrice`, line.unitPrice),
+    const { form, submitRecord, saveAsDraft } = recordForm;
+    applyCurrentPrices(form.getValues('lines'), refusal.priceChanges).forEach(
+      (line, index) =>
+        form.setValue(`lines.${index}.unitPrice`, String(line.unitPrice)),
     );
     priceSheet.close();
-    return shouldSubmit ? recordForm.submitRecord() : recordForm.saveAsDraft();
+    return refusal.input.shouldSubmit ? submitRecord() : saveAsDraft();
   }
 
   return {
@@ -54,10 +51,7 @@ export function useOrderForm({ record, draft, dealerId, initialLines = [] }) {
     priceChangeSheet: {
       isOpen: priceSheet.isOpen,
       onClose: priceSheet.close,
-      priceChanges,
-      previousSubtotal: getSubtotal(lines),
-      currentSubtotal: getSubtotal(repricedLines),
-      acceptLabel: shouldSubmit ? 'Accept and submit' : 'Accept and save',
+      refusal,
       onAccept: acceptPrices,
     },
   };

@@ -115,15 +115,3 @@ export function validateLines(lines, values) {
     'The subtotal is too large. Split this into smaller orders.'
   );
 }
-
-/** Returns `lines` at the current prices named by a `price_changed` refusal. */
-export function applyPriceChanges(lines, priceChanges) {
-  return lines.map(line => {
-    const change = priceChanges.find(
-      ({ productId }) => productId === line.productId,
-    );
-    return change
-      ? { ...line, unitPrice: change.currentPrice.toFixed(2) }
-      : line;
-  });
-}

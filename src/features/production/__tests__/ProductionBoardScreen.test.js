@@ -99,3 +99,15 @@ test('a stage change that someone else made first is refused', async () => {
     await screen.findByText('This item was already updated'),
   ).toBeOnTheScreen();
 });
+
+test('the totals to produce open from the board', async () => {
+  const total = { productName: 'Urea', unit: 'bag', qty: 1340, orderCount: 3 };
+  await openBoard({
+    'GET /orders': buildPage([buildOrder({ status: 'approved' })]),
+    'GET /production/totals': { items: [{ ...total, productId: 'urea' }] },
+  });
+
+  await press('To produce, Urea: 1,340 bags');
+
+  expect(await screen.findByText('In 3 orders')).toBeOnTheScreen();
+});

@@ -17,7 +17,7 @@ import { useRecordType } from './useRecordType';
  *
  * @param {object} options
  * @param {(values: object) => object} options.buildInput Returns the request body.
- * @param {(error: object) => boolean} [options.onRefusal] Returns true if it shows the error itself.
+ * @param {(error: object, input: object) => boolean} [options.onRefusal] Returns true if it shows the error itself.
  * @param {(values: object) => Promise<void>} [options.onClosed] Runs after a save or a discard.
  */
 export function useRecordForm({
@@ -44,9 +44,9 @@ export function useRecordForm({
     await onClosed?.(values);
   }
 
-  function showRefusal(error) {
+  function showRefusal(error, input) {
     haptics.notifyWarning();
-    if (onRefusal?.(error)) {
+    if (onRefusal?.(error, input)) {
       return;
     }
     const fieldErrors = Object.entries(getFieldErrors(error));
@@ -63,13 +63,14 @@ export function useRecordForm({
 
   async function saveValues(values) {
     const id = record?.id ?? recordId;
+    const input = buildInput(values);
     let isQueued;
     try {
-      ({ isQueued } = await saveRecord(id, buildInput(values), {
+      ({ isQueued } = await saveRecord(id, input, {
         receipt: values.receipt,
       }));
     } catch (error) {
-      showRefusal(error);
+      showRefusal(error, input);
       return;
     }
 

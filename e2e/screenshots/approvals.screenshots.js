@@ -1,0 +1,120 @@
+import { demoUsers } from '../support/demoUsers';
+import { swipeRow } from '../support/swipeRow';
+import { captureScreen } from './captureScreen';
+import { LARGE_AMOUNT, withExtremeContent } from './extremeContent';
+
+const TRANSITION_PATH = /\/transition$/;
+
+function findRows(page, name = /, waiting /) {
+  return page.getByRole('button', { name }).filter({ visible: true });
+}
+
+/** Captures the admin's inbox. `stub` runs before the first request, `arrange` after. */
+function captureInbox(title, { stub, arrange } = {}) {
+  captureScreen(title, {}, async ({ page, app }) => {
+    await stub?.(app);
+    await app.signIn(demoUsers.admin);
+    await app.openTab('Approvals');
+    await arrange?.({ page, app });
+  });
+}
+
+async function emptyRecordLists(app) {
+  for (const path of ['/orders', '/collections', '/expenses']) {
+    await app.emptyList(path);
+  }
+}
+
+async function selectSeveral({ page, app }) {
+  await app.press(/^Select$/);
+  for (const index of [0, 1, 3]) {
+    await page.getByRole('checkbox').nth(index).click();
+  }
+}
+
+captureInbox('inbox');
+captureInbox('inbox of expenses', {
+  arrange: ({ page }) => page.getByRole('radio', { name: 'Expenses' }).click(),
+});
+captureInbox('inbox loading', {
+  stub: async app => {
+    await emptyRecordLists(app);
+    await app.holdRequests('/approvals');
+  },
+});
+captureInbox('inbox empty', {
+  stub: async app => {
+    await app.emptyList('/approvals');
+    await app.stubResponse('/dashboard', {
+      orders: [],
+      collections: [],
+      expenses: [],
+    });
+  },
+});
+captureInbox('inbox error', {
+  stub: async app => {
+    await emptyRecordLists(app);
+    await app.failRequests('/approvals');
+  },
+});
+captureInbox('inbox offline', {
+  arrange: async ({ page, app }) => {
+    await findRows(page).first().waitFor();
+    await app.goOffline();
+  },
+});
+captureInbox('inbox with extreme content', {
+  stub: app =>
+    app.stubResponse('/approvals', page => ({
+      ...page,
+      items: page.items
+        .filter(item => item.order)
+        .map((item, index) => ({
+          ...item,
+          order: {
+            ...withExtremeContent(item.order, index),
+            approvalHints: { overCreditLimitAmount: LARGE_AMOUNT },
+          },
+        })),
+    })),
+});
+
+captureInbox('swipe to approve', {
+  arrange: ({ page }) => swipeRow(page, findRows(page).nth(1), 160),
+});
+captureInbox('swipe to reject', {
+  arrange: ({ page }) => swipeRow(page, findRows(page).nth(1), -160),
+});
+
+captureInbox('selection', { arrange: selectSeveral });
+captureInbox('selection confirmation', {
+  arrange: async context => {
+    await selectSeveral(context);
+    await context.app.press('Approve 3');
+  },
+});
+captureInbox('selection results', {
+  stub: app =>
+    app.stubResponse(
+      TRANSITION_PATH,
+      { code: 'stale_record', message: 'Stub' },
+      409,
+    ),
+  arrange: async context => {
+    await selectSeveral(context);
+    await context.app.press('Approve 3');
+    await context.app.press('Approve 3 items');
+    await context.page.getByText('0 of 3 approved').waitFor();
+  },
+});
+
+for (const [title, hint] of [
+  ['detail over the credit limit', 'over credit limit'],
+  ['detail of a duplicate payment', / as COL-/],
+  ['detail of a vehicle expense', / km \(/],
+]) {
+  captureInbox(title, {
+    arrange: ({ page }) => findRows(page, hint).first().click(),
+  });
+}

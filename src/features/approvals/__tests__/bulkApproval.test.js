@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import { timeoutError } from '../../../../test/createFakeApi';
+import { press } from '../../../../test/userActions';
+import {
+  buildPendingOrder,
+  listDecidedIds,
+  openInbox,
+  TRANSITION,
+} from './openInbox';
+
+const first = buildPendingOrder(1);
+const second = buildPendingOrder(2);
+const overLimit = buildPendingOrder(3, {
+  approvalHints: { overCreditLimitAmount: 38500 },
+});
+const own = buildPendingOrder(4, { allowedActions: [] });
+
+async function selectBoth(routes) {
+  const phone = await openInbox([first, second], routes);
+  await press('Select');
+  await press('Select all');
+  return phone;
+}
+
+async function approveBoth() {
+  await press('Approve 2');
+  await press('Approve 2 items');
+}
+
+test('the selected records are approved in order', async () => {
+  const { api } = await selectBoth();
+
+  await approveBoth();
+
+  expect(await screen.findByText('2 of 2 approved')).toBeOnTheScreen();
+  expect(listDecidedIds(api)).toEqual([first.id, second.id]);
+});
+
+test('cancelling the confirmation approves nothing', async () => {
+  const { api } = await selectBoth();
+
+  await press('Approve 2');
+  await screen.findByText('Approve 2 items?');
+  await press('Cancel');
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+  expect(listDecidedIds(api)).toEqual([]);
+});
+
+test("selecting all leaves out warnings and the user's own records", async () => {
+  await openInbox([first, overLimit, own]);
+  await press('Select');
+
+  await press('All without warnings');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
+    /^Dealer 1/,
+  );
+});
+
+test('the confirmation counts the warnings', async () => {
+  await openInbox([first, overLimit]);
+  await press('Select');
+  await press(/^Dealer 3/, 'checkbox');
+
+  await press('Approve 1');
+
+  expect(await screen.findByText(/^1 has a warning/)).toBeOnTheScreen();
+});
+
+test('a record that changed meanwhile fails alone', async () => {
+  const phone = await selectBoth();
+  phone.changeOrder(first.id, { subtotal: 900000 });
+
+  await approveBoth();
+
+  await screen.findByText('1 of 2 approved');
+  expect(
+    screen.getByLabelText(/^Dealer 1, .*This item was already updated$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Dealer 2, .*Approved$/)).toBeOnTheScreen();
+});
+
+test('a timeout ends the batch, and keeps the selection for another try', async () => {
+  const { api } = await selectBoth({ [TRANSITION]: timeoutError });
+
+  await approveBoth();
+  await screen.findByText('0 of 2 approved');
+  await press('Done');
+
+  expect(listDecidedIds(api)).toEqual([first.id]);
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
