@@ -4,8 +4,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DEPENDENCY_VALIDATION: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
-  // Skips the download of the standalone debugger.
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Without a terminal, nobody needs the QR code or the debugger's download.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
 };
 
 module.exports = { EXPO_ENVIRONMENT };

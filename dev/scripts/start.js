@@ -40,6 +40,7 @@ async function startDevelopment() {
   // `raw` leaves Metro the terminal, for its QR code and keyboard shortcuts.
   await concurrently([serverCommand, metroCommand], {
     raw: true,
+    successCondition: 'first',
     killOthersOn: ['failure', 'success'],
   }).result;
 }
