@@ -7,6 +7,7 @@ import { Entrance } from '../Entrance';
 import { ErrorState } from '../states/EmptyState';
 import { SkeletonList } from '../states/Skeleton';
 import { BottomLayoutContext } from './BottomLayoutContext';
+import { ListCell } from './ListCell';
 import { ScreenScroll } from './ScreenScroll';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -102,6 +103,7 @@ function ItemList({
     <FlashList
       data={items}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={keyExtractor}
       ListHeaderComponent={
         <View style={styles.header}>

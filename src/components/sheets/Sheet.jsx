@@ -59,6 +59,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
+  const [footerHeight, setFooterHeight] = useState(0);
   useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
@@ -75,7 +76,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
-      <SheetContext value={{ title, footer, onClose }}>
+      <SheetContext value={{ title, footer, onClose, setFooterHeight }}>
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -89,15 +90,9 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
           handleComponent={SheetHeader}
           footerComponent={footer ? SheetFooter : undefined}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)}>
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) },
-              ]}
-            >
-              {children}
-            </View>
+          <BottomSheetScrollView>
+            <View style={styles.content}>{children}</View>
+            <View style={{ height: footer ? footerHeight : insets.bottom }} />
           </BottomSheetScrollView>
         </BottomSheet>
       </SheetContext>
@@ -171,10 +166,11 @@ function SheetHeader() {
 function SheetFooter({ animatedFooterPosition }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { footer } = useContext(SheetContext);
+  const { footer, setFooterHeight } = useContext(SheetContext);
   return (
     <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
       <View
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
       >
         {footer}
@@ -207,7 +203,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: {
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+  },
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
