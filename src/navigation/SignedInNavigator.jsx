@@ -3,12 +3,14 @@ import { collectionRoutes } from '../features/collections/routes';
 import { dealerRoutes } from '../features/dealers/routes';
 import { expenseRoutes } from '../features/expenses/routes';
 import { homeRoutes } from '../features/home/routes';
+import { importRoutes } from '../features/imports/routes';
 import { masterDataRoutes } from '../features/masterData/routes';
 import { notificationRoutes } from '../features/notifications/routes';
 import { orderRoutes } from '../features/orders/routes';
 import { productionRoutes } from '../features/production/routes';
 import { profileRoutes } from '../features/profile/routes';
 import { recordRoutes } from '../features/records/routes';
+import { reportRoutes } from '../features/reports/routes';
 import { syncRoutes } from '../features/sync/routes';
 import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
@@ -20,12 +22,14 @@ const ROUTES = [
   ...dealerRoutes,
   ...expenseRoutes,
   ...homeRoutes,
+  ...importRoutes,
   ...masterDataRoutes,
   ...notificationRoutes,
   ...orderRoutes,
   ...productionRoutes,
   ...profileRoutes,
   ...recordRoutes,
+  ...reportRoutes,
   ...syncRoutes,
 ];
 

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card, CardRow } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePermissions } from '../../../hooks/usePermissions';
+import { useSession } from '../../../hooks/useSession';
+import { useDrillDown, useReport } from '../hooks/useReport';
+import { useReportText } from '../hooks/useReportText';
+
+const TITLE = 'Cash collected today';
+
+/** The cash to be handed in, confirmed or not: a rep's own, or every rep's for an admin. */
+export function CashToday() {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { isAdmin } = usePermissions();
+  const { getToday, formatDate } = useFormatters();
+  const { formatCount, formatFigure } = useReportText('collection');
+  const { openList } = useDrillDown('collection');
+  const today = getToday();
+  const filters = {
+    status: ['pending', 'confirmed'],
+    mode: 'cash',
+    from: today,
+    to: today,
+    createdBy: isAdmin ? undefined : user.id,
+  };
+  const { data } = useReport('collection', filters);
+  if (!data) {
+    return null;
+  }
+
+  function openDetails() {
+    if (isAdmin) {
+      navigation.navigate('ReportGroups', {
+        entityType: 'collection',
+        groupBy: 'rep',
+        filters,
+        title: TITLE,
+        subtitle: `${formatDate(today)} · Pending and confirmed`,
+      });
+    } else {
+      openList(TITLE, filters);
+    }
+  }
+
+  const hasCash = data.count > 0;
+  return (
+    <Card onPress={hasCash ? openDetails : undefined}>
+      <CardRow
+        icon="cash-outline"
+        tone="success"
+        title={TITLE}
+        subtitle={
+          hasCash
+            ? `${formatCount(data.count)}, pending or confirmed`
+            : 'None so far'
+        }
+        value={formatFigure(data.amount)}
+        hasChevron={hasCash}
+      />
+    </Card>
+  );
+}

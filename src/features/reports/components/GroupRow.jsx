@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+
+import { AppText, Icon, Touchable } from '../../../components';
+import { createThemedStyles, fonts, radii, spacing } from '../../../theme';
+import { useReportText } from '../hooks/useReportText';
+import { formatShare, getBarPercent } from '../utils/figures';
+import { getGroupLabel, GROUPINGS } from '../utils/reportTypes';
+
+/** One bar of a horizontal chart, with its exact figures as text. */
+export function GroupRow({
+  entityType,
+  groupBy,
+  group,
+  maxAmount,
+  totalAmount,
+  onPress,
+}) {
+  const styles = useStyles();
+  const text = useReportText(entityType);
+  const label = getGroupLabel(groupBy, group);
+  const amount = text.formatFigure(group.amount);
+  const share = formatShare(group.amount, totalAmount);
+  const caption = [
+    GROUPINGS[groupBy].getDetail?.(group),
+    groupBy === 'product'
+      ? text.formatProductQuantity(group)
+      : text.formatCount(group.count),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Touchable
+      accessibilityLabel={`${label}, ${amount}, ${share} of the total, ${caption}`}
+      hitSlop={spacing.xs}
+      onPress={() => onPress(group)}
+      style={styles.row}
+    >
+      <View style={styles.content}>
+        <View style={styles.heading}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong" isTabular style={styles.amount}>
+            {amount}
+          </AppText>
+        </View>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${getBarPercent(group.amount, maxAmount)}%` },
+            ]}
+          />
+        </View>
+        <View style={styles.captions}>
+          <AppText variant="caption" color="textSecondary" style={styles.fill}>
+            {caption}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isTabular>
+            {share}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="chevron-forward" size={16} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  content: { flex: 1, gap: 5 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexBasis: 130 },
+  amount: { fontFamily: fonts.bold },
+  track: { borderRadius: radii.full, backgroundColor: colors.surfaceVariant },
+  bar: { height: 8, borderRadius: radii.full, backgroundColor: colors.brand },
+  captions: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1 },
+}));

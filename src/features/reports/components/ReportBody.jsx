@@ -1,0 +1,106 @@
+import { getErrorMessage } from '../../../api/errorMessages';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  Skeleton,
+  SkeletonGroup,
+  SummaryCard,
+} from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
+import { radii } from '../../../theme';
+import { useRecordType } from '../../records/hooks/useRecordType';
+import { useDrillDown } from '../hooks/useReport';
+import { useReportText } from '../hooks/useReportText';
+import { formatRange } from '../utils/periods';
+import { listGroupBys, REPORT_TYPES } from '../utils/reportTypes';
+import { CashToday } from './CashToday';
+import { GroupSection } from './GroupSection';
+import { MonthSection } from './MonthSection';
+
+const SKELETON_HEIGHTS = [151, 220, 280];
+
+/** One report for `range`. `totalQuery` is the `useReport` result for its total. */
+export function ReportBody({ entityType, range, totalQuery }) {
+  const { user } = useSession();
+  const { formatQuantity } = useFormatters();
+  const { formatFigure } = useReportText(entityType);
+  const { icon, pluralLabel } = useRecordType(entityType);
+  const { openList } = useDrillDown(entityType);
+  const { data: total, error, refresh } = totalQuery;
+  const isOffline = error?.code === 'offline';
+
+  if (!total) {
+    return error ? (
+      <ErrorState
+        message={getErrorMessage(error)}
+        isOffline={isOffline}
+        onRetry={refresh}
+      />
+    ) : (
+      <SkeletonGroup>
+        {SKELETON_HEIGHTS.map(height => (
+          <Skeleton key={height} height={height} radius={radii.card} />
+        ))}
+      </SkeletonGroup>
+    );
+  }
+
+  const { statusLabel, buildFilters } = REPORT_TYPES[entityType];
+  const filters = buildFilters(range);
+  const label = `${statusLabel} ${pluralLabel.toLowerCase()}`;
+  const hasCashToday = entityType === 'collection' && user.role !== 'dealer';
+
+  if (total.count === 0) {
+    return (
+      <>
+        {hasCashToday && <CashToday />}
+        <EmptyState
+          icon={icon}
+          title={`No ${label.toLowerCase()}`}
+          message={`There are none for ${formatRange(range)}. Choose another period above.`}
+        />
+      </>
+    );
+  }
+
+  const stats = [
+    {
+      label: pluralLabel,
+      value: formatQuantity(total.count),
+      onPress: () => openList(label, filters),
+    },
+    {
+      label: 'Average',
+      value: formatFigure(Math.round(total.amount / total.count)),
+    },
+  ];
+  return (
+    <>
+      {error && !isOffline && (
+        <Banner
+          message="These figures may be out of date."
+          actionLabel="Try again"
+          onAction={refresh}
+        />
+      )}
+      <SummaryCard
+        label={label}
+        amount={formatFigure(total.amount)}
+        stats={stats}
+      />
+      {hasCashToday && <CashToday />}
+      <MonthSection entityType={entityType} range={range} />
+      {listGroupBys(entityType, user.role).map(groupBy => (
+        <GroupSection
+          key={groupBy}
+          entityType={entityType}
+          groupBy={groupBy}
+          filters={filters}
+          subtitle={`${label} · ${formatRange(range)}`}
+        />
+      ))}
+    </>
+  );
+}
