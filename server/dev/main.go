@@ -19,6 +19,7 @@ import (
 	"tillbook/server/dev/standins"
 	"tillbook/server/internal/app"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/logging"
 )
 
 // demoUsersPath is relative to the server directory, where go run starts this command.
@@ -66,6 +67,7 @@ func run(ctx context.Context, opts options) error {
 	defer standIns.Stop()
 
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: standIns.Config.LogLevel}))
+	logging.SetDefault(logger)
 	application, err := app.New(ctx, standIns.Config, database.GetCurrentTime, logger)
 	if err != nil {
 		return err

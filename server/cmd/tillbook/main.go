@@ -15,6 +15,7 @@ import (
 	"tillbook/server/internal/app"
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/logging"
 )
 
 const usage = `usage: tillbook COMMAND
@@ -60,7 +61,7 @@ func runWithApp(ctx context.Context, variables map[string]string, command func(*
 		return err
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: cfg.LogLevel}))
-	slog.SetDefault(logger)
+	logging.SetDefault(logger)
 	application, err := app.New(ctx, cfg, database.GetCurrentTime, logger)
 	if err != nil {
 		return err

@@ -50,6 +50,13 @@ func (c *Client) WithToken(token string) *Client {
 	return &clone
 }
 
+// WithURL returns a copy of the client that calls another instance, at baseURL.
+func (c *Client) WithURL(baseURL string) *Client {
+	clone := *c
+	clone.baseURL = baseURL
+	return &clone
+}
+
 // In returns a copy of the client that reports its failures to the subtest t.
 func (c *Client) In(t testing.TB) *Client {
 	clone := *c

@@ -35,6 +35,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 
 func copyDatabase(t testing.TB, template string) string {
 	t.Helper()
+	acquireSlot(t)
 	databaseURL, err := devdb.ReplaceName(devdb.GetURL(), "tillbook_test_"+strings.ToLower(rand.Text()))
 	require.NoError(t, err)
 	require.NoError(t, devdb.CreateIfMissing(t.Context(), databaseURL, template))

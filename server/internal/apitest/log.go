@@ -19,19 +19,19 @@ type AuditEntry struct {
 	After    string    `json:"after"`
 }
 
-// logBuffer collects a server's log.
-type logBuffer struct {
+// LogBuffer collects a log. It may be read while it is written.
+type LogBuffer struct {
 	mutex  sync.Mutex
 	buffer bytes.Buffer
 }
 
-func (b *logBuffer) Write(data []byte) (int, error) {
+func (b *LogBuffer) Write(data []byte) (int, error) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.buffer.Write(data)
 }
 
-func (b *logBuffer) String() string {
+func (b *LogBuffer) String() string {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.buffer.String()

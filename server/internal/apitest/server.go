@@ -26,15 +26,17 @@ type Variables map[string]string
 
 // Server is a running server. It stops when the test ends.
 type Server struct {
-	URL        string
-	DB         *gorm.DB
-	App        *app.App
-	Config     config.Config
+	URL    string
+	DB     *gorm.DB
+	App    *app.App
+	Config config.Config
+	// Variables is the environment that Config was read from.
+	Variables  Variables
 	Clock      *Clock
 	Superadmin *Client
 
 	t     testing.TB
-	log   logBuffer
+	log   LogBuffer
 	inbox *inbox
 }
 
@@ -52,7 +54,8 @@ func StartServer(t testing.TB, overrides ...Variables) *Server {
 func StartEmptyServer(t testing.TB, overrides ...Variables) *Server {
 	t.Helper()
 	server := &Server{t: t, Clock: &Clock{currentTime: StartTime}, inbox: &inbox{}}
-	server.Config = startStandIns(t, server.inbox, overrides).Config
+	standIns := startStandIns(t, server.inbox, overrides)
+	server.Config, server.Variables = standIns.Config, standIns.Variables
 
 	var err error
 	server.App, err = app.New(t.Context(), server.Config, server.Clock.Now, slog.New(slog.NewJSONHandler(&server.log, nil)))

@@ -28,6 +28,9 @@ type App struct {
 	DB       *gorm.DB
 	Services httpapi.Services
 	Jobs     *jobs.Runner
+	// Namespace names the job queue and the event channel. It holds the database's name,
+	// which tells apart the installations that share a Redis server.
+	Namespace string
 
 	redis   *redis.Client
 	hub     *realtime.Hub
@@ -56,17 +59,15 @@ func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.T
 	if err := database.Migrate(ctx, a.DB); err != nil {
 		return err
 	}
-	// Installations that share a Redis server are told apart by the name of their database.
-	var namespace string
-	if err := a.DB.WithContext(ctx).Raw("SELECT 'tillbook:' || current_database()").Row().Scan(&namespace); err != nil {
+	if err := a.DB.WithContext(ctx).Raw("SELECT 'tillbook:' || current_database()").Row().Scan(&a.Namespace); err != nil {
 		return fmt.Errorf("read the database name: %w", err)
 	}
 	jobsRedis, err := asynq.ParseRedisURI(cfg.RedisURL)
 	if err != nil {
 		return errInvalidRedisURL
 	}
-	a.Jobs = jobs.NewRunner(jobsRedis, namespace, a.logger)
-	a.hub = realtime.NewHub(a.redis, namespace, recordDefinitions, a.logger)
+	a.Jobs = jobs.NewRunner(jobsRedis, a.Namespace, a.logger)
+	a.hub = realtime.NewHub(a.redis, a.Namespace, recordDefinitions, a.logger)
 	if a.Services, err = a.buildServices(cfg, now); err != nil {
 		return err
 	}
