@@ -2,13 +2,10 @@
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Records reference this key with ON UPDATE CASCADE, so their search_text follows a dealer's rename.
-ALTER TABLE dealers ADD CONSTRAINT dealers_id_search_name_key UNIQUE (id, search_name);
-
 CREATE TABLE orders (
     id                  uuid PRIMARY KEY,
     number              text,
-    dealer_id           uuid NOT NULL,
+    dealer_id           uuid NOT NULL REFERENCES dealers,
     created_by          uuid NOT NULL REFERENCES users,
     status              text NOT NULL CHECK (status IN (
         'draft', 'submitted', 'approved', 'rejected', 'in_production', 'ready', 'dispatched', 'delivered'
@@ -22,18 +19,16 @@ CREATE TABLE orders (
     submitted_at        timestamptz,
     created_at          timestamptz NOT NULL,
     updated_at          timestamptz NOT NULL,
-    dealer_search_name  text NOT NULL,
     product_search_text text NOT NULL,
     search_text         text NOT NULL GENERATED ALWAYS AS (
-        coalesce(lower(number), '') || E'\n' || dealer_search_name || E'\n' || product_search_text
+        coalesce(lower(number), '') || E'\n' || product_search_text
     ) STORED,
-    FOREIGN KEY (dealer_id, dealer_search_name) REFERENCES dealers (id, search_name) ON UPDATE CASCADE,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
 );
 CREATE UNIQUE INDEX orders_number_key ON orders (number) WHERE number IS NOT NULL;
 CREATE INDEX orders_created_at_index ON orders (created_at, id);
-CREATE INDEX orders_created_by_index ON orders (created_by, created_at, id);
+CREATE INDEX orders_created_by_index ON orders (created_by, created_at, id) INCLUDE (status, dealer_id);
 CREATE INDEX orders_dealer_id_index ON orders (dealer_id, created_at, id) INCLUDE (status, created_by);
 CREATE INDEX orders_open_index ON orders (status, created_at, id) INCLUDE (dealer_id, created_by, subtotal)
     WHERE status <> 'delivered';
@@ -87,4 +82,3 @@ CREATE INDEX idempotency_keys_created_at_index ON idempotency_keys (created_at);
 
 -- +goose Down
 DROP TABLE idempotency_keys, record_counters, order_status_events, order_lines, orders;
-ALTER TABLE dealers DROP CONSTRAINT dealers_id_search_name_key;

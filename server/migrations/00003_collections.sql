@@ -4,7 +4,7 @@ CREATE TABLE collections (
     id                    uuid PRIMARY KEY,
     -- Null only inside the transaction that inserts the row, which takes the number last.
     number                text,
-    dealer_id             uuid NOT NULL,
+    dealer_id             uuid NOT NULL REFERENCES dealers,
     order_id              uuid REFERENCES orders,
     created_by            uuid NOT NULL REFERENCES users,
     status                text NOT NULL CHECK (status IN ('pending', 'confirmed', 'rejected')),
@@ -19,18 +19,16 @@ CREATE TABLE collections (
     submitted_at          timestamptz NOT NULL,
     created_at            timestamptz NOT NULL,
     updated_at            timestamptz NOT NULL,
-    dealer_search_name    text NOT NULL,
     reference_search_text text NOT NULL,
     search_text           text NOT NULL GENERATED ALWAYS AS (
-        coalesce(lower(number), '') || E'\n' || dealer_search_name || E'\n' || reference_search_text
+        coalesce(lower(number), '') || E'\n' || reference_search_text
     ) STORED,
-    FOREIGN KEY (dealer_id, dealer_search_name) REFERENCES dealers (id, search_name) ON UPDATE CASCADE,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
 );
 CREATE UNIQUE INDEX collections_number_key ON collections (number) WHERE number IS NOT NULL;
 CREATE INDEX collections_created_at_index ON collections (created_at, id);
-CREATE INDEX collections_created_by_index ON collections (created_by, created_at, id);
+CREATE INDEX collections_created_by_index ON collections (created_by, created_at, id) INCLUDE (status, dealer_id);
 CREATE INDEX collections_dealer_id_index ON collections (dealer_id, created_at, id) INCLUDE (status, created_by, collected_on);
 CREATE INDEX collections_open_index ON collections (status, created_at, id) INCLUDE (dealer_id, created_by, amount)
     WHERE status <> 'confirmed';

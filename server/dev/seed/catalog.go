@@ -11,7 +11,7 @@ type dealerEntry struct {
 // The reps take the dealers in turn, starting with the first rep.
 var dealerCatalog = []dealerEntry{
 	{"Green Valley Agro", "Nashik", 500_000},
-	{"Patil Krishi Bhandar", "Sangli", 300_000},
+	{"Patil Krishi Bhandar", "Sangli", 520_000},
 	{"Kisan Seva Kendra", "Ahmednagar", 400_000},
 	{"Deccan Farm Supply", "Pune", 600_000},
 	{"Sunrise Seeds", "Jalgaon", 450_000},

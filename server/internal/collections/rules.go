@@ -18,8 +18,7 @@ import (
 // buildCollection validates request, and returns the row that stores it.
 func buildCollection(write *workflow.Write, request api.CollectionInput) (*collection, error) {
 	var fieldErrors apperror.FieldErrors
-	dealerSearchName, err := write.LinkDealer(&fieldErrors, request.DealerID)
-	if err != nil {
+	if err := write.LinkDealer(&fieldErrors, request.DealerID); err != nil {
 		return nil, err
 	}
 	if request.OrderID != nil {
@@ -41,7 +40,6 @@ func buildCollection(write *workflow.Write, request api.CollectionInput) (*colle
 		Mode:                request.Mode,
 		Reference:           reference,
 		CollectedOn:         request.CollectedOn.Time,
-		DealerSearchName:    dealerSearchName,
 		ReferenceSearchText: search.Normalize(reference),
 	}, fieldErrors.Err()
 }

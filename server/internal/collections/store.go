@@ -22,7 +22,6 @@ type collection struct {
 	Mode                api.PaymentMode
 	Reference           string
 	CollectedOn         time.Time
-	DealerSearchName    string
 	ReferenceSearchText string
 }
 

@@ -9,7 +9,7 @@ import (
 
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/database"
-	"tillbook/server/internal/logging"
+	"tillbook/server/internal/vehicles"
 	"tillbook/server/internal/workflow"
 )
 
@@ -79,8 +79,7 @@ func raiseOdometer(write *workflow.Write) error {
 	}
 
 	write.RunAfterCommit(func(ctx context.Context) {
-		audit := logging.Audit{ActorID: write.Principal.UserID, EntityType: "vehicle", EntityID: reading.VehicleID}
-		audit.LogChange(ctx, "lastOdometerKm", reading.LastOdometerKm, reading.OdometerKm)
+		vehicles.LogOdometerChange(ctx, write.Principal.UserID, reading.VehicleID, reading.LastOdometerKm, reading.OdometerKm)
 	})
 	return write.Tx.Model(&vehicle{ID: reading.VehicleID}).Update("last_odometer_km", reading.OdometerKm).Error
 }

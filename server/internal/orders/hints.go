@@ -12,10 +12,8 @@ import (
 // loadApprovalHints returns by how much each order's approval would take its dealer past the credit limit.
 func loadApprovalHints(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]api.ApprovalHints, error) {
 	query := db.Raw(`
-		SELECT orders.id, greatest(0, subtotal - credit_limit
-			+ (SELECT coalesce(sum(subtotal), 0) FROM orders approved WHERE dealer_id = dealers.id AND approved.decided_at IS NOT NULL AND approved.status <> 'rejected')
-			- (SELECT coalesce(sum(amount), 0) FROM collections WHERE dealer_id = dealers.id AND collections.status = 'confirmed'))
-		FROM orders JOIN dealers ON dealers.id = orders.dealer_id
+		SELECT orders.id, greatest(0, outstanding_amount + subtotal - credit_limit)
+		FROM orders JOIN dealers ON dealers.id = orders.dealer_id JOIN dealer_balances ON dealer_balances.dealer_id = dealers.id
 		WHERE ? AND credit_limit IS NOT NULL`, database.MatchIDs("orders.id", ids))
 
 	hintsByID := map[uuid.UUID]api.ApprovalHints{}

@@ -48,6 +48,29 @@ func TestSearchMatchesNumberDealerAndProduct(t *testing.T) {
 	}
 }
 
+// The list scans recent orders before it uses the index, so these terms lie at each depth and density.
+func TestSearchFindsTheSameOrdersAsASubstringMatch(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	require.NoError(t, s.DB.Exec(`
+		INSERT INTO orders (id, number, dealer_id, created_by, status, version, subtotal, note, created_at, updated_at, product_search_text)
+		SELECT gen_random_uuid(), concat('ORD-', 2025 + age % 2, '-', 10000 + age / 2), CASE WHEN age % 1500 = 7 THEN ?::uuid ELSE ? END, ?,
+			'submitted', 1, 0, '', now() - age * interval '1 minute', now(),
+			CASE WHEN age % 400 = 0 THEN 'gypsum' WHEN age > 3900 THEN 'boron' ELSE 'urea' END
+		FROM generate_series(1, 4000) age`, s.OtherDealer.ID, s.Dealer.ID, s.Rep.ID).Error)
+
+	for _, query := range []string{"urea", "gypsum", "boron", "bo", "sunrise", "ord-2026-11900", "11900", "quinoa"} {
+		expected := []api.ID{}
+		require.NoError(t, s.DB.Raw(`
+			SELECT orders.id FROM orders JOIN dealers ON dealers.id = dealer_id
+			WHERE strpos(concat_ws(E'\n', lower(number), lower(name), product_search_text), ?) > 0
+			ORDER BY orders.created_at DESC LIMIT 8`, query).Scan(&expected).Error)
+
+		assert.Equal(t, expected, apitest.ListIDs(s.Admin, "/orders?limit=8&q="+query), query)
+		assert.Equal(t, expected, apitest.ListIDs(s.Rep, "/orders?limit=8&q="+query), query)
+	}
+}
+
 func TestSearchDoesNotSpanTwoNames(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)

@@ -19,7 +19,6 @@ type order struct {
 	Number            *string `gorm:"->"`
 	Subtotal          decimal.Decimal
 	Note              string
-	DealerSearchName  string
 	ProductSearchText string
 }
 
@@ -90,8 +89,7 @@ func requireNoCollections(write *workflow.Write) error {
 // buildOrder validates input, and returns the rows that store it.
 func buildOrder(write *workflow.Write, input api.OrderInput) (*order, []orderLine, error) {
 	var fieldErrors apperror.FieldErrors
-	dealerSearchName, err := write.LinkDealer(&fieldErrors, input.DealerID)
-	if err != nil {
+	if err := write.LinkDealer(&fieldErrors, input.DealerID); err != nil {
 		return nil, nil, err
 	}
 	lines, priceChanges, err := buildLines(write, &fieldErrors, workflow.GetValue(input.Lines))
@@ -99,7 +97,7 @@ func buildOrder(write *workflow.Write, input api.OrderInput) (*order, []orderLin
 		return nil, nil, err
 	}
 
-	row := &order{Note: strings.TrimSpace(workflow.GetValue(input.Note)), DealerSearchName: dealerSearchName}
+	row := &order{Note: strings.TrimSpace(workflow.GetValue(input.Note))}
 	productNames := make([]string, len(lines))
 	for index, line := range lines {
 		row.Subtotal = row.Subtotal.Add(line.LineTotal)

@@ -39,7 +39,7 @@ type Definition struct {
 	Table      string
 	// NumberPrefix is empty for a type without numbers.
 	NumberPrefix string
-	// HasDealer tells whether Table has the columns dealer_id and dealer_search_name.
+	// HasDealer tells whether Table has the column dealer_id.
 	HasDealer    bool
 	AmountColumn string
 	// DateColumn is the calendar date that Filter.From and Filter.To apply to. If empty, they apply to created_at.

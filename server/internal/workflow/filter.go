@@ -14,6 +14,7 @@ import (
 
 // Filter narrows the records that a user sees. A zero field doesn't filter.
 type Filter struct {
+	// SearchQuery applies to a type with a dealer and a search_text column.
 	SearchQuery string
 	Statuses    []Status
 	// From and To are inclusive calendar dates.
@@ -27,8 +28,10 @@ type Filter struct {
 // QueryFiltered is QueryVisible narrowed by filter. Lists, reports and exports all start from it, so they agree.
 func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter Filter) *gorm.DB {
 	query := d.QueryVisible(db, principal)
-	if search.Normalize(filter.SearchQuery) != "" {
-		query = query.Where(d.matchSearch(principal, filter))
+	if d.isWideSearch(principal, filter) {
+		query = query.Where(d.matchByIndex(filter.SearchQuery))
+	} else if search.Normalize(filter.SearchQuery) != "" {
+		query = query.Where(d.matchByScan(filter.SearchQuery))
 	}
 	if len(filter.Statuses) > 0 {
 		query = query.Where(d.qualifyColumn("status")+" IN ?", filter.Statuses)
@@ -49,16 +52,6 @@ func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter
 		query = query.Where(condition)
 	}
 	return query
-}
-
-// matchSearch has two equivalent forms. Only LIKE can use the trigram index, which covers the whole
-// table, so reading it costs more than scanning the records of one user or one dealer.
-func (d *Definition) matchSearch(principal auth.Principal, filter Filter) clause.Expr {
-	column := d.qualifyColumn("search_text")
-	if d.Visibility[principal.Role].Extent == ExtentAll && filter.DealerID == nil && filter.CreatedBy == nil {
-		return gorm.Expr(column+" LIKE ?", search.BuildPattern(filter.SearchQuery))
-	}
-	return gorm.Expr("strpos("+column+", ?) > 0", search.Normalize(filter.SearchQuery))
 }
 
 func (d *Definition) compareDate(operator string, date time.Time, location *time.Location) clause.Expr {

@@ -41,9 +41,7 @@ func (d *Definition) findPage(db *gorm.DB, principal auth.Principal, filter Filt
 	pageSize := database.GetPageSize(paging.Limit)
 	query := pageQuery{db: db, definition: d, principal: principal, filter: filter, cursor: cursor, rowLimit: pageSize + 1, isOldestFirst: paging.IsOldestFirst}
 
-	var positions []position
-	var row position
-	err = database.ScanRows(query.build(), []any{&row.Key, &row.ID}, func() { positions = append(positions, row) })
+	positions, err := query.findPositions()
 	if err != nil {
 		return nil, nil, fmt.Errorf("list %s: %w", d.Table, err)
 	}
@@ -56,34 +54,55 @@ func (d *Definition) findPage(db *gorm.DB, principal auth.Principal, filter Filt
 	return ids, nextCursor, nil
 }
 
-func (q pageQuery) build() *gorm.DB {
+func (q pageQuery) findPositions() ([]position, error) {
 	isRep := q.definition.Visibility[q.principal.Role].Extent == ExtentRep
-	if !isRep || q.filter.DealerID != nil || q.filter.CreatedBy != nil {
-		return q.selectFirstRows()
+	switch {
+	case q.definition.isWideSearch(q.principal, q.filter):
+		return q.searchWholeTable()
+	case isRep && q.filter.DealerID == nil && q.filter.CreatedBy == nil:
+		return scanPositions(q.mergeRepScope())
+	default:
+		return scanPositions(q.selectFirstRows())
 	}
-	// No index is ordered by a rep's scope as a whole. Each of its parts has one, so merge their first pages.
+}
+
+// mergeRepScope merges the first rows of each part of a rep's scope, because only the parts have an ordered index.
+func (q pageQuery) mergeRepScope() *gorm.DB {
 	return q.db.Raw(`
 		(?) UNION
-		(SELECT page.* FROM dealers CROSS JOIN LATERAL (?) page WHERE dealers.rep_id = ?)
-		ORDER BY `+q.getOrder()+` LIMIT ?`,
+		(SELECT page.* FROM dealers rep_dealers CROSS JOIN LATERAL (?) page WHERE rep_dealers.rep_id = ?)
+		ORDER BY `+q.getOrder("created_at")+` LIMIT ?`,
 		q.selectFirstRows().Where("created_by = ?", q.principal.UserID),
-		q.selectFirstRows().Where("dealer_id = dealers.id"),
+		q.selectFirstRows().Where("dealer_id = rep_dealers.id"),
 		q.principal.UserID, q.rowLimit)
 }
 
 func (q pageQuery) selectFirstRows() *gorm.DB {
-	query := q.definition.QueryFiltered(q.db, q.principal, q.filter)
-	if q.cursor != nil && q.isOldestFirst {
-		query = query.Where("(created_at, id) > (?, ?)", q.cursor.Key, q.cursor.ID)
-	} else if q.cursor != nil {
-		query = query.Where("(created_at, id) < (?, ?)", q.cursor.Key, q.cursor.ID)
-	}
-	return query.Select("created_at, id").Order(q.getOrder()).Limit(q.rowLimit)
+	return q.selectRows().Order(q.getOrder("created_at")).Limit(q.rowLimit)
 }
 
-func (q pageQuery) getOrder() string {
-	if q.isOldestFirst {
-		return "created_at, id"
+func (q pageQuery) selectRows() *gorm.DB {
+	query := q.definition.QueryFiltered(q.db, q.principal, q.filter).Select("created_at, id")
+	switch {
+	case q.cursor == nil:
+		return query
+	case q.isOldestFirst:
+		return query.Where("(created_at, id) > (?, ?)", q.cursor.Key, q.cursor.ID)
+	default:
+		return query.Where("(created_at, id) < (?, ?)", q.cursor.Key, q.cursor.ID)
 	}
-	return "created_at DESC, id DESC"
+}
+
+func (q pageQuery) getOrder(timeExpression string) string {
+	if q.isOldestFirst {
+		return timeExpression + ", id"
+	}
+	return timeExpression + " DESC, id DESC"
+}
+
+func scanPositions(query *gorm.DB) ([]position, error) {
+	var positions []position
+	var row position
+	err := database.ScanRows(query, []any{&row.Key, &row.ID}, func() { positions = append(positions, row) })
+	return positions, err
 }
