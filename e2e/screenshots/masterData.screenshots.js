@@ -16,12 +16,12 @@ function captureAsAdmin(title, ...buttonNames) {
 }
 
 captureAsAdmin('products', 'Products');
-captureAsAdmin('product form', 'Products', /per bag/);
+captureAsAdmin('product form', 'Products', /Per bag/);
 captureAsAdmin('product form errors', 'Products', 'New product', 'Add product');
 captureAsAdmin(
   'product deactivation',
   'Products',
-  /per bag/,
+  /Per bag/,
   'Deactivate product',
 );
 captureAsAdmin('dealer form', /^Dealers$/, 'New dealer');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -6,8 +6,8 @@ import { IconSquare } from './IconSquare';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
-// A longer value, such as ₹99,99,99,999.99, would leave no width for the title.
-const MAX_INLINE_VALUE_LENGTH = 13;
+// A value such as ₹99,99,99,999.99 would leave no width for the title, so it moves below it.
+const WINDOW_WIDTH_PER_VALUE_CHARACTER = 30;
 
 export function CardRow({
   icon,
@@ -42,7 +42,9 @@ export function CardRow({
 
 function RowText({ title, subtitle, value, valueCaption }) {
   const isCompact = useIsCompact();
-  const isStacked = isCompact || value?.length > MAX_INLINE_VALUE_LENGTH;
+  const { width } = useWindowDimensions();
+  const isStacked =
+    isCompact || value?.length * WINDOW_WIDTH_PER_VALUE_CHARACTER >= width;
   const lineStyle = !isStacked && styles.line;
   const leftStyle = !isStacked && styles.fill;
   return (

@@ -47,11 +47,13 @@ export function MonthBars({ months, onPress }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chart: {
+    flexGrow: 1,
+    flexBasis: 52,
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.xs,
   },
-  bar: { width: 11, borderRadius: 3, backgroundColor: colors.onHeaderMuted },
+  bar: { flex: 1, borderRadius: 3, backgroundColor: colors.onHeaderMuted },
   currentBar: { backgroundColor: colors.onHeaderAmount },
 }));

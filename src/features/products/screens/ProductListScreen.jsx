@@ -1,4 +1,4 @@
-import { Card, CardRow, IconButton } from '../../../components';
+import { Card, CardRow, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProducts } from '../../../hooks/useMasterData';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
@@ -16,8 +16,8 @@ export function ProductListScreen({ navigation }) {
       list={filterByActivity(products, active)}
       filter={filter}
       actions={
-        <IconButton
-          icon="document-attach-outline"
+        <TextButton
+          label="Import"
           accessibilityLabel="Import products"
           onPress={() =>
             navigation.navigate('Import', { resource: 'products' })
@@ -39,19 +39,18 @@ export function ProductListScreen({ navigation }) {
 function ProductCard({ product, onPress }) {
   const { formatMoney } = useFormatters();
   const price = formatMoney(product.unitPrice);
-  const statusText = product.active ? 'Active' : 'Deactivated';
+  const subtitle = `Per ${product.unit}${product.active ? '' : ' · Deactivated'}`;
   return (
     <Card
-      accessibilityLabel={`${product.name}, ${price} per ${product.unit}, ${statusText}`}
+      accessibilityLabel={`${product.name}, ${price}, ${subtitle}`}
       onPress={onPress}
     >
       <CardRow
         icon={product.active ? 'cube-outline' : 'ban-outline'}
         tone={product.active ? 'brand' : 'neutral'}
         title={product.name}
-        subtitle={statusText}
+        subtitle={subtitle}
         value={price}
-        valueCaption={`per ${product.unit}`}
       />
     </Card>
   );
