@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -58,4 +58,5 @@ export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { useAnnouncement } from './useAnnouncement';
 export { useDisclosure } from './useDisclosure';
+export { useGuardedPress } from './useGuardedPress';
 export { useIsCompact } from './useIsCompact';

@@ -1,4 +1,4 @@
-import { Card, CardRow, TextButton } from '../../../components';
+import { Card, CardRow, IconButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProducts } from '../../../hooks/useMasterData';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
@@ -16,8 +16,8 @@ export function ProductListScreen({ navigation }) {
       list={filterByActivity(products, active)}
       filter={filter}
       actions={
-        <TextButton
-          label="Import"
+        <IconButton
+          icon="cloud-upload-outline"
           accessibilityLabel="Import products"
           onPress={() =>
             navigation.navigate('Import', { resource: 'products' })
