@@ -10,6 +10,7 @@ export { Chip, ChipGroup } from './Chip';
 export { DetailRow } from './DetailRow';
 export { Entrance } from './Entrance';
 export { EmailField, NewPasswordField } from './form/AccountFields';
+export { DiscardButton } from './form/DiscardButton';
 export { Field, FieldError } from './form/Field';
 export { FieldAnchor, Form } from './form/Form';
 export {
