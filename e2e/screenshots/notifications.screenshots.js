@@ -1,0 +1,70 @@
+import {
+  buildNotification,
+  buildNotificationPage,
+} from '../../test/fixtures/notifications';
+import { demoUsers } from '../support/demoUsers';
+import { captureScreen } from './captureScreen';
+import { DEVANAGARI_NAME, LONG_NAME } from './extremeContent';
+
+const MINUTE_MS = 60_000;
+
+function buildSamplePage() {
+  const samples = [
+    { status: 'rejected', note: 'Clear the overdue payments first' },
+    {
+      entityType: 'collection',
+      status: 'confirmed',
+      number: 'COL-2026-00017',
+      subject: DEVANAGARI_NAME,
+    },
+    {
+      status: 'dispatched',
+      subject: LONG_NAME,
+      actorName: 'Imran Sheikh',
+      note: 'MH 15 GV 4821, delivery note 1182',
+      isRead: true,
+    },
+    {
+      entityType: 'expense',
+      number: null,
+      subject: 'vehicle_maintenance',
+      isRead: true,
+    },
+    { status: 'in_production', actorName: 'Imran Sheikh', isRead: true },
+  ];
+  return buildNotificationPage(
+    samples.map((sample, index) =>
+      buildNotification({
+        ...sample,
+        createdAt: new Date(Date.now() - 9 ** (index + 1) * MINUTE_MS),
+      }),
+    ),
+  );
+}
+
+function captureList(title, stub, arrange) {
+  captureScreen(title, {}, async ({ page, app }) => {
+    await stub(app);
+    await app.signIn(demoUsers.rep);
+    await app.press('Notifications');
+    await arrange?.({ page, app });
+  });
+}
+
+function stubSamples(app) {
+  return app.stubResponse('/notifications', buildSamplePage());
+}
+
+captureScreen('list for an admin', { as: 'admin' }, ({ app }) =>
+  app.press('Notifications'),
+);
+captureList('list', stubSamples);
+captureList('offline', stubSamples, async ({ page, app }) => {
+  await page.getByText('Order rejected').waitFor();
+  await app.goOffline();
+});
+captureList('empty', app =>
+  app.stubResponse('/notifications', buildNotificationPage([])),
+);
+captureList('loading', app => app.holdRequests('/notifications'));
+captureList('error', app => app.failRequests('/notifications'));
