@@ -1,0 +1,116 @@
+package imports_test
+
+import (
+	"archive/zip"
+	"bytes"
+	"errors"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"github.com/xuri/excelize/v2"
+
+	"tillbook/server/internal/apitest"
+	"tillbook/server/internal/spreadsheet"
+)
+
+var productTitles = []any{"Name", "Unit", "Unit price"}
+
+func TestWorkbookAmountsAreReadAsStoredNotAsShown(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{{"Prices"}, {}, productTitles, {"Urea", "bag", 1234.56}}, setNumberFormat("C4", `"₹"#,##0`))
+
+	assert.Equal(t, []string{"Urea / bag unitPrice=1234.56"}, describeRows(previewFile(server.Superadmin, "products", content)))
+}
+
+func TestBinaryRoundingErrorIsNotADecimalPlace(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{productTitles, {"Urea", "bag", 293.15000000000003}})
+
+	assert.Equal(t, []string{"Urea / bag unitPrice=293.15"}, describeRows(previewFile(server.Superadmin, "products", content)))
+}
+
+func TestANumberShownAsADateIsNotAnAmount(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{productTitles, {"Urea", "bag", 46154}}, setNumberFormat("C2", "d-mmm"))
+
+	requireOneError(t, previewFile(server.Superadmin, "products", content), 2, "“12-May” isn’t an amount")
+}
+
+func TestACreditMarkInTheNumberFormatMakesAnAdvance(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{{"Name", "Region", "Opening balance"}, {"A", "Pune", 500}}, setNumberFormat("C2", `0.00" Cr"`))
+
+	assert.Equal(t, []string{"A / Pune openingBalance=-500"}, describeRows(previewFile(server.Superadmin, "dealers", content)))
+}
+
+func TestAPhoneNumberKeepsTheZeroThatItsFormatShows(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{{"Name", "Region", "Phone"}, {"A", "Pune", 5550120002}}, setNumberFormat("C2", "00000000000"))
+
+	assert.Equal(t, []string{"A / Pune phone=05550120002"}, describeRows(previewFile(server.Superadmin, "dealers", content)))
+}
+
+func addSheet(name string, rows ...[]any) func(*excelize.File) error {
+	return func(workbook *excelize.File) error {
+		_, err := workbook.NewSheet(name)
+		return errors.Join(err, workbook.SetSheetRow(name, "A1", &rows[0]), workbook.SetSheetRow(name, "A2", &rows[1]))
+	}
+}
+
+func TestTheSheetWithTheHeadingsIsRead(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{{"Name", "Region"}, {"A", "Pune"}}, addSheet("Prices", productTitles, []any{"Urea", "bag", 5}))
+
+	assert.Equal(t, []string{"Urea / bag unitPrice=5"}, describeRows(previewFile(server.Superadmin, "products", content)))
+}
+
+func TestTwoSheetsWithTheHeadingsAreAmbiguous(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{productTitles, {"Urea", "bag", 4}}, addSheet("April", productTitles, []any{"Urea", "bag", 5}))
+
+	requireOneError(t, previewFile(server.Superadmin, "products", content), 0, "“Sheet1” and “April”")
+}
+
+func TestAWorkbookThatUnpacksPastTheLimitIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	_, err := archive.CreateRaw(&zip.FileHeader{Name: "xl/worksheets/sheet1.xml", Method: zip.Deflate, UncompressedSize64: spreadsheet.MaxUnpackedBytes + 1})
+	require.NoError(t, errors.Join(err, archive.Close()))
+
+	server.Superadmin.Upload("/imports/products", "prices.xlsx", content.Bytes()).RequireError(http.StatusRequestEntityTooLarge, "too_large")
+}
+
+func TestAFilledTemplateImports(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	cases := map[string]struct {
+		row      []any
+		expected string
+	}{
+		"dealers":  {[]any{"A", "Pune", "0555", 9, "asha@example.com", 7}, "A / Pune phone=0555 creditLimit=9 rep=asha@example.com openingBalance=7"},
+		"products": {[]any{"Urea", "bag", 5}, "Urea / bag unitPrice=5"},
+	}
+	for resource, testCase := range cases {
+		t.Run(resource, func(t *testing.T) {
+			client := server.Superadmin.In(t)
+			workbook, err := excelize.OpenReader(bytes.NewReader(client.Get("/imports/" + resource + "/template").Body))
+			require.NoError(t, err)
+			require.NoError(t, workbook.SetSheetRow(workbook.GetSheetName(0), "A2", &testCase.row))
+			content, err := workbook.WriteToBuffer()
+			require.NoError(t, err)
+
+			assert.Equal(t, []string{testCase.expected}, describeRows(importFile(client, resource, content.Bytes())))
+		})
+	}
+}
