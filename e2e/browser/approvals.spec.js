@@ -63,7 +63,7 @@ test("an admin clears the morning's inbox", async ({ page, app, company }) => {
 
   await test.step('approve everything without a warning together', async () => {
     await app.press(/^Select$/);
-    await app.press('All without warnings');
+    await app.press('Select all without warnings');
     await app.press('Approve 2');
     await app.press('Approve 2 items');
     await expect(page.getByText('2 of 2 approved')).toBeVisible();

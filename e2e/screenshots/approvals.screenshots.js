@@ -25,6 +25,17 @@ async function emptyRecordLists(app) {
   }
 }
 
+function withExtremeOrder(item, index) {
+  if (!item.order) {
+    return item;
+  }
+  const approvalHints = { overCreditLimitAmount: LARGE_AMOUNT };
+  return {
+    ...item,
+    order: { ...withExtremeContent(item.order, index), approvalHints },
+  };
+}
+
 async function selectSeveral({ page, app }) {
   await app.press(/^Select$/);
   for (const index of [0, 1, 3]) {
@@ -68,15 +79,7 @@ captureInbox('inbox with extreme content', {
   stub: app =>
     app.stubResponse('/approvals', page => ({
       ...page,
-      items: page.items
-        .filter(item => item.order)
-        .map((item, index) => ({
-          ...item,
-          order: {
-            ...withExtremeContent(item.order, index),
-            approvalHints: { overCreditLimitAmount: LARGE_AMOUNT },
-          },
-        })),
+      items: page.items.map(withExtremeOrder),
     })),
 });
 
@@ -111,7 +114,7 @@ captureInbox('selection results', {
 
 for (const [title, hint] of [
   ['detail over the credit limit', 'over credit limit'],
-  ['detail of a duplicate payment', / as COL-/],
+  ['detail of a duplicate payment', / (as|of) COL-/],
   ['detail of a vehicle expense', / km \(/],
 ]) {
   captureInbox(title, {

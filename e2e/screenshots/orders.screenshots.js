@@ -40,17 +40,26 @@ async function openProductPicker({ page, app }) {
   await app.press('Choose a dealer');
   await app.press('Green Valley Agro');
   await app.press('Add products');
-  await page.getByRole('checkbox').nth(0).click();
-  await page.getByRole('checkbox').nth(2).click();
+  for (const name of ['Zinc sulphate', 'Neem oil']) {
+    await page.getByLabel('Search products').fill(name);
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await page.getByLabel('Search products').clear();
 }
 
 async function fillOrder({ page, app }) {
   await openProductPicker({ page, app });
   await app.press('Add 2 products');
-  await page.getByLabel('Quantity of').first().fill('10');
+  await page.getByLabel('Quantity of Zinc sulphate').fill('10');
+  await page.getByLabel('Quantity of Neem oil').fill('3');
+  await page.getByLabel('Quantity of Neem oil').blur();
 }
 
 captureScreen('list', { as: 'rep' }, ({ app }) => app.openTab('Orders'));
+captureScreen('list filtered', { as: 'admin' }, async ({ page, app }) => {
+  await app.openTab('Orders');
+  await page.getByRole('radio', { name: 'Approved' }).click();
+});
 captureScreen('list for a dealer', { as: 'restrictedDealer' }, ({ app }) =>
   app.openTab('Orders'),
 );
@@ -99,12 +108,13 @@ captureScreen('form with extreme content', { as: 'rep' }, async context => {
   await openOrder(context, 'Rejected');
   await context.page.getByText('₹99,99,99,999.99').last().waitFor();
   await context.app.press('Edit and resubmit');
+  await context.page.getByLabel('Quantity of').last().scrollIntoViewIfNeeded();
 });
 
 captureScreen('form price changed', { as: 'rep' }, async context => {
   const { page, app } = context;
   await fillOrder(context);
-  const { items: products } = await app.api.get('/products?active=true');
+  const { items: products } = await app.api.get('/products?q=zinc sulphate');
   const priceChanges = products.slice(0, 1).map(product => ({
     productId: product.id,
     productName: product.name,
@@ -168,9 +178,13 @@ captureScreen(
   { as: 'admin' },
   async ({ page, app }) => {
     const { items } = await app.api.get('/collections?limit=500');
-    const { orderNumber } = items.find(collection => collection.orderNumber);
+    const { orderNumber } = items.find(
+      ({ orderNumber, status }) => orderNumber && status === 'confirmed',
+    );
     await app.openTab('Orders');
     await page.getByLabel('Search', { exact: true }).fill(orderNumber);
     await app.press(orderNumber);
+    await page.getByText(/ collected$/).waitFor();
+    await page.getByText('Status history').scrollIntoViewIfNeeded();
   },
 );

@@ -52,7 +52,7 @@ test("selecting all leaves out warnings and the user's own records", async () =>
   await openInbox([first, overLimit, own]);
   await press('Select');
 
-  await press('All without warnings');
+  await press('Select all without warnings');
 
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
     /^Dealer 1/,

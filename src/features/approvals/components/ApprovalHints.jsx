@@ -17,7 +17,8 @@ export function ApprovalHints({ entityType, record }) {
         key={hint.icon}
         tone={hint.tone}
         icon={hint.icon}
-        message={hint.text}
+        title={hint.explanation && hint.text}
+        message={hint.explanation ?? hint.text}
         actionLabel={hint.duplicateId && 'Compare'}
         onAction={() =>
           navigation.push(RECORD_TYPES[entityType].detailRoute, {

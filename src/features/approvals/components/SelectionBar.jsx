@@ -1,4 +1,7 @@
-import { AppText, Button, ButtonRow, ProgressBar } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, ProgressBar, TextButton } from '../../../components';
+import { spacing } from '../../../theme';
 import { hasWarning } from '../utils/approvalHints';
 import { canDecide } from '../utils/pendingItems';
 
@@ -22,24 +25,35 @@ export function SelectionBar({ items, selection, progress, onApprove }) {
   const clearItems = decidableItems.filter(item => !hasWarning(item));
 
   return (
-    <ButtonRow>
-      <Button
-        label={
-          clearItems.length < decidableItems.length
-            ? 'All without warnings'
-            : 'Select all'
-        }
-        variant="secondary"
-        isDisabled={clearItems.length === 0}
-        onPress={() => selection.selectItems(clearItems)}
-      />
+    <View style={styles.row}>
+      {clearItems.length > 0 && (
+        <TextButton
+          label={
+            clearItems.length < decidableItems.length
+              ? 'Select all without warnings'
+              : 'Select all'
+          }
+          onPress={() => selection.selectItems(clearItems)}
+        />
+      )}
       <Button
         label={selectedCount > 0 ? `Approve ${selectedCount}` : 'Approve'}
         icon="checkmark"
         variant="approve"
         isDisabled={selectedCount === 0}
         onPress={onApprove}
+        style={styles.approve}
       />
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
+  approve: { flexGrow: 1, flexBasis: 140 },
+});

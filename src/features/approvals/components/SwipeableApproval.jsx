@@ -71,10 +71,10 @@ export function SwipeableApproval({ item, onPress, onLongPress, onSwipe }) {
           item={item}
           onPress={() => !isSwiped && onPress()}
           onLongPress={() => !isSwiped && onLongPress()}
-          accessibilityActions={Object.values(actions).map(action => ({
-            name: action.decision,
-            label: action.label,
-          }))}
+          accessibilityActions={[
+            { name: 'approve', label: approveLabel },
+            { name: 'reject', label: 'Reject' },
+          ]}
           onAccessibilityAction={({ nativeEvent }) =>
             void actions[nativeEvent.actionName]?.onPress()
           }

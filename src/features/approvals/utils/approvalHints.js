@@ -1,19 +1,24 @@
 /**
- * One fact that bears on a decision. `duplicateId` names the record that it may
- * repeat, and `isOnDetail` marks a fact that the record's detail already shows.
- * @typedef {{icon: string, text: string, tone: string, duplicateId?: string, isOnDetail?: boolean}} Hint
+ * One fact that bears on a decision.
+ *
+ * @typedef {object} Hint
+ * @property {string} icon
+ * @property {string} text
+ * @property {'error'|'warning'|'success'|'neutral'} tone
+ * @property {string} [explanation] Added on the record's detail.
+ * @property {string} [duplicateId] The record that this one may repeat.
+ * @property {boolean} [isOnDetail] The record's detail already shows this fact.
  */
 
 function createFact(icon, text) {
   return { icon, text, tone: 'neutral' };
 }
 
-function createDuplicateHint({ duplicate }, referenceNoun) {
-  const match =
-    duplicate.match === 'reference' ? referenceNoun : 'amount and date';
+function createDuplicateHint(duplicate, text, explanation) {
   return {
     icon: 'copy-outline',
-    text: `Same ${match} as ${duplicate.number ?? 'another expense'}`,
+    text,
+    explanation,
     tone: 'warning',
     duplicateId: duplicate.id,
   };
@@ -43,11 +48,27 @@ function getOrderHints({ approvalHints }, { formatMoney }) {
   return [approvalHints && createFact('infinite-outline', 'No credit limit')];
 }
 
+function createDuplicatePaymentHint(duplicate, mode) {
+  if (duplicate.match === 'reference') {
+    const noun = mode === 'cheque' ? 'cheque' : 'reference';
+    return createDuplicateHint(
+      duplicate,
+      `Same ${noun} as ${duplicate.number}`,
+      'The same dealer has another payment with this number.',
+    );
+  }
+  return createDuplicateHint(
+    duplicate,
+    `Likely duplicate of ${duplicate.number}`,
+    'The dealer, amount and date are the same.',
+  );
+}
+
 function getCollectionHints(collection) {
   const { approvalHints, mode, orderNumber } = collection;
+  const duplicate = approvalHints?.duplicate;
   const duplicateHint =
-    approvalHints?.duplicate &&
-    createDuplicateHint(approvalHints, mode === 'cheque' ? mode : 'reference');
+    duplicate && createDuplicatePaymentHint(duplicate, mode);
   const originHint = orderNumber
     ? createFact('link-outline', `For ${orderNumber}`)
     : createFact('person-outline', `Recorded by ${collection.createdByName}`);
@@ -56,7 +77,7 @@ function getCollectionHints(collection) {
 
 function getExpenseHints(expense, { formatQuantity }) {
   const { approvalHints, odometerKm, receiptUrl } = expense;
-  const distanceKm = approvalHints?.distanceKm;
+  const { distanceKm, duplicate } = approvalHints ?? {};
   const distanceText =
     distanceKm === undefined
       ? ''
@@ -64,7 +85,12 @@ function getExpenseHints(expense, { formatQuantity }) {
   const receiptText = receiptUrl ? 'Receipt' : 'No receipt';
 
   return [
-    approvalHints?.duplicate && createDuplicateHint(approvalHints),
+    duplicate &&
+      createDuplicateHint(
+        duplicate,
+        'Likely duplicate expense',
+        `${expense.createdByName} has claimed the same amount for the same date.`,
+      ),
     odometerKm === null
       ? createFact(
           receiptUrl ? 'image-outline' : 'eye-off-outline',

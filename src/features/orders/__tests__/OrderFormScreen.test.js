@@ -243,6 +243,31 @@ test('the input survives a restart', async () => {
   expect(screen.getByLabelText('Subtotal ₹1,753.50')).toBeOnTheScreen();
 });
 
+test('a removed line stays removed after a restart', async () => {
+  const phone = await openFormWithZinc();
+  await addProducts(neem.name);
+  await press('Remove Zinc sulphate');
+
+  await phone.restart();
+  await openNewOrderForm();
+
+  expect(screen.getByLabelText('Subtotal ₹99.99')).toBeOnTheScreen();
+});
+
+test('the form stays, with its input, when the phone cannot store the order', async () => {
+  const { services } = await openFormWithZinc();
+  jest
+    .spyOn(services.storage, 'setItem')
+    .mockRejectedValue(new Error('database or disk is full'));
+
+  await press('Submit order');
+
+  expect(
+    await screen.findByText(/Couldn't save on this phone/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Subtotal ₹250.50')).toBeOnTheScreen();
+});
+
 test('discarded input does not come back', async () => {
   await openFormWithZinc();
 

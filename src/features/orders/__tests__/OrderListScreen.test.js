@@ -4,6 +4,7 @@ import { reply } from '../../../../test/createFakeApi';
 import { buildOrder, buildPage, buildUser } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 import { fillField, openTab, press } from '../../../../test/userActions';
+import { formatDate, getToday } from '../../../utils/dates';
 
 async function openList(response, role = 'rep') {
   const phone = await renderApp({
@@ -96,6 +97,21 @@ test('the filter sheet applies several statuses at once', async () => {
       'dispatched',
       'ready',
     ]),
+  );
+});
+
+test('the filter sheet applies a date range', async () => {
+  const { api } = await openList(buildPage([buildOrder()]));
+  const today = getToday('Asia/Kolkata');
+  const firstOfMonth = `${today.slice(0, 8)}01`;
+
+  await press(/^Filters/);
+  await press(formatDate(firstOfMonth));
+  await press(formatDate(today));
+  await press('Show results');
+
+  await waitFor(() =>
+    expect(getLastQuery(api)).toMatchObject({ from: firstOfMonth, to: today }),
   );
 });
 

@@ -39,8 +39,14 @@ export function OrderLinesField({ canRepeat, initialNotice = '' }) {
   );
 
   function addRepeatedLines(repetition) {
+    const isNothingNew = repetition.lines.every(line =>
+      addedIds.includes(line.productId),
+    );
     addLines(repetition.lines);
-    setNotice(repetition.notice);
+    setNotice(
+      repetition.notice ||
+        (isNothingNew ? "The last order's products are already here." : ''),
+    );
   }
 
   return (

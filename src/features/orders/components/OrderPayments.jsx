@@ -53,7 +53,13 @@ export function OrderPayments({ order }) {
         />
       ) : (
         <CardList>
-          <CollectedAmount order={order} collections={collections} />
+          {collections.length === 0 ? (
+            <AppText color="textSecondary">
+              No payment is linked to this order yet.
+            </AppText>
+          ) : (
+            <CollectedAmount order={order} collections={collections} />
+          )}
           {collections.map(collection => (
             <CardRow
               key={collection.id}

@@ -26,7 +26,7 @@ export function OrderSubtotal({ control }) {
         <IconLabel
           icon="warning-outline"
           color="warning"
-          text={`${formatMoney(excess, { shouldOmitZeroFraction: true })} over the credit limit. You can still submit.`}
+          text={`${formatMoney(excess, { shouldOmitZeroFraction: true })} over the credit limit`}
         />
       )}
       <View

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '../../../components';
 import { useInputBoxStyle } from '../../../components/form/useInputBoxStyle';
@@ -12,9 +12,17 @@ import {
 } from '../../../theme';
 import { stepQuantity } from '../utils/orderForm';
 
+const CHARACTER_WIDTH = 11;
+const MIN_CHARACTER_COUNT = 5;
+
 export function QuantityStepper({ productName, value, hasError, onChange }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const width =
+    Math.max(value.length, MIN_CHARACTER_COUNT) *
+    CHARACTER_WIDTH *
+    Math.min(fontScale, MAX_FONT_SCALE);
   const boxStyle = useInputBoxStyle({ isFocused, hasError });
 
   return (
@@ -35,7 +43,7 @@ export function QuantityStepper({ productName, value, hasError, onChange }) {
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={styles.input}
+        style={[styles.input, { width }]}
       />
       <IconButton
         icon="add"
@@ -48,11 +56,16 @@ export function QuantityStepper({ productName, value, hasError, onChange }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepper: { minHeight: sizes.touchTarget, gap: 0, paddingHorizontal: 0 },
+  stepper: {
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    gap: 0,
+    paddingHorizontal: 0,
+  },
   input: {
     ...typography.input,
     fontFamily: fonts.semiBold,
-    width: 72,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     padding: 0,
     outlineStyle: 'solid',

@@ -11,7 +11,7 @@ export function ProductionTotalsCard({ totals }) {
   const summary = largest
     ? [
         `${largest.productName}: ${formatLineQuantity(largest)}`,
-        totals.length > 1 && `${totals.length - 1} more`,
+        totals.length > 1 && `${totals.length - 1}\u00A0more`,
       ]
         .filter(Boolean)
         .join(' · ')

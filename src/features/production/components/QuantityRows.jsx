@@ -29,6 +29,11 @@ export function QuantityRows({ lines, maxRowCount = lines.length }) {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.xs },
-  row: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  name: { flexGrow: 1, flexBasis: 150 },
 });

@@ -30,7 +30,6 @@ export function ProductionTotalsScreen({ navigation }) {
         renderItem={({ item }) => (
           <Card onPress={() => openOrders(item)}>
             <CardRow
-              icon="cube-outline"
               title={item.productName}
               subtitle={`In ${item.orderCount} ${item.orderCount === 1 ? 'order' : 'orders'}`}
               value={formatLineQuantity(item)}

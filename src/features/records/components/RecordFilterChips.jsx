@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChipGroup, IconLabel, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
+import { NO_FILTERS } from '../hooks/useListFilters';
 
 const ALL_STATUSES = 'all';
 
@@ -45,9 +46,7 @@ export function RecordFilterChips({ statusOptions, filters, onChange }) {
           <TextButton
             label="Clear"
             accessibilityLabel="Clear status and dates"
-            onPress={() =>
-              onChange({ status: [], from: undefined, to: undefined })
-            }
+            onPress={() => onChange(NO_FILTERS)}
           />
         </View>
       )}

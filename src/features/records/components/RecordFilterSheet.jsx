@@ -9,6 +9,7 @@ import {
   Sheet,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { NO_FILTERS } from '../hooks/useListFilters';
 
 /** Edits a copy of the status and date filters, which apply on "Show results". */
 export function RecordFilterSheet({
@@ -43,9 +44,7 @@ export function RecordFilterSheet({
           <Button
             label="Reset"
             variant="secondary"
-            onPress={() =>
-              applyFilters({ status: [], from: undefined, to: undefined })
-            }
+            onPress={() => applyFilters(NO_FILTERS)}
           />
           <Button
             label="Show results"

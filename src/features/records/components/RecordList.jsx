@@ -1,25 +1,15 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 
-import {
-  EmptyState,
-  getStatusLabel,
-  IconButton,
-  PagedList,
-  Screen,
-  SearchBar,
-  useDisclosure,
-} from '../../../components';
+import { EmptyState, IconButton, PagedList, Screen } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordList } from '../../../hooks/useRecordList';
-import { spacing } from '../../../theme';
+import { ExportButton } from '../../reports/components/ExportButton';
+import { ListTotal } from '../../reports/components/ListTotal';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { VoiceSearchBar } from '../../voice/components/VoiceSearchBar';
 import { useListFilters } from '../hooks/useListFilters';
 import { useRecordType } from '../hooks/useRecordType';
 import { getPagedListProps } from '../utils/pagedListProps';
-import { RecordFilterChips } from './RecordFilterChips';
-import { RecordFilterSheet } from './RecordFilterSheet';
+import { RecordListControls } from './RecordListControls';
 
 /** The list screen of one record type. Reads the route params `filters` and `title`. */
 export function RecordList({
@@ -28,44 +18,23 @@ export function RecordList({
   searchPlaceholder,
   emptyMessage,
   canCreate,
-
   renderRecord,
 }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { formatRelativeTime } = useFormatters();
-  const filterSheet = useDisclosure();
-  const {
-    searchText,
-    setSearchText,
-    filters,
-    updateFilters,
-    clearFilters,
-    filterCount,
-    isFiltered,
-  } = useListFilters(params?.filters);
-  const list = useRecordList(entityType, { ...filters, q: searchText });
-
   const recordType = useRecordType(entityType);
-  const { icon, formRoute, noun, pluralLabel: title } = recordType;
-  const createLabel = `New ${noun}`;
-  const statusOptions = (statuses ?? recordType.statuses).map(status => ({
-    value: status,
-    label: getStatusLabel(status),
-  }));
-  const hasRecordsToFilter =
-    isFiltered || list.isLoading || list.records.length > 0;
+  const listFilters = useListFilters(params?.filters);
+  const filters = { ...listFilters.filters, q: listFilters.searchText };
+  const list = useRecordList(entityType, filters);
 
-  const searchProps = {
-    value: searchText,
-    onChangeText: setSearchText,
-    placeholder: searchPlaceholder,
-    filterCount,
-    onFilterPress: filterSheet.open,
-  };
+  const { isFiltered } = listFilters;
+  const pluralNoun = recordType.pluralLabel.toLowerCase();
+  const createLabel = `New ${recordType.noun}`;
+  const hasRecords = list.records.length > 0;
 
   function openForm() {
-    navigation.navigate(formRoute, { dealerId: filters.dealerId });
+    navigation.navigate(recordType.formRoute, { dealerId: filters.dealerId });
   }
 
   const emptyState = isFiltered ? (
@@ -73,74 +42,61 @@ export function RecordList({
       icon="search-outline"
       title="No matches"
       message="Try other words, or clear the search and filters."
-      actionLabel={`Show all ${title.toLowerCase()}`}
-      onAction={clearFilters}
+      actionLabel={`Show all ${pluralNoun}`}
+      onAction={listFilters.clearFilters}
     />
   ) : (
     <EmptyState
-      icon={icon}
-      title={`No ${title.toLowerCase()} yet`}
+      icon={recordType.icon}
+      title={`No ${pluralNoun} yet`}
       message={emptyMessage}
       actionLabel={canCreate ? createLabel : undefined}
       actionIcon="add"
-      onAction={canCreate ? openForm : undefined}
+      onAction={openForm}
     />
   );
 
   return (
     <Screen
-      title={params?.title ?? title}
-      banner={<SyncBanner />}
+      title={params?.title ?? recordType.pluralLabel}
       subtitle={
-        list.updatedAt
-          ? `Updated ${formatRelativeTime(list.updatedAt)}`
-          : undefined
+        list.updatedAt && `Updated ${formatRelativeTime(list.updatedAt)}`
       }
+      banner={<SyncBanner />}
       actions={
-        canCreate && (
-          <IconButton
-            icon="add"
-            variant="primary"
-            accessibilityLabel={createLabel}
-            onPress={openForm}
-          />
-        )
+        <>
+          {hasRecords && (
+            <ExportButton resource={`${entityType}s`} filters={filters} />
+          )}
+          {canCreate && (
+            <IconButton
+              icon="add"
+              variant="primary"
+              accessibilityLabel={createLabel}
+              onPress={openForm}
+            />
+          )}
+        </>
       }
     >
-      <View style={styles.controls}>
-        <View style={styles.search}>
-          {entityType === 'expense' ? (
-            <SearchBar {...searchProps} />
-          ) : (
-            <VoiceSearchBar entityType={entityType} {...searchProps} />
-          )}
-        </View>
-        {hasRecordsToFilter && (
-          <RecordFilterChips
-            statusOptions={statusOptions}
-            filters={filters}
-            onChange={updateFilters}
-          />
-        )}
-      </View>
+      <RecordListControls
+        entityType={entityType}
+        statuses={statuses ?? recordType.statuses}
+        searchPlaceholder={searchPlaceholder}
+        listFilters={listFilters}
+        shouldShowChips={hasRecords || isFiltered || list.isLoading}
+      />
       <PagedList
         {...getPagedListProps(list)}
         items={list.records}
         renderItem={({ item }) => renderRecord(item)}
+        header={
+          (isFiltered || params?.filters) && (
+            <ListTotal entityType={entityType} filters={filters} />
+          )
+        }
         empty={emptyState}
-      />
-      <RecordFilterSheet
-        isOpen={filterSheet.isOpen}
-        onClose={filterSheet.close}
-        statusOptions={statusOptions}
-        filters={filters}
-        onApply={updateFilters}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingTop: spacing.md },
-  search: { paddingHorizontal: spacing.gutter },
-});

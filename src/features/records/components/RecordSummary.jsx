@@ -15,6 +15,9 @@ import {
   RECORD_TYPES,
 } from '../utils/recordTypes';
 
+// A longer amount doesn't fit beside `aside` on a small phone.
+const MAX_INLINE_AMOUNT_LENGTH = 12;
+
 /** The first card of a detail: who, how much, and how far the record has come. */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
   const { formatMoney } = useFormatters();
@@ -23,23 +26,27 @@ export function RecordSummary({ entityType, record, title, amount, aside }) {
   const status = getDisplayStatus(record);
   const completedCount = statusSequence.indexOf(status) + 1;
   const nextStatus = getNextStatus(entityType, status);
-  const hasAmount = amount != null;
+  const amountText =
+    amount == null ? '' : formatMoney(amount, { shouldOmitZeroFraction: true });
+  const isAmountInline = amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
+  const amountLine = amountText !== '' && (
+    <AppText variant="display" adjustsFontSizeToFit numberOfLines={1}>
+      {amountText}
+    </AppText>
+  );
 
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.heading}>
-          <AppText variant={hasAmount ? 'bodyStrong' : 'title'}>
+          <AppText variant={amountLine ? 'bodyStrong' : 'title'}>
             {title}
           </AppText>
-          {hasAmount && (
-            <AppText variant="display" adjustsFontSizeToFit numberOfLines={1}>
-              {formatMoney(amount, { shouldOmitZeroFraction: true })}
-            </AppText>
-          )}
+          {isAmountInline && amountLine}
         </View>
         {aside}
       </View>
+      {!isAmountInline && amountLine}
       <View style={[styles.row, styles.statusRow]}>
         <StatusChip status={status} />
         {nextStatus && (

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-const NO_FILTERS = { status: [], from: undefined, to: undefined };
+export const NO_FILTERS = { status: [], from: undefined, to: undefined };
 
 /**
  * Holds a list's search text and the filters that the user can change. Any other

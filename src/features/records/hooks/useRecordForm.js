@@ -100,6 +100,8 @@ export function useRecordForm({
     }
     isSavingRef.current = true;
     try {
+      // Validation leaves a server's error on a field that has no input.
+      form.clearErrors();
       form.setValue('shouldSubmit', shouldSubmit);
       await form.handleSubmit(saveValues)();
     } finally {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Card, CardRow, EmptyState, Tag } from '../../../components';
+import { Card, CardRow, EmptyState } from '../../../components';
 import { useDealers } from '../../../hooks/useMasterData';
 import { useSession } from '../../../hooks/useSession';
 import { PickerScreen } from '../components/PickerScreen';
@@ -29,8 +29,11 @@ export function DealerPickerScreen({ route }) {
           <CardRow
             icon="storefront-outline"
             title={dealer.name}
-            subtitle={dealer.region}
-            trailing={dealer.repId === user.id && <Tag label="Yours" />}
+            subtitle={
+              dealer.repId === user.id
+                ? `${dealer.region} · Your dealer`
+                : dealer.region
+            }
           />
         </Card>
       )}

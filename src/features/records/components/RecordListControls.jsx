@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getStatusLabel, SearchBar, useDisclosure } from '../../../components';
+import { spacing } from '../../../theme';
+import { VoiceSearchBar } from '../../voice/components/VoiceSearchBar';
+import { RecordFilterChips } from './RecordFilterChips';
+import { RecordFilterSheet } from './RecordFilterSheet';
+
+// A narrower screen, or larger text, would clip a list's own placeholder.
+const MIN_WIDTH_FOR_PLACEHOLDER = 375;
+
+/** The search bar, status chips and filter sheet over `listFilters`, a result of `useListFilters`. */
+export function RecordListControls({
+  entityType,
+  statuses,
+  searchPlaceholder,
+  listFilters,
+  shouldShowChips,
+}) {
+  const { width, fontScale } = useWindowDimensions();
+  const filterSheet = useDisclosure();
+  const { filters, updateFilters } = listFilters;
+
+  const statusOptions = statuses.map(status => ({
+    value: status,
+    label: getStatusLabel(status),
+  }));
+  const searchProps = {
+    value: listFilters.searchText,
+    onChangeText: listFilters.setSearchText,
+    placeholder:
+      width / fontScale < MIN_WIDTH_FOR_PLACEHOLDER
+        ? 'Search'
+        : searchPlaceholder,
+    filterCount: listFilters.filterCount,
+    onFilterPress: filterSheet.open,
+  };
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.search}>
+        {entityType === 'expense' ? (
+          <SearchBar {...searchProps} />
+        ) : (
+          <VoiceSearchBar entityType={entityType} {...searchProps} />
+        )}
+      </View>
+      {shouldShowChips && (
+        <RecordFilterChips
+          statusOptions={statusOptions}
+          filters={filters}
+          onChange={updateFilters}
+        />
+      )}
+      <RecordFilterSheet
+        isOpen={filterSheet.isOpen}
+        onClose={filterSheet.close}
+        statusOptions={statusOptions}
+        filters={filters}
+        onApply={updateFilters}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingTop: spacing.md },
+  search: { paddingHorizontal: spacing.gutter },
+});
