@@ -55,7 +55,7 @@ func New(ctx context.Context, cfg config.Config, now func() time.Time, logger *s
 	return application, nil
 }
 
-func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.Time) (err error) {
+func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.Time) error {
 	if err := database.Migrate(ctx, a.DB); err != nil {
 		return err
 	}
@@ -68,9 +68,7 @@ func (a *App) assemble(ctx context.Context, cfg config.Config, now func() time.T
 	}
 	a.Jobs = jobs.NewRunner(jobsRedis, a.Namespace, a.logger)
 	a.hub = realtime.NewHub(a.redis, a.Namespace, recordDefinitions, a.logger)
-	if a.Services, err = a.buildServices(cfg, now); err != nil {
-		return err
-	}
+	a.Services = a.buildServices(cfg, now)
 	if err := a.registerJobs(cfg, now); err != nil {
 		return err
 	}

@@ -40,7 +40,7 @@ func (recordObserver) RecordTransition(tx *gorm.DB, change workflow.Change) erro
 	return notifications.RecordTransition(tx, change)
 }
 
-func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Services, error) {
+func (a *App) buildServices(cfg config.Config, now func() time.Time) httpapi.Services {
 	db := a.DB
 	mailCodes := func() { a.Jobs.Trigger(jobs.MailCodes) }
 	authService := auth.NewService(db, now, auth.Options{
@@ -83,5 +83,5 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) (httpapi.Se
 		Reports:       reports.NewService(db, now),
 		Exports:       exports.NewService(db, now, balanceService),
 		Imports:       imports.NewService(db, now, a.hub.PublishResync),
-	}, nil
+	}
 }

@@ -210,7 +210,7 @@ func TestResetEndsALoginBlock(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.Superadmin
-	failLogins(user, user.Email, 10)
+	failTenLogins(user, user.Email)
 
 	redeemCode(server, user.Email, requestResetCode(server, user.Email)).RequireStatus(http.StatusOK)
 

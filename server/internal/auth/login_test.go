@@ -27,8 +27,8 @@ func disableUser(server *apitest.Server, user *apitest.Client) {
 	server.Superadmin.Patch("/users/"+user.ID.String(), apitest.Body{"active": false}).RequireStatus(http.StatusOK)
 }
 
-func failLogins(client *apitest.Client, email string, failureCount int) {
-	for range failureCount {
+func failTenLogins(client *apitest.Client, email string) {
+	for range 10 {
 		logIn(client, email, "wrong password").RequireError(http.StatusUnauthorized, "invalid_credentials")
 	}
 }
@@ -93,7 +93,7 @@ func TestTenFailuresBlockEvenTheCorrectPassword(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).Superadmin
 
-	failLogins(user, user.Email, 10)
+	failTenLogins(user, user.Email)
 
 	logIn(user, user.Email, apitest.Password).RequireError(http.StatusTooManyRequests, "too_many_attempts")
 }
@@ -102,7 +102,7 @@ func TestTheBlockEndsAfter15Minutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	user := server.Superadmin
-	failLogins(user, user.Email, 10)
+	failTenLogins(user, user.Email)
 
 	server.Clock.Advance(15 * time.Minute)
 
@@ -113,7 +113,7 @@ func TestFailuresFromOneAddressDoNotBlockAnother(t *testing.T) {
 	t.Parallel()
 	server := startServerBehindProxy(t)
 
-	failLogins(getClientAt(server, 1), server.Superadmin.Email, 10)
+	failTenLogins(getClientAt(server, 1), server.Superadmin.Email)
 
 	logIn(getClientAt(server, 2), server.Superadmin.Email, apitest.Password).RequireStatus(http.StatusOK)
 }
@@ -123,7 +123,7 @@ func TestAHundredFailuresBlockEveryAddress(t *testing.T) {
 	server := startServerBehindProxy(t)
 
 	for hostNumber := range 10 {
-		failLogins(getClientAt(server, hostNumber), server.Superadmin.Email, 10)
+		failTenLogins(getClientAt(server, hostNumber), server.Superadmin.Email)
 	}
 
 	logIn(getClientAt(server, 99), server.Superadmin.Email, apitest.Password).RequireStatus(http.StatusTooManyRequests)
@@ -133,7 +133,7 @@ func TestForwardedAddressIsIgnoredWithoutATrustedProxy(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	failLogins(getClientAt(server, 1), server.Superadmin.Email, 10)
+	failTenLogins(getClientAt(server, 1), server.Superadmin.Email)
 
 	logIn(getClientAt(server, 2), server.Superadmin.Email, apitest.Password).RequireStatus(http.StatusTooManyRequests)
 }

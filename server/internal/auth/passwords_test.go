@@ -50,7 +50,7 @@ func TestPasswordChangeSharesTheLoginLimit(t *testing.T) {
 	t.Parallel()
 	user := apitest.StartServer(t).Superadmin
 
-	failLogins(user, user.Email, 10)
+	failTenLogins(user, user.Email)
 
 	changePassword(user, apitest.Password, newPassword).RequireStatus(http.StatusTooManyRequests)
 }
