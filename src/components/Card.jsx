@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 export function Card({ isSelected = false, style, ...props }) {
   const styles = useStyles();
@@ -37,9 +38,10 @@ export function CardList({ children, style }) {
 /** The second line of a list card: `text` or `left`, then `right`. */
 export function CardFooter({ text, left, right }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.footer}>
-      <View style={styles.footerLeft}>
+      <View style={[styles.footerLeft, isCompact && styles.fullLine]}>
         {left ?? (
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {text}
@@ -80,4 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopColor: colors.divider,
   },
   footerLeft: { flexGrow: 1, flexBasis: 110 },
+  fullLine: { flexBasis: '100%' },
 }));

@@ -46,7 +46,7 @@ function Tab({
   onPress,
 }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const color = isSelected ? 'brand' : 'textSecondary';
   return (
     <Touchable
@@ -59,7 +59,7 @@ function Tab({
       onPress={onPress}
       style={[
         styles.tab,
-        width >= MIN_WIDTH_FOR_EQUAL_TABS && styles.equalWidth,
+        width / fontScale >= MIN_WIDTH_FOR_EQUAL_TABS && styles.equalWidth,
       ]}
     >
       <View>

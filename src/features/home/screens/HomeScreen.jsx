@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Avatar,
@@ -51,6 +52,7 @@ export function HomeScreen({ navigation }) {
 }
 
 function HomeContent({ user, onRetry }) {
+  const navigation = useNavigation();
   const { dashboard, error } = useDashboard();
   const { isAdmin, canSeeAmounts } = usePermissions();
 
@@ -71,7 +73,11 @@ function HomeContent({ user, onRetry }) {
       {isAdmin ? <SetupChecklist /> : null}
       {canSeeAmounts ? <MonthSummary /> : null}
       <QuickActions actions={getQuickActions(user)} />
-      <SectionHeader title="Your work" />
+      <SectionHeader
+        title="Your work"
+        actionLabel={canSeeAmounts && !isAdmin ? 'Reports' : undefined}
+        onAction={() => navigation.navigate('Reports')}
+      />
       <WorkTiles tiles={getWorkTiles(user, dashboard)} />
       <AttentionSection role={user.role} />
     </>

@@ -23,7 +23,10 @@ export function MasterDataList({
   filter,
   searchPlaceholder,
   emptyMessage,
+  subtitle,
+  canCreate = true,
   actions,
+  header,
   renderItem,
 }) {
   const navigation = useNavigation();
@@ -44,7 +47,7 @@ export function MasterDataList({
       icon={icon}
       title={`No ${noun}s yet`}
       message={emptyMessage}
-      actionLabel={createLabel}
+      actionLabel={canCreate ? createLabel : undefined}
       actionIcon="add"
       onAction={openForm}
     />
@@ -53,16 +56,19 @@ export function MasterDataList({
   return (
     <Screen
       title={pluralLabel}
+      subtitle={subtitle}
       banner={<SyncBanner />}
       actions={
         <>
           {actions}
-          <IconButton
-            icon="add"
-            variant="primary"
-            accessibilityLabel={createLabel}
-            onPress={openForm}
-          />
+          {canCreate ? (
+            <IconButton
+              icon="add"
+              variant="primary"
+              accessibilityLabel={createLabel}
+              onPress={openForm}
+            />
+          ) : null}
         </>
       }
     >
@@ -81,6 +87,8 @@ export function MasterDataList({
         onChange={filter.setValue}
       />
       <PagedList
+        key={filter.value}
+        header={header}
         {...getPagedListProps(list)}
         items={list.items}
         renderItem={({ item }) => renderItem(item)}

@@ -1,12 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Avatar, HeaderGradient } from '../../../components';
+import {
+  AppText,
+  Avatar,
+  HeaderGradient,
+  useIsCompact,
+} from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { getRoleLabel } from '../../../utils/roles';
 
 export function ProfileCard({ user }) {
+  const isCompact = useIsCompact();
   return (
     <HeaderGradient style={styles.card}>
-      <Avatar name={user.name} size={60} />
+      {isCompact ? null : <Avatar name={user.name} size={60} />}
       <View style={styles.text}>
         <AppText variant="title" color="onHeader">
           {user.name}
