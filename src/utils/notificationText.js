@@ -1,12 +1,12 @@
 const RECORD_LABELS = {
   order: 'Order',
-  collection: 'Payment',
+  collection: 'Collection',
   expense: 'Expense',
 };
 
 const STATUS_PHRASES = {
-  submitted: 'needs approval',
-  pending: 'needs confirming',
+  submitted: 'to approve',
+  pending: 'to confirm',
   in_production: 'in production',
   ready: 'ready to dispatch',
 };
@@ -23,11 +23,13 @@ function getSubject({ entityType, subject }) {
  *
  * @param {import('../api/schema').components['schemas']['Notification']} notification
  */
-export function getNotificationText(notification) {
+export function getNotificationText(notification, role) {
   const { entityType, status, number, actorName, note } = notification;
+  const isOwnPayment = entityType === 'collection' && role === 'dealer';
+  const label = isOwnPayment ? 'Payment' : RECORD_LABELS[entityType];
   return {
-    title: `${RECORD_LABELS[entityType]} ${STATUS_PHRASES[status] ?? status}`,
-    subject: [getSubject(notification), number].filter(Boolean).join(' · '),
+    title: `${label} ${STATUS_PHRASES[status] ?? status}`,
+    subject: [number, getSubject(notification)].filter(Boolean).join(' · '),
     detail: note ? `${actorName}: ${note}` : `By ${actorName}`,
   };
 }

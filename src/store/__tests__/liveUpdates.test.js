@@ -1,5 +1,5 @@
 import { networkError, reply } from '../../../test/createFakeApi';
-import { buildOrder, buildPage } from '../../../test/fixtures';
+import { buildOrder, buildPage, buildUser } from '../../../test/fixtures';
 import {
   advanceTime,
   dealer,
@@ -7,9 +7,10 @@ import {
   startStore,
 } from '../../../test/startStore';
 import { selectBalances } from '../cache/balanceSelectors';
-import { selectProducts } from '../cache/masterDataSelectors';
+import { selectProducts, selectVehicles } from '../cache/masterDataSelectors';
 import { signOut } from '../session/sessionThunks';
 import { selectSession } from '../slices/sessionSlice';
+import { selectUpdateTime } from '../slices/syncSlice';
 
 const order = buildOrder();
 const approvedOrder = {
@@ -177,4 +178,31 @@ test('a part of the working set that fails is fetched again', async () => {
   await advanceTime(2000);
 
   expect(phone.select(selectProducts)).toEqual([product]);
+});
+
+test('an approved vehicle expense refreshes an admin’s vehicles', async () => {
+  const vehicle = { id: 'vehicle', lastOdometerKm: 42_300 };
+  const expense = { id: 'expense', status: 'approved', vehicleId: vehicle.id };
+  const phone = await startStore({ user: buildUser({ role: 'admin' }) });
+  phone.api.on('GET /expenses/:id', expense);
+  phone.api.on('GET /vehicles', buildPage([vehicle]));
+
+  await emitChange(phone, 'expense', expense.id);
+
+  expect(phone.select(selectVehicles)).toEqual([vehicle]);
+});
+
+test('a heartbeat keeps the connection and the time of the last update current', async () => {
+  const phone = await startConnected();
+  const socket = getSocket(phone);
+
+  for (let count = 0; count < 5; count += 1) {
+    await advanceTime(30_000);
+    await emitEvent(phone, { type: 'heartbeat' });
+  }
+
+  expect(getSocket(phone)).toBe(socket);
+  expect(phone.select(selectUpdateTime, 'order')).toBe(
+    new Date().toISOString(),
+  );
 });

@@ -48,7 +48,7 @@ test('a live notification shows a banner', async () => {
   expect(phone.services.push.shownNotifications).toMatchObject([
     {
       title: 'Order rejected',
-      body: 'Green Valley Agro · ORD-2026-00042\nVikram Shah: Out of stock',
+      body: 'ORD-2026-00042 · Green Valley Agro\nVikram Shah: Out of stock',
     },
   ]);
 });

@@ -155,3 +155,16 @@ test('deleting a draft that is already gone succeeds', async () => {
 
   expect(phone.getOrder('a')).toBeNull();
 });
+
+test('editing a draft that was deleted elsewhere creates it again', async () => {
+  const phone = await startStore();
+  await phone.saveOrder('a', { shouldSubmit: false });
+  await phone.setOnline(false);
+  await phone.saveOrder('a', { note: 'edited' });
+  phone.api.on('PUT /orders/a', reply(404, { code: 'not_found' }));
+  await phone.setOnline(true);
+
+  const actual = await phone.saveOrder('a', { note: 'edited' });
+
+  expect(actual).toEqual({ isQueued: false });
+});

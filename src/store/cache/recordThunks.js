@@ -7,7 +7,7 @@ import {
   selectSequence,
 } from '../slices/recordsSlice';
 import { selectIsOnline } from '../slices/syncSlice';
-import { findAffectedDealerIds, refreshBalances } from './balanceThunks';
+import { refreshDerivedData } from './derivedDataThunks';
 import { refreshResource } from './refreshThunks';
 
 /** Fetches one page of a list into the cache, and returns it. */
@@ -53,8 +53,7 @@ export function acknowledgeWrite({ entityType, id, record, entryId }) {
         record: isOutdated ? previousRecord : record,
       }),
     );
-    dispatch(refreshResource('dashboard'));
-    dispatch(refreshBalances(findAffectedDealerIds(entityType, [record])));
+    dispatch(refreshDerivedData(entityType, [previousRecord, record]));
   };
 }
 

@@ -1,12 +1,14 @@
 // A change event names only a type and an ID, so the data is fetched.
-import { findAffectedDealerIds, refreshBalances } from '../cache/balanceThunks';
+import {
+  refreshBalances,
+  refreshDerivedData,
+} from '../cache/derivedDataThunks';
 import { selectItemsById } from '../cache/masterDataSelectors';
 import { fetchRecord } from '../cache/recordThunks';
 import { refreshResource } from '../cache/refreshThunks';
 import { recordTypes } from '../recordTypes';
 import { refreshUser } from '../session/sessionThunks';
 import { selectCachedRecord } from '../slices/recordsSlice';
-import { selectUser } from '../slices/sessionSlice';
 import { changesReported } from '../slices/syncSlice';
 import { refreshWorkingSet } from '../sync/refreshWorkingSet';
 
@@ -18,16 +20,10 @@ function applyRecordChanges(entityType, ids) {
     const getRecords = () =>
       ids.map(id => selectCachedRecord(getState(), entityType, id));
     const previousRecords = getRecords();
-    dispatch(refreshResource('dashboard'));
     await Promise.all(ids.map(id => dispatch(fetchRecord(entityType, id))));
-
-    const records = [...previousRecords, ...getRecords()];
-    dispatch(refreshBalances(findAffectedDealerIds(entityType, records)));
-    // An approved expense moves the odometer of the user's vehicle.
-    const { vehicleId } = selectUser(getState());
-    if (vehicleId && records.some(record => record?.vehicleId === vehicleId)) {
-      await dispatch(refreshUser());
-    }
+    dispatch(
+      refreshDerivedData(entityType, [...previousRecords, ...getRecords()]),
+    );
   };
 }
 

@@ -1,7 +1,7 @@
 import { receiveNotification } from '../notifications/notificationThunks';
 import { refreshUser } from '../session/sessionThunks';
 import { selectPushToken } from '../slices/sessionSlice';
-import { selectConnectedOwner } from '../slices/syncSlice';
+import { heartbeatReceived, selectConnectedOwner } from '../slices/syncSlice';
 import { refreshWorkingSet } from '../sync/refreshWorkingSet';
 import { watchState } from '../watchState';
 import { applyChanges } from './changeThunks';
@@ -24,6 +24,8 @@ function openConnection({ dispatch, getState }, { api, services }) {
       batcher.addChange(event);
     } else if (event.type === 'notification') {
       dispatch(receiveNotification(event));
+    } else if (event.type === 'heartbeat') {
+      dispatch(heartbeatReceived(new Date().toISOString()));
     }
   }
 

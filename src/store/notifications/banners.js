@@ -8,7 +8,10 @@ const SECTION_NAME = 'knownNotifications';
 
 export function showBanner(push, user, notification) {
   const { id, entityType, entityId } = notification;
-  const { title, subject, detail } = getNotificationText(notification);
+  const { title, subject, detail } = getNotificationText(
+    notification,
+    user.role,
+  );
   return push.showNotification({
     id,
     title,

@@ -1,7 +1,6 @@
 // The app works without push, so every failure here is ignored.
 import {
   pushTokenRegistered,
-  selectPushToken,
   selectSession,
   selectUser,
 } from '../slices/sessionSlice';
@@ -10,7 +9,7 @@ import { watchState } from '../watchState';
 import { writeKnownIds } from './banners';
 import { selectNotificationPage } from './notificationThunks';
 
-/** Registers this installation for the signed-in user's banners. Returns a function that stops it. */
+/** Registers this installation for the user's banners at sign-in and on reconnect. Returns a function that stops it. */
 export function startPush(store, { api, services }) {
   const { push } = services;
 
@@ -18,15 +17,15 @@ export function startPush(store, { api, services }) {
     const pushToken = await push.register();
     // The permission prompt can outlast the session.
     if (selectConnectedOwner(store.getState())) {
+      store.dispatch(pushTokenRegistered(pushToken));
       const url = '/me/push-token';
       await api.request({ method: 'PUT', url, data: { pushToken } });
-      store.dispatch(pushTokenRegistered(pushToken));
     }
   }
 
   const unsubscribers = [
     watchState(store, selectConnectedOwner, owner => {
-      if (owner && !selectPushToken(store.getState())) {
+      if (owner) {
         registerToken().catch(() => {});
       }
     }),

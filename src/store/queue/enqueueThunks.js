@@ -30,7 +30,9 @@ function buildEntry(state, id, request) {
 
 function chooseSaveMethod(state, entityType, recordId) {
   const entries = selectEntries(state);
-  if (findReplaceableEntry(entries, recordId)?.method === 'POST') {
+  const replaced = findReplaceableEntry(entries, recordId);
+  // A draft that was deleted on another phone is created again from the edit.
+  if (replaced?.method === 'POST' || replaced?.error?.code === 'not_found') {
     return 'POST';
   }
   const isKnown =

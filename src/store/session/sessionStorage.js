@@ -31,10 +31,13 @@ export async function removeSession({ storage, tokenStorage }) {
 }
 
 /** Remembers a user who leaves unsent entries, because a refused sign-in returns no user ID. */
-export function writeQueueOwner({ storage }, { id, name, email, company }) {
+export function writeQueueOwner(
+  { storage },
+  { id, name, email, role, company },
+) {
   return storage.setItem(
     getQueueOwnerKey(email),
-    JSON.stringify({ id, name, company }),
+    JSON.stringify({ id, name, role, company }),
   );
 }
 

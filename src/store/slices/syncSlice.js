@@ -35,6 +35,12 @@ const syncSlice = createSlice({
       state.updateTimes[name] = time;
       delete state.errors[name];
     },
+    // Live updates keep current whatever was refreshed without an error.
+    heartbeatReceived(state, { payload: time }) {
+      Object.keys(state.updateTimes)
+        .filter(name => !state.errors[name])
+        .forEach(name => (state.updateTimes[name] = time));
+    },
     refreshFailed(state, { payload: { name, error } }) {
       state.errors[name] = error;
     },
@@ -61,6 +67,7 @@ export const {
   mutationSucceeded,
   changesReported,
   refreshSucceeded,
+  heartbeatReceived,
   refreshFailed,
 } = syncSlice.actions;
 export const syncReducer = syncSlice.reducer;

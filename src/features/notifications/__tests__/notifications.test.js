@@ -45,7 +45,7 @@ test('tapping a row opens its record and marks it as read', async () => {
   const { api } = await renderWithNotifications([notification]);
   await press('Notifications, 1 unread');
 
-  await press(/^Unread, Order approved, Green Valley Agro/);
+  await press(/^Unread, Order approved, ORD-2026-00042/);
 
   expect(await findOrderDetail()).toBeOnTheScreen();
   expect(api.getRequests('POST /notifications/read')).toMatchObject([

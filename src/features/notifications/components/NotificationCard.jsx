@@ -8,17 +8,22 @@ import {
   IconSquare,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { getNotificationText } from '../../../utils/notificationText';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
 export function NotificationCard({ notification }) {
   const styles = useStyles();
+  const { user } = useSession();
   const { colors } = useTheme();
   const { formatRelativeTime } = useFormatters();
   const openNotification = useOpenNotification();
   const { status, isRead, createdAt } = notification;
-  const { title, subject, detail } = getNotificationText(notification);
+  const { title, subject, detail } = getNotificationText(
+    notification,
+    user.role,
+  );
   const time = formatRelativeTime(createdAt);
 
   return (

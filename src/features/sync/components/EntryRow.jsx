@@ -1,9 +1,11 @@
 import { CardRow } from '../../../components';
+import { createFormatters } from '../../../hooks/useFormatters';
 import { describeEntry } from '../utils/entryText';
 
-/** The first row of an entry's card. A deleted draft has no record to open. */
-export function EntryRow({ entry, formatters, onPress }) {
-  const { icon, title, actionLabel, amount } = describeEntry(entry);
+/** The first row of an entry's card. `user` is its owner, who may be signed out. A deleted draft has no record to open. */
+export function EntryRow({ entry, user, onPress }) {
+  const formatters = createFormatters(user.company);
+  const { icon, title, actionLabel, amount } = describeEntry(entry, user.role);
   const subtitle = `${actionLabel} · ${formatters.formatDayTime(entry.queuedAt)}`;
   const value =
     amount && formatters.formatMoney(amount, { shouldOmitZeroFraction: true });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, ButtonRow, Card } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { getFailureText } from '../utils/entryText';
@@ -9,18 +9,17 @@ import { EntryRow } from './EntryRow';
 import { PriceChanges } from './PriceChanges';
 
 export function FailedEntryCard({ entry }) {
-  const formatters = useFormatters();
+  const { user } = useSession();
   const actions = useEntryActions(entry);
   const hasPriceChanges = entry.error.code === 'price_changed';
-  const canEdit = entry.kind === 'record' && entry.method !== 'DELETE';
+  const canEdit =
+    entry.kind === 'record' &&
+    entry.method !== 'DELETE' &&
+    entry.error.code !== 'stale_record';
 
   return (
     <Card style={styles.card}>
-      <EntryRow
-        entry={entry}
-        formatters={formatters}
-        onPress={actions.openRecord}
-      />
+      <EntryRow entry={entry} user={user} onPress={actions.openRecord} />
       <Banner tone="error" message={getFailureText(entry)} />
       {hasPriceChanges ? (
         <>

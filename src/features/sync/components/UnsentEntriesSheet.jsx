@@ -22,7 +22,7 @@ export function UnsentEntriesSheet({ isOpen, onClose, user, entries }) {
         const details = listEntryDetails(entry, formatters).join('\n');
         return (
           <Card key={entry.id}>
-            <EntryRow entry={entry} formatters={formatters} />
+            <EntryRow entry={entry} user={user} />
             {details ? (
               <CardFooter
                 left={

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Card, CardFooter, ProgressBar, TextButton } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useSession } from '../../../hooks/useSession';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
 import { useEntryActions } from '../hooks/useEntryActions';
@@ -10,7 +10,7 @@ import { getWaitingText } from '../utils/entryText';
 import { EntryRow } from './EntryRow';
 
 export function WaitingEntryCard({ entry }) {
-  const formatters = useFormatters();
+  const { user } = useSession();
   const entries = useEntries();
   const isOnline = useIsOnline();
   const progress = useUploadProgress(entry.id);
@@ -20,7 +20,7 @@ export function WaitingEntryCard({ entry }) {
 
   return (
     <Card>
-      <EntryRow entry={entry} formatters={formatters} onPress={openRecord} />
+      <EntryRow entry={entry} user={user} onPress={openRecord} />
       {progress === null ? (
         <CardFooter
           text={getWaitingText(entry, entries, isOnline)}

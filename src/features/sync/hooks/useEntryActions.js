@@ -7,6 +7,7 @@ import {
   showSuccessToast,
   useConfirm,
 } from '../../../components';
+import { useSession } from '../../../hooks/useSession';
 import {
   acceptCurrentPrices,
   discardEntry,
@@ -24,13 +25,14 @@ export function useEntryActions(entry) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { user } = useSession();
   const entries = useEntries();
   const { detailRoute, formRoute } = RECORD_TYPES[entry.entityType];
   const params = { id: entry.recordId };
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
-      ...getDiscardQuestion(entry, entries),
+      ...getDiscardQuestion(entry, entries, user.role),
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
       isDestructive: true,

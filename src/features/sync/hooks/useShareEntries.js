@@ -9,8 +9,6 @@ export function useShareEntries(user, entries) {
   const { sharing } = useServices();
   return () =>
     sharing
-      .shareText(
-        buildShareText(user.name, entries, createFormatters(user.company)),
-      )
+      .shareText(buildShareText(user, entries, createFormatters(user.company)))
       .catch(error => showErrorToast(getErrorMessage(error)));
 }

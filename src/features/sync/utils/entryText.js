@@ -2,10 +2,10 @@ import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
 import { findDependency } from '../../../store/queue/entries';
 import { recordTypes } from '../../../store/recordTypes';
 import { getExpenseTitle } from '../../expenses/utils/expenseText';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { getRecordType, RECORD_TYPES } from '../../records/utils/recordTypes';
 
-function getActionLabel({ kind, entityType, method, preview }) {
-  const { noun } = RECORD_TYPES[entityType];
+function getActionLabel({ kind, entityType, method, preview }, role) {
+  const { noun } = getRecordType(entityType, role);
   if (kind === 'receipt') {
     return 'Receipt photo';
   }
@@ -19,19 +19,22 @@ function getActionLabel({ kind, entityType, method, preview }) {
 }
 
 /** Returns `{icon, title, actionLabel, amount}`. `amount` is null where it would mislead. */
-export function describeEntry(entry) {
+export function describeEntry(entry, role) {
   const { kind, entityType, method, preview } = entry;
   const isSave = kind === 'record' && method !== 'DELETE';
   return {
     icon: kind === 'receipt' ? 'image-outline' : RECORD_TYPES[entityType].icon,
     title: preview.dealerName ?? getExpenseTitle(preview),
-    actionLabel: getActionLabel(entry),
+    actionLabel: getActionLabel(entry, role),
     amount: (isSave && recordTypes[entityType].getAmount(preview)) || null,
   };
 }
 
 /** Says why the server refused `entry`, naming the product of a refused line. */
 export function getFailureText({ error, preview }) {
+  if (error.code === 'stale_record') {
+    return "This item was already updated, so your change can't be applied.";
+  }
   const fieldTexts = Object.entries(getFieldErrors(error)).map(
     ([field, message]) => {
       const lineIndex = /^lines\.(\d+)/.exec(field)?.[1];
@@ -64,8 +67,8 @@ export function getWaitingText(entry, entries, isOnline) {
 }
 
 /** Returns the `title` and `message` that confirm discarding `entry`. */
-export function getDiscardQuestion(entry, entries) {
-  const { noun } = RECORD_TYPES[entry.entityType];
+export function getDiscardQuestion(entry, entries, role) {
+  const { noun } = getRecordType(entry.entityType, role);
   if (entry.kind === 'receipt') {
     return {
       title: 'Discard this photo?',

@@ -30,8 +30,8 @@ export function listEntryDetails(entry, formatters) {
     : [];
 }
 
-function buildEntryText(entry, formatters) {
-  const { title, actionLabel, amount } = describeEntry(entry);
+function buildEntryText(entry, role, formatters) {
+  const { title, actionLabel, amount } = describeEntry(entry, role);
   return [
     `${actionLabel}: ${title}`,
     ...listEntryDetails(entry, formatters),
@@ -44,9 +44,9 @@ function buildEntryText(entry, formatters) {
     .join('\n');
 }
 
-export function buildShareText(userName, entries, formatters) {
+export function buildShareText(user, entries, formatters) {
   return [
-    `Unsent in Tillbook, from ${userName}`,
-    ...entries.map(entry => buildEntryText(entry, formatters)),
+    `Unsent in Tillbook, from ${user.name}`,
+    ...entries.map(entry => buildEntryText(entry, user.role, formatters)),
   ].join('\n\n');
 }

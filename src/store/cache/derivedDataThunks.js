@@ -1,17 +1,13 @@
+// Refreshes the cached figures that the server computes from records.
 import { recordTypes } from '../recordTypes';
+import { refreshUser } from '../session/sessionThunks';
 import { balanceReceived } from '../slices/resourcesSlice';
+import { selectUser } from '../slices/sessionSlice';
 import { selectBalances } from './balanceSelectors';
 import { refreshResource } from './refreshThunks';
 
 // Beyond this, one request for all balances costs less than one for each.
 const MAX_SINGLE_REQUEST_COUNT = 5;
-
-/** Returns the IDs of the dealers whose balance `records` count towards. */
-export function findAffectedDealerIds(entityType, records) {
-  return records
-    .filter(record => record && recordTypes[entityType].affectsBalance(record))
-    .map(record => record.dealerId);
-}
 
 function refreshBalance(dealerId) {
   return (dispatch, getState, { api, runCoalesced }) =>
@@ -36,5 +32,34 @@ export function refreshBalances(dealerIds) {
       : Promise.all(uniqueIds.map(id => dispatch(refreshBalance(id)))).catch(
           refreshAll,
         );
+  };
+}
+
+// Approving a vehicle expense moves the vehicle's odometer.
+function refreshOdometers(records) {
+  return (dispatch, getState) => {
+    const vehicleIds = records
+      .filter(record => record.vehicleId && record.status === 'approved')
+      .map(record => record.vehicleId);
+    if (vehicleIds.length > 0) {
+      dispatch(refreshResource('vehicles'));
+    }
+    if (vehicleIds.includes(selectUser(getState())?.vehicleId)) {
+      // The next refresh of the working set repeats it.
+      dispatch(refreshUser()).catch(() => {});
+    }
+  };
+}
+
+/** Refreshes whatever a change to `records` can affect. A null stands for one that is gone. */
+export function refreshDerivedData(entityType, records) {
+  return dispatch => {
+    const knownRecords = records.filter(Boolean);
+    const dealerIds = knownRecords
+      .filter(recordTypes[entityType].affectsBalance)
+      .map(record => record.dealerId);
+    dispatch(refreshResource('dashboard'));
+    dispatch(refreshBalances(dealerIds));
+    dispatch(refreshOdometers(knownRecords));
   };
 }
