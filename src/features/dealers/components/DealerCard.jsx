@@ -43,7 +43,7 @@ export const DealerCard = memo(function DealerCard({ dealer, balance }) {
     subtitle,
     balance && `${value} ${valueCaption}`,
     notice?.text,
-    !dealer.active && 'Inactive',
+    !dealer.active && 'Deactivated',
   ];
 
   return (
@@ -63,7 +63,7 @@ export const DealerCard = memo(function DealerCard({ dealer, balance }) {
       {(notice || !dealer.active) && (
         <CardFooter
           left={notice && <IconLabel {...notice} />}
-          right={!dealer.active && <Tag label="Inactive" tone="neutral" />}
+          right={!dealer.active && <Tag label="Deactivated" tone="neutral" />}
         />
       )}
     </Card>

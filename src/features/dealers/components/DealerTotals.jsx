@@ -5,13 +5,14 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 
 /** The count and the outstanding total of `list`, a result of `useDealerRows`. */
-export function DealerTotals({ list: { rows, outstandingAmount } }) {
+export function DealerTotals({ list: { items, outstandingAmount } }) {
   const { formatMoney, formatQuantity } = useFormatters();
 
   return (
     <View accessible style={styles.row}>
       <AppText variant="label" color="textSecondary">
-        {formatQuantity(rows.length)} {rows.length === 1 ? 'dealer' : 'dealers'}
+        {formatQuantity(items.length)}{' '}
+        {items.length === 1 ? 'dealer' : 'dealers'}
       </AppText>
       {outstandingAmount !== null && (
         <AppText variant="label">

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { CardRow } from '../../../components';
+import { CardRow, useIsCompact } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { describeEntry } from '../utils/statementText';
@@ -15,12 +15,13 @@ const ENTRY_ICONS = {
 export function StatementRow({ entry }) {
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();
+  const isCompact = useIsCompact();
   const detailRoute = RECORD_TYPES[entry.type]?.detailRoute;
 
   const title = describeEntry(entry);
   const subtitle = `${entry.number ?? entry.reason} · ${formatDay(entry.date)}`;
   const [amountText, balanceText] = [entry.amount, entry.balance].map(amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true }),
+    formatMoney(amount, { shouldOmitZeroFraction: true }).replace('-', '−'),
   );
 
   return (
@@ -29,7 +30,7 @@ export function StatementRow({ entry }) {
       title={title}
       subtitle={subtitle}
       value={amountText}
-      valueCaption={balanceText}
+      valueCaption={isCompact ? `Balance ${balanceText}` : balanceText}
       accessibilityLabel={`${title}, ${subtitle}, ${amountText}, balance ${balanceText}`}
       onPress={
         detailRoute && (() => navigation.push(detailRoute, { id: entry.id }))

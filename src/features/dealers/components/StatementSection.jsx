@@ -7,17 +7,17 @@ import {
   DetailRow,
   SectionHeader,
   SkeletonList,
+  useGuardedPress,
 } from '../../../components';
-import { useGuardedPress } from '../../../components/useGuardedPress';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { PeriodPicker } from '../../reports/components/PeriodPicker';
 import { useShareStatement } from '../hooks/useShareStatement';
-import { StatementPeriodChips } from './StatementPeriodChips';
 import { StatementRow } from './StatementRow';
 
 /** `statement` is the result of `useStatement`. */
 export function StatementSection({ dealer, statement }) {
-  const { data, error, period } = statement;
-  const share = useGuardedPress(useShareStatement(dealer, period.range));
+  const { data, error, range } = statement;
+  const share = useGuardedPress(useShareStatement(dealer, range));
   const shareLabel = share.isPending ? 'Preparing…' : 'Share PDF';
 
   return (
@@ -27,7 +27,7 @@ export function StatementSection({ dealer, statement }) {
         actionLabel={data ? shareLabel : undefined}
         onAction={share.handlePress}
       />
-      <StatementPeriodChips period={period} onChange={statement.setPeriod} />
+      <PeriodPicker {...statement.periodPickerProps} />
       {statement.isLoading && <SkeletonList count={2} />}
       {data && <StatementEntries statement={statement} />}
       {error && <StatementError error={error} onRetry={statement.refresh} />}
@@ -37,8 +37,8 @@ export function StatementSection({ dealer, statement }) {
 
 function StatementEntries({ statement }) {
   const { formatMoney, formatDate } = useFormatters();
-  const { items, data, hasMore, period } = statement;
-  const { from, to } = period.range;
+  const { items, data, hasMore, range } = statement;
+  const { from, to } = range;
 
   function renderBalance(label, amount) {
     const value = formatMoney(amount, { shouldOmitZeroFraction: true });

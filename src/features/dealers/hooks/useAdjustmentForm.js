@@ -34,8 +34,8 @@ export function useAdjustmentForm({ dealer, draft }) {
   function confirmAdjustment({ amount }) {
     const direction = amount > 0 ? 'more' : 'less';
     return confirm({
-      title: `${dealer.name} will owe ${formatMoney(Math.abs(amount))} ${direction}`,
-      message: "An adjustment can't be edited or deleted later.",
+      title: 'Add this adjustment?',
+      message: `${dealer.name} will owe ${formatMoney(Math.abs(amount))} ${direction}. An adjustment can't be edited or deleted.`,
       confirmLabel: 'Confirm adjustment',
     });
   }

@@ -23,7 +23,7 @@ export function useDealerRows({ q, sort }) {
   }, [rows]);
 
   return {
-    rows,
+    items: rows,
     outstandingAmount,
     isLoading: dealers.isLoading,
     isRefreshing: dealers.isRefreshing || balances.isRefreshing,

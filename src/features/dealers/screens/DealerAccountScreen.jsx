@@ -3,19 +3,15 @@ import {
   Button,
   ButtonRow,
   EmptyState,
-  IconLabel,
   Screen,
   ScreenScroll,
 } from '../../../components';
 import { useBalances } from '../../../hooks/useBalances';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDealer } from '../../../hooks/useMasterData';
 import { useResource } from '../../../hooks/useResource';
 import { useSession } from '../../../hooks/useSession';
 import { SyncBanner } from '../../sync/components/SyncBanner';
-import { AgeingCard } from '../components/AgeingCard';
-import { BalanceSummary } from '../components/BalanceSummary';
+import { AccountFigures } from '../components/AccountFigures';
 import { DealerActions } from '../components/DealerActions';
 import { LastOrderCard } from '../components/LastOrderCard';
 import { ResourcePlaceholder } from '../components/ResourcePlaceholder';
@@ -52,8 +48,8 @@ export function DealerAccountScreen({ route }) {
 function DealerAccount({ dealer }) {
   const { user } = useSession();
   const balances = useBalances();
-  const balance = balances.balancesByDealerId.get(dealer.id);
-  const statement = useStatement(balance ? dealer.id : null);
+  const hasBalance = balances.balancesByDealerId.has(dealer.id);
+  const statement = useStatement(hasBalance ? dealer.id : null);
   const actions = useAccountActions(dealer);
 
   const footer = actions.length > 0 && (
@@ -83,48 +79,15 @@ function DealerAccount({ dealer }) {
         {!dealer.active && (
           <Banner
             tone="neutral"
-            message="This account is inactive, so it takes no new orders or payments."
+            message="This account is deactivated, so it takes no new orders or payments."
           />
         )}
-        {balance ? (
-          <Figures
-            dealer={dealer}
-            balance={balance}
-            updatedAt={balances.updatedAt}
-          />
-        ) : (
-          <ResourcePlaceholder resource={balances}>
-            <Banner
-              tone="neutral"
-              icon="lock-closed-outline"
-              message="Only this dealer's own rep and head office can see its balance."
-            />
-          </ResourcePlaceholder>
-        )}
+        <AccountFigures dealer={dealer} balances={balances} />
         <LastOrderCard dealer={dealer} />
-        {balance && <StatementSection dealer={dealer} statement={statement} />}
+        {hasBalance && (
+          <StatementSection dealer={dealer} statement={statement} />
+        )}
       </ScreenScroll>
     </Screen>
-  );
-}
-
-function Figures({ dealer, balance, updatedAt }) {
-  const isOnline = useIsOnline();
-  const { formatDateTime } = useFormatters();
-
-  return (
-    <>
-      <BalanceSummary dealer={dealer} balance={balance} />
-      {!isOnline && updatedAt && (
-        <IconLabel
-          icon="time-outline"
-          variant="caption"
-          text={`Figures as of ${formatDateTime(updatedAt)}`}
-        />
-      )}
-      {balance.outstandingAmount > 0 && (
-        <AgeingCard buckets={balance.ageingBuckets} />
-      )}
-    </>
   );
 }

@@ -1,5 +1,6 @@
 import { sumAmounts } from '../../../utils/money';
-import { describeEntry, describeRange } from './statementText';
+import { formatRange } from '../../reports/utils/periods';
+import { describeEntry } from './statementText';
 
 const COLUMNS = [
   { label: 'Date' },
@@ -30,7 +31,7 @@ export function buildStatementDocument(
   { dealer, range, statement },
   formatters,
 ) {
-  const { formatMoney, formatDate } = formatters;
+  const { formatMoney } = formatters;
   const entries = [...statement.items].reverse();
   const amounts = entries.map(entry => entry.amount);
   const debitTotal = sumAmounts(amounts.filter(amount => amount > 0));
@@ -42,7 +43,7 @@ export function buildStatementDocument(
     facts: [
       { label: 'Dealer', value: dealer.name },
       { label: 'Region', value: dealer.region },
-      { label: 'Period', value: describeRange(range, formatDate) },
+      { label: 'Period', value: range.from ? formatRange(range) : 'All dates' },
     ],
     table: {
       columns: COLUMNS,

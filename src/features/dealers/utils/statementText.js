@@ -8,10 +8,3 @@ export function describeEntry({ type, mode, kind }) {
   }
   return type === 'adjustment' ? ADJUSTMENT_KINDS[kind].label : 'Order';
 }
-
-/** "1 Mar 2026 – 9 Mar 2026", or "All dates" for an empty range. */
-export function describeRange({ from, to }, formatDate) {
-  return from
-    ? [...new Set([from, to])].map(date => formatDate(date)).join(' – ')
-    : 'All dates';
-}

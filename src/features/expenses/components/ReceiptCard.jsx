@@ -10,7 +10,7 @@ import {
 } from '../../../components';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 
-const PREVIEW_HEIGHT = 168;
+const PREVIEW_HEIGHT = 200;
 
 /** A preview of the photo at `uri`, which opens it full screen. Without `uri` it is loading. */
 export function ReceiptCard({ uri, children }) {

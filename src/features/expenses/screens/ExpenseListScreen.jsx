@@ -8,7 +8,7 @@ export function ExpenseListScreen() {
   return (
     <RecordList
       entityType="expense"
-      searchPlaceholder={isAdmin ? 'Rep or description' : 'Description'}
+      searchPlaceholder={isAdmin ? 'Rep or description' : 'Search descriptions'}
       emptyMessage={
         isAdmin
           ? 'Expenses that your reps claim will appear here.'

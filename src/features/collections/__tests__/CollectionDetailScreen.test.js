@@ -1,0 +1,91 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  buildCollection,
+  buildOrder,
+  buildPage,
+  buildUser,
+} from '../../../../test/fixtures';
+import { renderApp } from '../../../../test/renderApp';
+import { openTab, press } from '../../../../test/userActions';
+
+async function openCollection(collection, { user = buildUser(), routes } = {}) {
+  const phone = await renderApp({
+    signedInAs: user,
+    routes: {
+      'GET /collections': buildPage([collection]),
+      'GET /collections/:id': collection,
+      ...routes,
+    },
+  });
+  await openTab('Collections');
+  await press(new RegExp(collection.number));
+  await screen.findByText('Paid by');
+  return phone;
+}
+
+async function shareReceipt({ services }) {
+  await press('Share as PDF');
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  return services.printing.documents[0].html;
+}
+
+test('the date is shown as stored, in a company zone behind UTC too', async () => {
+  const company = {
+    name: 'Valley Supply',
+    currency: 'USD',
+    timeZone: 'America/Los_Angeles',
+  };
+
+  await openCollection(buildCollection({ collectedOn: '2026-04-01' }), {
+    user: buildUser({ company }),
+  });
+
+  expect(screen.getByText('1 Apr 2026')).toBeOnTheScreen();
+});
+
+test('the linked order opens from the detail', async () => {
+  const order = buildOrder();
+  await openCollection(
+    buildCollection({ orderId: order.id, orderNumber: order.number }),
+    { routes: { 'GET /orders/:id': order } },
+  );
+
+  await press(new RegExp(order.number));
+
+  expect(await screen.findByText('Items (1)')).toBeOnTheScreen();
+});
+
+test("an admin's confirmation carries the version on screen", async () => {
+  const collection = buildCollection({
+    version: 3,
+    allowedActions: ['approve', 'reject'],
+  });
+  const { api } = await openCollection(collection, {
+    user: buildUser({ role: 'admin' }),
+    routes: {
+      'POST /collections/:id/transition': {
+        ...collection,
+        status: 'confirmed',
+        version: 4,
+        allowedActions: [],
+      },
+    },
+  });
+
+  await press('Confirm');
+
+  await screen.findByText('Collection confirmed');
+  const [request] = api.getRequests('POST /collections/:id/transition');
+  expect(request.body).toEqual({ to: 'confirmed', version: 3 });
+});
+
+test('the receipt of a confirmed payment is made offline', async () => {
+  const phone = await openCollection(buildCollection({ status: 'confirmed' }));
+  await phone.setOnline(false);
+
+  const html = await shareReceipt(phone);
+
+  expect(html).toContain('Amount received');
+  expect(html).toContain('₹5,000.00');
+});
