@@ -17,6 +17,8 @@ var (
 	digitGroupsPattern = regexp.MustCompile(`^(\d*|[1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d{2})+,\d{3})$`)
 	numberPattern      = regexp.MustCompile(`^[\d.,' ]*\d[\d.,' ]*$`)
 	exponentPattern    = regexp.MustCompile(`(?i)^-?\d+([.,]\d+)?e[+-]?\d+$`)
+	// noBalancePattern matches the dash that the accounting format shows for 0.
+	noBalancePattern = regexp.MustCompile(`^\p{Sc}? ?[-–—]$`)
 	// ledgerSidePattern matches the debit or credit mark that accounting software puts after a balance.
 	ledgerSidePattern = regexp.MustCompile(`(?i)\s*(dr|cr)\.?$`)
 	// otherFormatPattern matches a date, a time, a percentage or a truth value, all of which a workbook stores as numbers.
@@ -59,10 +61,10 @@ func newAmountParser(currencyCode string) amountParser {
 // readAmount returns nil if the cell is empty or has an error.
 func (p amountParser) readAmount(row *sourceRow, column *column, rule amountRule) *decimal.Decimal {
 	text := row.readText(column)
-	if text == "" {
+	if text == "" || (rule.isBalance && noBalancePattern.MatchString(text)) {
 		return nil
 	}
-	formattedText := strings.TrimSpace(row.getCell(column).FormattedText)
+	formattedText := row.getCell(column).formattedText
 	if otherFormatPattern.MatchString(formattedText) {
 		row.addCellError(column, formattedText, "isn’t an amount. Format the cell as a number, and check its value.")
 		return nil
@@ -92,8 +94,6 @@ func (p amountParser) parse(text string, rule amountRule) (amount decimal.Decima
 	}
 	number, hasMinus := removeSign(p.symbolRemover.Replace(strings.TrimSuffix(text, side)))
 	switch {
-	case number == "" && hasMinus && rule.isBalance:
-		return decimal.Zero, "" // The accounting format shows 0 as a dash.
 	case !numberPattern.MatchString(number):
 		return amount, fmt.Sprintf("isn’t an amount in %s. Write only the number, such as 1250.50.", p.currencyCode)
 	case hasMinus && side != "":

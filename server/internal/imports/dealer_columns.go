@@ -3,7 +3,6 @@ package imports
 import (
 	"fmt"
 	"regexp"
-	"strings"
 	"unicode/utf8"
 
 	"tillbook/server/internal/spreadsheet"
@@ -79,7 +78,7 @@ func readOptionalText(row *sourceRow, column *column) string {
 func readPhone(row *sourceRow) string {
 	text := readOptionalText(row, phoneColumn)
 	// A number format can supply the leading zero or plus sign that a stored number lacks.
-	if formattedText := strings.TrimSpace(row.getCell(phoneColumn).FormattedText); paddedNumberPattern.MatchString(formattedText) {
+	if formattedText := row.getCell(phoneColumn).formattedText; paddedNumberPattern.MatchString(formattedText) {
 		text = formattedText
 	}
 	phone := phoneWrapperPattern.ReplaceAllString(digitReplacer.Replace(text), "")

@@ -86,6 +86,26 @@ func TestDealersMatchByNameAndRegionIgnoringCaseAndSpacing(t *testing.T) {
 	assert.Equal(t, 2, server.CountRows("dealers", "name = 'Green Valley Agro'"))
 }
 
+func TestACurlyApostropheMatchesAStraightOne(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.CreateDealer("D'Souza Agro")
+
+	result := previewFile(server.Superadmin, "dealers", joinLines("Name,Region", "D’Souza Agro,Nashik"))
+
+	assert.Equal(t, 1, result.UnchangedCount)
+}
+
+func TestADashKeepsTheStoredOpeningBalance(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	importFile(server.Superadmin, "dealers", joinLines("Name,Region,Opening balance", "A,Pune,500"))
+
+	result := previewFile(server.Superadmin, "dealers", joinLines("Name,Region,Opening balance", "A,Pune,₹ -"))
+
+	assert.Equal(t, 1, result.UnchangedCount)
+}
+
 func TestAbsentColumnsAndEmptyCellsKeepStoredValues(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -76,7 +76,7 @@ func checkCompetingHeadings(layout layout, matched header) error {
 	for _, column := range layout.columns {
 		if indexes := matched.indexesByColumn[column]; len(indexes) > 1 {
 			describe := func(index int) string {
-				return fmt.Sprintf("“%s” (column %d)", truncateText(cleanCell(matched.row.Cells[index].Text)), index+1)
+				return fmt.Sprintf("“%s” (column %d)", truncateText(cleanCell(matched.row.Cells[index])), index+1)
 			}
 			return newFileError(matched.row.Number, "%s and %s could both be “%s”. Remove or rename one of them.",
 				describe(indexes[0]), describe(indexes[1]), column.Title)

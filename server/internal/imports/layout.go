@@ -41,7 +41,7 @@ type header struct {
 func (l layout) matchHeader(row spreadsheet.Row) header {
 	headings := make([]string, len(row.Cells))
 	for index, cell := range row.Cells {
-		headings[index] = normalizeHeading(cell.Text)
+		headings[index] = normalizeHeading(cell)
 	}
 	matched := header{row: row, indexesByColumn: map[*column][]int{}}
 	for _, column := range l.columns {
@@ -74,7 +74,7 @@ func (h header) listIgnoredHeadings() []string {
 	}
 	var headings []string
 	for index, cell := range h.row.Cells {
-		if heading := cleanCell(cell.Text); heading != "" && !isUsed[index] {
+		if heading := cleanCell(cell); heading != "" && !isUsed[index] {
 			headings = append(headings, truncateText(heading))
 		}
 	}

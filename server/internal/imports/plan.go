@@ -1,6 +1,8 @@
 package imports
 
 import (
+	"strings"
+
 	"github.com/shopspring/decimal"
 
 	"tillbook/server/api"
@@ -8,6 +10,9 @@ import (
 )
 
 const maxListedChanges = 1000
+
+// punctuationReplacer undoes the substitutions of a word processor or a phone keyboard.
+var punctuationReplacer = strings.NewReplacer("‘", "'", "’", "'", "“", `"`, "”", `"`, "–", "-", "—", "-")
 
 // rowPlan is what one row would do.
 type rowPlan struct {
@@ -24,7 +29,7 @@ func newRowPlan(row *sourceRow, name, detail string) rowPlan {
 }
 
 func buildKey(name, detail string) string {
-	return search.BuildText(name, detail)
+	return punctuationReplacer.Replace(search.BuildText(name, detail))
 }
 
 // compareField records a change of field, unless before equals after.

@@ -19,6 +19,7 @@ const (
 )
 
 var (
+	separatorNames = map[rune]string{',': "comma", ';': "semicolon", '\t': "tab", '|': "vertical bar"}
 	// Joiners (U+200C, U+200D) stay, since they shape Devanagari.
 	invisibleCharacterRemover = strings.NewReplacer("\u200B", "", "\u200E", "", "\u200F", "", "\u202A", "", "\u202C", "", "\u202D", "", "\u2060", "", "\uFEFF", "", "\u00AD", "")
 	formulaErrorPattern       = regexp.MustCompile(`^#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|ERROR!|#+)$`)
@@ -35,13 +36,15 @@ type sourceRow struct {
 
 type columnCell struct {
 	column *column
-	spreadsheet.Cell
+	text   string
+	// formattedText is what a workbook shows, if a number format makes that differ from text.
+	formattedText string
 }
 
 func newSourceRow(row spreadsheet.Row, header header, separator rune) *sourceRow {
 	source := &sourceRow{number: row.Number, cells: make([]columnCell, 0, len(header.indexesByColumn))}
 	for column := range header.indexesByColumn {
-		source.cells = append(source.cells, columnCell{column, header.getCell(row, column)})
+		source.cells = append(source.cells, columnCell{column: column, text: header.getCell(row, column)})
 	}
 	if row.HasUnmatchedQuote {
 		source.addError(`A quotation mark (") in this row is not closed, or is followed by more text. Remove it.`)
@@ -67,14 +70,14 @@ func (r *sourceRow) checkCellCount(row spreadsheet.Row, header header, separator
 	}
 	advice := "Remove the extra cells, or give them a heading."
 	if separator != 0 {
-		advice = fmt.Sprintf("Put quotation marks around a value that contains %q, or remove the extra cells.", separator)
+		advice = fmt.Sprintf("Put quotation marks around a value that contains a %s, or remove the extra cells.", separatorNames[separator])
 	}
 	r.addError("This row has %d cells, but there are only %d headings. %s", len(row.Cells), headingCount, advice)
 }
 
-func hasSplitAmount(cells []spreadsheet.Cell) bool {
+func hasSplitAmount(cells []string) bool {
 	for index := 1; index < len(cells); index++ {
-		if splitAmountPattern.MatchString(cells[index-1].Text + "," + cells[index].Text) {
+		if splitAmountPattern.MatchString(cells[index-1] + "," + cells[index]) {
 			return true
 		}
 	}
@@ -95,20 +98,20 @@ func (r *sourceRow) hasErrors() bool {
 }
 
 func (r *sourceRow) describeErrors() api.ImportError {
-	return api.ImportError{Row: r.number, Message: strings.Join(r.messages, " ")}
+	return api.ImportError{Row: r.number, Message: strings.Join(r.messages, "\n")}
 }
 
-func (r *sourceRow) getCell(column *column) spreadsheet.Cell {
+func (r *sourceRow) getCell(column *column) columnCell {
 	index := slices.IndexFunc(r.cells, func(cell columnCell) bool { return cell.column == column })
 	if index < 0 {
-		return spreadsheet.Cell{}
+		return columnCell{}
 	}
-	return r.cells[index].Cell
+	return r.cells[index]
 }
 
 // readText returns the cleaned text of a cell, or "" if it is empty or has an error.
 func (r *sourceRow) readText(column *column) string {
-	text := cleanCell(r.getCell(column).Text)
+	text := cleanCell(r.getCell(column).text)
 	switch {
 	case text == "" && column.isRequired:
 		r.addError("%s is empty.", column.Title)

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"regexp"
 	"slices"
+	"strings"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
@@ -78,7 +79,28 @@ func parseTable(content []byte, layout layout) (table, error) {
 	if len(result.rows) == 0 {
 		return table{}, newFileError(header.row.Number, "There are no rows below these headings.")
 	}
-	return result, nil
+	return result, addFormattedText(result.rows, sheet, header)
+}
+
+// addFormattedText reads a workbook a second time, once its rows are known to be within the limit.
+func addFormattedText(rows []*sourceRow, sheet spreadsheet.Sheet, header header) error {
+	if sheet.FormattedRows == nil {
+		return nil
+	}
+	rowsByNumber := indexBy(rows, func(row *sourceRow) int { return row.number })
+	for formattedRow, err := range sheet.FormattedRows {
+		if err != nil {
+			return err
+		}
+		if row, isDataRow := rowsByNumber[formattedRow.Number]; isDataRow {
+			for index, cell := range row.cells {
+				if text := header.getCell(formattedRow, cell.column); text != cell.text {
+					row.cells[index].formattedText = strings.TrimSpace(text)
+				}
+			}
+		}
+	}
+	return nil
 }
 
 // isDataRow is false for an empty row, a repeated header and a row of totals.
@@ -89,23 +111,23 @@ func isDataRow(row spreadsheet.Row, header header, layout layout) bool {
 	if isBlank(row.Cells) || slices.Equal(row.Cells, header.row.Cells) {
 		return false
 	}
-	label := row.Cells[slices.IndexFunc(row.Cells, hasText)].Text
+	label := row.Cells[slices.IndexFunc(row.Cells, hasText)]
 	name, detail := header.getCell(row, layout.columns[0]), header.getCell(row, layout.columns[1])
 	return (hasText(name) && hasText(detail)) || !totalLabelPattern.MatchString(cleanCell(label))
 }
 
 // getCell returns an empty cell if the file has no such column, or row ends before it.
-func (h header) getCell(row spreadsheet.Row, column *column) spreadsheet.Cell {
+func (h header) getCell(row spreadsheet.Row, column *column) string {
 	if indexes := h.indexesByColumn[column]; indexes != nil && indexes[0] < len(row.Cells) {
 		return row.Cells[indexes[0]]
 	}
-	return spreadsheet.Cell{}
+	return ""
 }
 
-func isBlank(cells []spreadsheet.Cell) bool {
+func isBlank(cells []string) bool {
 	return !slices.ContainsFunc(cells, hasText)
 }
 
-func hasText(cell spreadsheet.Cell) bool {
-	return cell.Text != "" && cleanCell(cell.Text) != ""
+func hasText(cell string) bool {
+	return cell != "" && cleanCell(cell) != ""
 }

@@ -19,19 +19,11 @@ var (
 	compoundFileSignature = []byte("\xD0\xCF\x11\xE0")
 )
 
-// Cell is one value of a row.
-type Cell struct {
-	// Text is the stored value. A workbook's number has all its digits and no grouping.
-	Text string
-	// FormattedText is what a workbook shows, if its number format makes that differ from Text.
-	FormattedText string
-}
-
 // Row is a row with at least one cell.
 type Row struct {
 	// Number starts at 1 and counts empty rows, as a spreadsheet does.
 	Number int
-	Cells  []Cell
+	Cells  []string
 	// HasUnmatchedQuote marks a CSV row that can't be split into Cells.
 	HasUnmatchedQuote bool
 }
@@ -42,8 +34,11 @@ type Sheet struct {
 	Name string
 	// Separator is 0 for a workbook.
 	Separator rune
-	// Rows starts at the first row each time. Its only error is ErrUnreadable.
+	// Rows yields stored values, in which a workbook's number has all its digits and no grouping.
+	// It starts at the first row each time, and its only error is ErrUnreadable.
 	Rows iter.Seq2[Row, error]
+	// FormattedRows yields what a workbook shows for the same cells. It is nil for CSV.
+	FormattedRows iter.Seq2[Row, error]
 }
 
 // Open returns the sheets of content, which is a workbook or CSV text whatever its file name.

@@ -51,11 +51,7 @@ func readCSVRows(text string, separator rune) iter.Seq2[Row, error] {
 				lenientReader.LazyQuotes = true
 				fields, err = lenientReader.Read()
 			}
-			row := Row{Number: rowNumber, Cells: make([]Cell, len(fields)), HasUnmatchedQuote: err != nil}
-			for index, field := range fields {
-				row.Cells[index].Text = field
-			}
-			if !yield(row, nil) {
+			if !yield(Row{Number: rowNumber, Cells: fields, HasUnmatchedQuote: err != nil}, nil) {
 				return
 			}
 		}
@@ -66,7 +62,6 @@ func newCSVReader(text string, separator rune) *csv.Reader {
 	reader := csv.NewReader(strings.NewReader(text))
 	reader.Comma = separator
 	reader.FieldsPerRecord = -1
-	reader.ReuseRecord = true
 	// Trimming would also remove the tab that ends an empty field.
 	reader.TrimLeadingSpace = separator != '\t'
 	return reader

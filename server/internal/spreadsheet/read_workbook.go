@@ -34,7 +34,11 @@ func openWorkbook(content []byte) ([]Sheet, error) {
 	var sheets []Sheet
 	for _, name := range workbook.GetSheetList() {
 		if isVisible, err := workbook.GetSheetVisible(name); err == nil && isVisible {
-			sheets = append(sheets, Sheet{Name: name, Rows: readWorkbookRows(workbook, name)})
+			sheets = append(sheets, Sheet{
+				Name:          name,
+				Rows:          readWorkbookRows(workbook, name, excelize.Options{RawCellValue: true}),
+				FormattedRows: readWorkbookRows(workbook, name, excelize.Options{}),
+			})
 		}
 	}
 	return sheets, nil
@@ -56,41 +60,28 @@ func checkUnpackedSize(content []byte) error {
 	return nil
 }
 
-// readWorkbookRows runs two iterators side by side, because one yields either stored or formatted values.
-func readWorkbookRows(workbook *excelize.File, sheetName string) iter.Seq2[Row, error] {
+func readWorkbookRows(workbook *excelize.File, sheetName string, options excelize.Options) iter.Seq2[Row, error] {
 	return func(yield func(Row, error) bool) {
-		storedRows, storedErr := workbook.Rows(sheetName)
-		formattedRows, formattedErr := workbook.Rows(sheetName)
-		if err := errors.Join(storedErr, formattedErr); err != nil {
-			yield(Row{}, errors.Join(ErrUnreadable, err))
-			return
-		}
-		for rowNumber := 1; storedRows.Next() && formattedRows.Next(); rowNumber++ {
-			stored, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
-			formatted, formattedErr := formattedRows.Columns()
-			if err := errors.Join(storedErr, formattedErr); err != nil {
-				yield(Row{}, errors.Join(ErrUnreadable, err))
-				return
+		rows, err := workbook.Rows(sheetName)
+		for rowNumber := 1; err == nil && rows.Next(); rowNumber++ {
+			var cells []string
+			if cells, err = rows.Columns(options); err != nil || len(cells) == 0 {
+				continue
 			}
-			if len(stored) > 0 && !yield(Row{Number: rowNumber, Cells: buildCells(stored, formatted)}, nil) {
+			for index, text := range cells {
+				cells[index] = roundStoredNumber(text)
+			}
+			if !yield(Row{Number: rowNumber, Cells: cells}, nil) {
 				return
 			}
 		}
-		if err := storedRows.Error(); err != nil {
+		if err == nil {
+			err = rows.Error()
+		}
+		if err != nil {
 			yield(Row{}, errors.Join(ErrUnreadable, err))
 		}
 	}
-}
-
-func buildCells(stored, formatted []string) []Cell {
-	cells := make([]Cell, len(stored))
-	for index, text := range stored {
-		cells[index].Text = roundStoredNumber(text)
-		if index < len(formatted) && formatted[index] != text {
-			cells[index].FormattedText = formatted[index]
-		}
-	}
-	return cells
 }
 
 func roundStoredNumber(text string) string {
