@@ -21,7 +21,9 @@ test('a factory manager plans from the totals, and dispatches with a note', asyn
     await app.press('To produce, Urea: 340 bags');
     await app.press('In 2 orders');
     await expect(
-      page.getByRole('button', { name: `${approvedOrder.number} · Today` }),
+      page.getByRole('button', {
+        name: `${approvedOrder.number} · Today, Approved, 120 bags`,
+      }),
     ).toBeVisible();
     await app.press('Back');
     await app.press('Back');

@@ -1,7 +1,6 @@
-import { demoUsers } from '../support/demoUsers';
 import { swipeRow } from '../support/swipeRow';
-import { captureScreen } from './captureScreen';
 import { LARGE_AMOUNT, withExtremeContent } from './extremeContent';
+import { captureStubbedScreen, stubItems } from './listScenarios';
 
 const TRANSITION_PATH = /\/transition$/;
 
@@ -10,13 +9,15 @@ function findRows(page, name = /, waiting /) {
 }
 
 /** Captures the admin's inbox. `stub` runs before the first request, `arrange` after. */
-function captureInbox(title, { stub, arrange } = {}) {
-  captureScreen(title, {}, async ({ page, app }) => {
-    await stub?.(app);
-    await app.signIn(demoUsers.admin);
-    await app.openTab('Approvals');
-    await arrange?.({ page, app });
-  });
+function captureInbox(title, { stub = () => {}, arrange } = {}) {
+  captureStubbedScreen(
+    title,
+    { stub, user: 'admin' },
+    async ({ page, app }) => {
+      await app.openTab('Approvals');
+      await arrange?.({ page, app });
+    },
+  );
 }
 
 async function emptyRecordLists(app) {
@@ -76,11 +77,7 @@ captureInbox('inbox offline', {
   },
 });
 captureInbox('inbox with extreme content', {
-  stub: app =>
-    app.stubResponse('/approvals', page => ({
-      ...page,
-      items: page.items.map(withExtremeOrder),
-    })),
+  stub: app => stubItems(app, '/approvals', withExtremeOrder),
 });
 
 captureInbox('swipe to approve', {

@@ -1,33 +1,12 @@
-import { demoUsers } from '../support/demoUsers';
 import { captureScreen } from './captureScreen';
 import { withExtremeContent } from './extremeContent';
+import { captureListStates, openRecord, stubItems } from './listScenarios';
 
 const ORDER_PATH = /^\/orders\/[\w-]+$/;
 
-/** Changes what the server answers before the rep's first request. */
-function captureStubbedList(title, stub) {
-  captureScreen(title, {}, async ({ app }) => {
-    await stub(app);
-    await app.signIn(demoUsers.rep);
-    await app.openTab('Orders');
-  });
-}
-
-function stubExtremeOrders(app) {
-  return app.stubResponse('/orders', page => ({
-    ...page,
-    items: page.items.map(withExtremeContent),
-  }));
-}
-
-async function openOrder({ page, app }, statusLabel) {
-  await app.openTab('Orders');
-  await page.getByRole('radio', { name: statusLabel }).click();
-  await page
-    .getByRole('button', { name: `, ${statusLabel},` })
-    .filter({ visible: true })
-    .first()
-    .click();
+async function openOrder(context, statusLabel) {
+  await context.app.openTab('Orders');
+  await openRecord(context, statusLabel);
 }
 
 async function openNewOrder({ app }) {
@@ -55,7 +34,11 @@ async function fillOrder({ page, app }) {
   await page.getByLabel('Quantity of Neem oil').blur();
 }
 
-captureScreen('list', { as: 'rep' }, ({ app }) => app.openTab('Orders'));
+captureListStates({
+  tabName: 'Orders',
+  path: '/orders',
+  stubExtremeContent: app => stubItems(app, '/orders', withExtremeContent),
+});
 captureScreen('list filtered', { as: 'admin' }, async ({ page, app }) => {
   await app.openTab('Orders');
   await page.getByRole('radio', { name: 'Approved' }).click();
@@ -66,15 +49,6 @@ captureScreen('list for a dealer', { as: 'restrictedDealer' }, ({ app }) =>
 captureScreen('list for the factory', { as: 'factory' }, ({ app }) =>
   app.openTab('Orders'),
 );
-captureStubbedList('list loading', app => app.holdRequests('/orders'));
-captureStubbedList('list empty', app => app.emptyList('/orders'));
-captureStubbedList('list error', app => app.failRequests('/orders'));
-captureStubbedList('list with extreme content', stubExtremeOrders);
-
-captureScreen('list without matches', { as: 'rep' }, async ({ page, app }) => {
-  await app.openTab('Orders');
-  await page.getByLabel('Search', { exact: true }).fill('tractor');
-});
 
 captureScreen('list offline', { as: 'rep' }, async context => {
   await fillOrder(context);

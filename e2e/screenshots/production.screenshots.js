@@ -1,13 +1,11 @@
-import { demoUsers } from '../support/demoUsers';
 import { captureScreen } from './captureScreen';
 import { withExtremeContent } from './extremeContent';
+import { captureStubbedScreen, stubItems } from './listScenarios';
 
 function captureStubbedBoard(title, stub) {
-  captureScreen(title, {}, async ({ app }) => {
-    await stub(app);
-    await app.signIn(demoUsers.factory);
-    await app.openTab(/^Production/);
-  });
+  captureStubbedScreen(title, { stub, user: 'factory' }, ({ app }) =>
+    app.openTab(/^Production/),
+  );
 }
 
 captureScreen('board', { as: 'factory' }, ({ app }) =>
@@ -17,10 +15,7 @@ captureStubbedBoard('board loading', app => app.holdRequests('/orders'));
 captureStubbedBoard('board empty', app => app.emptyList('/orders'));
 captureStubbedBoard('board error', app => app.failRequests('/orders'));
 captureStubbedBoard('board with extreme content', app =>
-  app.stubResponse('/orders', page => ({
-    ...page,
-    items: page.items.map(withExtremeContent),
-  })),
+  stubItems(app, '/orders', withExtremeContent),
 );
 
 captureScreen('stage change', { as: 'factory' }, async ({ page, app }) => {

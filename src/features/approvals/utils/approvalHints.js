@@ -75,6 +75,12 @@ function getCollectionHints(collection) {
   return [duplicateHint, { ...originHint, isOnDetail: true }];
 }
 
+function getReceiptHint(receiptUrl) {
+  return receiptUrl
+    ? createFact('image-outline', 'Receipt attached')
+    : createFact('eye-off-outline', 'No receipt');
+}
+
 function getExpenseHints(expense, { formatQuantity }) {
   const { approvalHints, odometerKm, receiptUrl } = expense;
   const { distanceKm, duplicate } = approvalHints ?? {};
@@ -92,10 +98,7 @@ function getExpenseHints(expense, { formatQuantity }) {
         `${expense.createdByName} has claimed the same amount for the same date.`,
       ),
     odometerKm === null
-      ? createFact(
-          receiptUrl ? 'image-outline' : 'eye-off-outline',
-          receiptText,
-        )
+      ? getReceiptHint(receiptUrl)
       : createFact(
           'speedometer-outline',
           `${formatQuantity(odometerKm)} km${distanceText} · ${receiptText}`,

@@ -257,7 +257,7 @@ test('a removed line stays removed after a restart', async () => {
 test('the form stays, with its input, when the phone cannot store the order', async () => {
   const { services } = await openFormWithZinc();
   jest
-    .spyOn(services.storage, 'setItem')
+    .spyOn(services.storage, 'multiSet')
     .mockRejectedValue(new Error('database or disk is full'));
 
   await press('Submit order');

@@ -17,7 +17,7 @@ const EMPTY_MESSAGES = {
   factory: 'Orders will appear here once head office approves them.',
 };
 
-export function OrderListScreen() {
+export function OrderListScreen({ route }) {
   const { user } = useSession();
   const { canCreateOrder } = usePermissions();
 
@@ -31,7 +31,9 @@ export function OrderListScreen() {
         'Orders from your reps and dealers will appear here.'
       }
       canCreate={canCreateOrder}
-      renderRecord={order => <OrderCard order={order} />}
+      renderRecord={order => (
+        <OrderCard order={order} productId={route.params?.filters?.productId} />
+      )}
     />
   );
 }

@@ -1,9 +1,9 @@
 import {
   Button,
   ButtonRow,
+  DiscardButton,
   Form,
   Screen,
-  TextButton,
 } from '../../../components';
 import { spacing } from '../../../theme';
 import { useRecordType } from '../hooks/useRecordType';
@@ -27,13 +27,7 @@ export function RecordForm({
       title={title ?? `${record ? 'Edit' : 'New'} ${noun}`}
       subtitle={hasChanges ? 'Saved on this phone' : record?.number}
       actions={
-        hasChanges && (
-          <TextButton
-            label="Discard"
-            accessibilityLabel="Discard changes"
-            onPress={recordForm.discardChanges}
-          />
-        )
+        hasChanges && <DiscardButton onDiscard={recordForm.discardChanges} />
       }
       footer={
         <>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
-import { showSuccessToast, useConfirm } from '../../../components';
+import { showSuccessToast } from '../../../components';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useServices } from '../../../services/ServicesContext';
+import { showFormError } from '../../../utils/showFormError';
 import { useAutosave } from './useAutosave';
 import { useRecordType } from './useRecordType';
 
@@ -30,7 +30,6 @@ export function useRecordForm({
   onClosed,
 }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { haptics } = useServices();
   const { saveRecord } = useRecordWrites(entityType);
   const { recordId, draftValues } = draft;
@@ -46,18 +45,8 @@ export function useRecordForm({
 
   function showRefusal(error, input) {
     haptics.notifyWarning();
-    if (onRefusal?.(error, input)) {
-      return;
-    }
-    const fieldErrors = Object.entries(getFieldErrors(error));
-    const visibleErrors = fieldErrors.filter(
-      ([name]) => form.getValues(name) !== undefined,
-    );
-    for (const [name, message] of visibleErrors) {
-      form.setError(name, { message });
-    }
-    if (visibleErrors.length === 0) {
-      form.setError('root', { message: getErrorMessage(error) });
+    if (!onRefusal?.(error, input)) {
+      showFormError(form, error);
     }
   }
 
@@ -109,20 +98,6 @@ export function useRecordForm({
     }
   }
 
-  async function discardChanges() {
-    const isConfirmed = await confirm({
-      title: 'Discard what you entered?',
-      message: 'To keep it for later, go back instead.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await closeForm(form.getValues());
-      navigation.goBack();
-    }
-  }
-
   return {
     entityType,
     record,
@@ -130,6 +105,6 @@ export function useRecordForm({
     hasChanges,
     submitRecord: () => validateAndSave(true),
     saveAsDraft: () => validateAndSave(false),
-    discardChanges,
+    discardChanges: () => closeForm(form.getValues()),
   };
 }
