@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { formatDate } from '../../utils/dates';
 import { DateSheet } from '../sheets/DateSheet';
 import { MultiSelectSheet, OptionSheet } from '../sheets/OptionSheet';
@@ -6,108 +7,79 @@ import { useDisclosure } from '../useDisclosure';
 import { FormField } from './FormFields';
 import { SelectField } from './SelectField';
 
-/** With `clearLabel`, the sheet's first option sets the value to null. */
-export function FormSelect({
-  name,
-  rules,
-  options,
-  clearLabel,
-  containerStyle,
-  ...selectProps
-}) {
-  const sheet = useDisclosure();
-  const sheetOptions = clearLabel
-    ? [{ value: null, label: clearLabel }, ...options]
-    : options;
+export function FormSelect({ options, ...fieldProps }) {
+  const value = useWatch({ name: fieldProps.name });
   return (
-    <FormField
-      name={name}
-      rules={rules}
-      shouldShowError={false}
-      style={containerStyle}
-    >
-      {({ field, fieldState }) => (
-        <>
-          <SelectField
-            valueText={
-              options.find(option => option.value === field.value)?.label
-            }
-            placeholder={clearLabel}
-            error={fieldState.error?.message}
-            onPress={sheet.open}
-            {...selectProps}
-          />
-          <OptionSheet
-            isOpen={sheet.isOpen}
-            onClose={sheet.close}
-            title={selectProps.label}
-            options={sheetOptions}
-            value={field.value}
-            onSelect={field.onChange}
-          />
-        </>
+    <SheetField
+      valueText={options.find(option => option.value === value)?.label}
+      renderSheet={(sheetProps, onChange) => (
+        <OptionSheet
+          {...sheetProps}
+          options={options}
+          value={value}
+          onSelect={onChange}
+        />
       )}
-    </FormField>
+      {...fieldProps}
+    />
   );
 }
 
-export function FormMultiSelect({
-  name,
-  rules,
-  options,
-  containerStyle,
-  ...selectProps
-}) {
-  const sheet = useDisclosure();
+export function FormMultiSelect({ options, ...fieldProps }) {
+  const values = useWatch({ name: fieldProps.name });
+  const labels = options
+    .filter(option => values.includes(option.value))
+    .map(option => option.label);
   return (
-    <FormField
-      name={name}
-      rules={rules}
-      shouldShowError={false}
-      style={containerStyle}
+    <SheetField
+      valueText={labels.join(', ')}
+      renderSheet={(sheetProps, onChange) => (
+        <MultiSelectSheet
+          {...sheetProps}
+          options={options}
+          values={values}
+          onChange={onChange}
+        />
+      )}
+      {...fieldProps}
     >
-      {({ field, fieldState }) => {
-        const labels = options
-          .filter(option => field.value.includes(option.value))
-          .map(option => option.label);
-        return (
-          <>
-            <SelectField
-              valueText={labels.join(', ')}
-              error={fieldState.error?.message}
-              onPress={sheet.open}
-              {...selectProps}
-            >
-              {labels.length > 0
-                ? labels.map(label => <Tag key={label} label={label} />)
-                : null}
-            </SelectField>
-            <MultiSelectSheet
-              isOpen={sheet.isOpen}
-              onClose={sheet.close}
-              title={selectProps.label}
-              options={options}
-              values={field.value}
-              onChange={field.onChange}
-            />
-          </>
-        );
-      }}
-    </FormField>
+      {labels.length > 0
+        ? labels.map(label => <Tag key={label} label={label} />)
+        : null}
+    </SheetField>
   );
 }
 
 /** The value, `today`, `minDate` and `maxDate` are calendar dates (YYYY-MM-DD). */
-export function FormDateField({
+export function FormDateField({ today, minDate, maxDate, ...fieldProps }) {
+  const value = useWatch({ name: fieldProps.name });
+  return (
+    <SheetField
+      icon="calendar-outline"
+      valueText={value === today ? 'Today' : value && formatDate(value)}
+      renderSheet={(sheetProps, onChange) => (
+        <DateSheet
+          {...sheetProps}
+          value={value}
+          today={today}
+          minDate={minDate}
+          maxDate={maxDate}
+          onSelect={onChange}
+        />
+      )}
+      {...fieldProps}
+    />
+  );
+}
+
+function SheetField({
   name,
   rules,
-  today,
-  minDate,
-  maxDate,
   containerStyle,
+  renderSheet,
   ...selectProps
 }) {
-  const sheet = useDisclosure();
+  const { isOpen, open, close } = useDisclosure();
   return (
     <FormField
       name={name}
@@ -118,26 +90,14 @@ export function FormDateField({
       {({ field, fieldState }) => (
         <>
           <SelectField
-            icon="calendar-outline"
-            valueText={
-              field.value === today
-                ? 'Today'
-                : field.value && formatDate(field.value)
-            }
             error={fieldState.error?.message}
-            onPress={sheet.open}
+            onPress={open}
             {...selectProps}
           />
-          <DateSheet
-            isOpen={sheet.isOpen}
-            onClose={sheet.close}
-            title={selectProps.label}
-            value={field.value}
-            today={today}
-            minDate={minDate}
-            maxDate={maxDate}
-            onSelect={field.onChange}
-          />
+          {renderSheet(
+            { isOpen, onClose: close, title: selectProps.label },
+            field.onChange,
+          )}
         </>
       )}
     </FormField>
