@@ -14,7 +14,7 @@ import (
 )
 
 func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api.Order, error) {
-	rows, err := workflow.LoadRows[*order](db, Definition, principal, ids, "orders.number, orders.subtotal, orders.note")
+	rows, err := workflow.LoadRows[*order](db, Definition, principal, ids, "number, subtotal, note")
 	if err != nil {
 		return nil, err
 	}

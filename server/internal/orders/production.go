@@ -19,7 +19,8 @@ func (s *Service) GetProductionTotals(ctx context.Context, principal auth.Princi
 	err := Definition.QueryFiltered(s.DB.WithContext(ctx), principal, filter).
 		Select(`product_id, (SELECT name FROM products WHERE id = product_id) AS product_name, unit,
 			sum(qty) AS qty, count(DISTINCT order_id) AS order_count`).
-		Joins("JOIN order_lines ON order_id = orders.id").
+		// OFFSET 0 keeps the lookup by order. As a plain join, PostgreSQL prefers to scan every line ever ordered.
+		Joins("CROSS JOIN LATERAL (SELECT * FROM order_lines WHERE order_id = orders.id OFFSET 0) lines").
 		Group("product_id, unit").
 		Order("qty DESC, product_name, unit").
 		Find(&totals.Items).Error

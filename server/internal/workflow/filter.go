@@ -28,10 +28,10 @@ type Filter struct {
 // QueryFiltered is QueryVisible narrowed by filter. Lists, reports and exports all start from it, so they agree.
 func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter Filter) *gorm.DB {
 	query := d.QueryVisible(db, principal)
-	if d.isWideSearch(principal, filter) {
-		query = query.Where(d.matchByIndex(filter.SearchQuery))
-	} else if search.Normalize(filter.SearchQuery) != "" {
-		query = query.Where(d.matchByScan(filter.SearchQuery))
+	if term := search.Normalize(filter.SearchQuery); term != "" && d.spansWholeTable(principal, filter) {
+		query = query.Where(d.matchByIndex(term))
+	} else if term != "" {
+		query = query.Where(d.matchByScan(term))
 	}
 	if len(filter.Statuses) > 0 {
 		query = query.Where(d.qualifyColumn("status")+" IN ?", filter.Statuses)
@@ -52,6 +52,11 @@ func (d *Definition) QueryFiltered(db *gorm.DB, principal auth.Principal, filter
 		query = query.Where(condition)
 	}
 	return query
+}
+
+// spansWholeTable reports whether neither the scope nor filter is limited to the records of one user or dealer.
+func (d *Definition) spansWholeTable(principal auth.Principal, filter Filter) bool {
+	return d.Visibility[principal.Role].Extent == ExtentAll && filter.DealerID == nil && filter.CreatedBy == nil
 }
 
 func (d *Definition) compareDate(operator string, date time.Time, location *time.Location) clause.Expr {

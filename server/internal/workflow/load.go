@@ -15,14 +15,12 @@ import (
 // LoadRows reads the records among ids that principal may see, in the order of ids, with their
 // display names, status events, allowed actions and approval hints. columns selects the other fields of R.
 func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID, columns string) ([]R, error) {
-	columns += ", " + definition.listColumns() + ", creators.name AS created_by_name"
-	tables := definition.Table + " JOIN users creators ON creators.id = created_by"
+	columns += ", " + definition.listColumns() + ", (SELECT name FROM users WHERE users.id = created_by) AS created_by_name"
 	if definition.HasDealer {
-		columns += ", dealers.id AS dealer_id, dealers.rep_id AS dealer_rep_id, dealers.name AS dealer_name"
-		tables += " JOIN dealers ON dealers.id = " + definition.qualifyColumn("dealer_id")
+		columns += ", (SELECT name FROM dealers WHERE dealers.id = dealer_id) AS dealer_name"
 	}
 	var storedRows []R
-	err := db.Raw("SELECT "+columns+" FROM "+tables+" WHERE ?", database.MatchIDs(definition.qualifyColumn("id"), ids)).Scan(&storedRows).Error
+	err := db.Raw("SELECT "+columns+" FROM "+definition.Table+" WHERE ?", database.MatchIDs("id", ids)).Find(&storedRows).Error
 	if err != nil {
 		return nil, fmt.Errorf("load %s: %w", definition.Table, err)
 	}

@@ -19,19 +19,6 @@ type Paging struct {
 	IsOldestFirst bool
 }
 
-type position = database.Cursor[time.Time]
-
-// pageQuery finds the first rowLimit records after cursor.
-type pageQuery struct {
-	db            *gorm.DB
-	definition    *Definition
-	principal     auth.Principal
-	filter        Filter
-	cursor        *position
-	rowLimit      int
-	isOldestFirst bool
-}
-
 // findPage returns the IDs of one page, and the cursor of the next page.
 func (d *Definition) findPage(db *gorm.DB, principal auth.Principal, filter Filter, paging Paging) ([]uuid.UUID, *string, error) {
 	cursor, err := database.DecodeCursor[time.Time](paging.Cursor)
@@ -52,57 +39,4 @@ func (d *Definition) findPage(db *gorm.DB, principal auth.Principal, filter Filt
 		ids[index] = row.ID
 	}
 	return ids, nextCursor, nil
-}
-
-func (q pageQuery) findPositions() ([]position, error) {
-	isRep := q.definition.Visibility[q.principal.Role].Extent == ExtentRep
-	switch {
-	case q.definition.isWideSearch(q.principal, q.filter):
-		return q.searchWholeTable()
-	case isRep && q.filter.DealerID == nil && q.filter.CreatedBy == nil:
-		return scanPositions(q.mergeRepScope())
-	default:
-		return scanPositions(q.selectFirstRows())
-	}
-}
-
-// mergeRepScope merges the first rows of each part of a rep's scope, because only the parts have an ordered index.
-func (q pageQuery) mergeRepScope() *gorm.DB {
-	return q.db.Raw(`
-		(?) UNION
-		(SELECT page.* FROM dealers rep_dealers CROSS JOIN LATERAL (?) page WHERE rep_dealers.rep_id = ?)
-		ORDER BY `+q.getOrder("created_at")+` LIMIT ?`,
-		q.selectFirstRows().Where("created_by = ?", q.principal.UserID),
-		q.selectFirstRows().Where("dealer_id = rep_dealers.id"),
-		q.principal.UserID, q.rowLimit)
-}
-
-func (q pageQuery) selectFirstRows() *gorm.DB {
-	return q.selectRows().Order(q.getOrder("created_at")).Limit(q.rowLimit)
-}
-
-func (q pageQuery) selectRows() *gorm.DB {
-	query := q.definition.QueryFiltered(q.db, q.principal, q.filter).Select("created_at, id")
-	switch {
-	case q.cursor == nil:
-		return query
-	case q.isOldestFirst:
-		return query.Where("(created_at, id) > (?, ?)", q.cursor.Key, q.cursor.ID)
-	default:
-		return query.Where("(created_at, id) < (?, ?)", q.cursor.Key, q.cursor.ID)
-	}
-}
-
-func (q pageQuery) getOrder(timeExpression string) string {
-	if q.isOldestFirst {
-		return timeExpression + ", id"
-	}
-	return timeExpression + " DESC, id DESC"
-}
-
-func scanPositions(query *gorm.DB) ([]position, error) {
-	var positions []position
-	var row position
-	err := database.ScanRows(query, []any{&row.Key, &row.ID}, func() { positions = append(positions, row) })
-	return positions, err
 }

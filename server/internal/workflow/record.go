@@ -40,21 +40,20 @@ type Row interface {
 
 func (r *Record) getRecord() *Record { return r }
 
-// listColumns returns the select list for the stored fields of Record, except the dealer's.
+// listColumns returns the select list for Record, up to its display names. It looks the dealer up rather than join it:
+// for a page, a join reads every dealer, and under a lock, it drops a row whose dealer changed during the wait.
 func (d *Definition) listColumns() string {
-	return fmt.Sprintf(`%[1]s.id, %[1]s.created_by, %[1]s.status, %[1]s.version, %[1]s.rejection_reason, %[1]s.decided_by,
-		%[1]s.decided_at, %[1]s.submitted_at, %[1]s.created_at, %[1]s.updated_at`, d.Table)
+	const columns = "id, created_by, status, version, rejection_reason, decided_by, decided_at, submitted_at, created_at, updated_at"
+	if !d.HasDealer {
+		return columns
+	}
+	return columns + ", dealer_id, (SELECT rep_id FROM dealers WHERE dealers.id = dealer_id) AS dealer_rep_id"
 }
 
 // LockRecord reads a record that principal may see, and locks it until tx ends.
 func (d *Definition) LockRecord(tx *gorm.DB, principal auth.Principal, id uuid.UUID) (*Record, error) {
-	columns := d.listColumns()
-	if d.HasDealer {
-		// A join would drop the row if its dealer changed while this statement waited for the lock.
-		columns += ", dealer_id, (SELECT rep_id FROM dealers WHERE dealers.id = dealer_id) AS dealer_rep_id"
-	}
 	var record Record
-	result := tx.Raw("SELECT "+columns+" FROM "+d.Table+" WHERE id = ? FOR NO KEY UPDATE", id).Scan(&record)
+	result := tx.Raw("SELECT "+d.listColumns()+" FROM "+d.Table+" WHERE id = ? FOR NO KEY UPDATE", id).Find(&record)
 	if result.Error != nil {
 		return nil, fmt.Errorf("lock %s %s: %w", d.EntityType, id, result.Error)
 	}
