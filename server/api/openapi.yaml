@@ -1153,7 +1153,8 @@ components:
           description: >
             required, invalid, too_short, too_long, too_small, too_large,
             too_many_decimals, not_found, inactive, duplicate, incorrect,
-            not_allowed.
+            not_allowed, date_in_future, date_too_old, odometer_too_low,
+            odometer_too_high, no_vehicle.
         message: { type: string }
     PriceChange:
       type: object
