@@ -75,3 +75,15 @@ func TestAdjustmentRules(t *testing.T) {
 		})
 	}
 }
+
+func TestAdjustmentSendsALiveDealerChange(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	socket := s.DealerUser.OpenSocket()
+
+	createAdjustment(s, s.Dealer, "500", s.GetToday())
+
+	event := socket.WaitForEvent(api.SocketEventTypeChange)
+	assert.Equal(t, api.SocketEventEntityTypeDealer, *event.EntityType)
+	assert.Equal(t, s.Dealer.ID, *event.ID)
+}

@@ -26,8 +26,8 @@ func downloadWorkbook(t *testing.T, client *apitest.Client, path string) *exceli
 }
 
 // readRows returns the text that a spreadsheet shows for the rows below the header.
-func readRows(t *testing.T, workbook *excelize.File, sheetIndex int) [][]string {
-	rows, err := workbook.GetRows(workbook.GetSheetName(sheetIndex))
+func readRows(t *testing.T, workbook *excelize.File) [][]string {
+	rows, err := workbook.GetRows(workbook.GetSheetName(0))
 	require.NoError(t, err)
 	return rows[1:]
 }
@@ -50,7 +50,7 @@ func TestOrderExportHasARowPerLine(t *testing.T) {
 	s.Clock.Set(time.Date(2026, time.March, 31, 18, 40, 0, 0, time.UTC))
 	s.CreateOrder(s.Rep, "in_production")
 
-	actual := readRows(t, downloadWorkbook(t, s.Admin, "orders"), 0)
+	actual := readRows(t, downloadWorkbook(t, s.Admin, "orders"))
 
 	order := []string{"ORD-2026-00001", "01 Apr 2026", "01 Apr 2026", "In production", "Green Valley Agro", "Nashik", s.Rep.Name}
 	expected := [][]string{
@@ -69,7 +69,7 @@ func TestExpenseExportNamesTheWorkAndTheVehicle(t *testing.T) {
 		"vehicleId": vehicleID, "odometerKm": 42_300, "description": "Service",
 	})
 
-	actual := readRows(t, downloadWorkbook(t, s.Admin, "expenses"), 0)
+	actual := readRows(t, downloadWorkbook(t, s.Admin, "expenses"))
 
 	registration := "MH 15 " + vehicleID.String()[:8]
 	expected := []string{"10 Mar 2026", "Approved", s.Rep.Name, "Vehicle maintenance", "Engine oil, tyre", registration, "42300", "Service", "No", "450.00"}
@@ -83,7 +83,7 @@ func TestBalanceExportHasCreditAndAgeing(t *testing.T) {
 	s.CreateOrder(s.Rep, "approved")
 	s.CreateCollection(s.Rep, "pending")
 
-	actual := readRows(t, downloadWorkbook(t, s.Admin, "balances?q=green"), 0)
+	actual := readRows(t, downloadWorkbook(t, s.Admin, "balances?q=green"))
 
 	expected := []string{"Green Valley Agro", "Nashik", "", s.Rep.Name, "10,000.00", "2,804.97", "7,195.03", "5,000.00", "2,804.97", "0.00", "0.00", "0.00"}
 	assert.Equal(t, [][]string{expected}, actual)
@@ -115,7 +115,7 @@ func TestUsersTextStaysText(t *testing.T) {
 	}
 	workbook := downloadWorkbook(t, s.Admin, "collections")
 
-	for index, row := range readRows(t, workbook, 0) {
+	for index, row := range readRows(t, workbook) {
 		cellType, err := workbook.GetCellType("Collections", "H"+strconv.Itoa(index+2))
 		require.NoError(t, err)
 		assert.Equal(t, excelize.CellTypeInlineString, cellType)

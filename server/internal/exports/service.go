@@ -16,20 +16,23 @@ import (
 	"tillbook/server/internal/spreadsheet"
 )
 
-const maxRowCount = 500_000
+const (
+	maxRowCount          = 500_000
+	maxConcurrentExports = 2
+)
 
 // Service builds exports.
 type Service struct {
 	db       *gorm.DB
 	now      func() time.Time
 	balances *balances.Service
-	// slot admits one export at a time, which bounds their memory and database connections.
-	slot chan struct{}
+	// slots bounds the database connections that exports hold.
+	slots chan struct{}
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB, now func() time.Time, balanceService *balances.Service) *Service {
-	return &Service{db: db, now: now, balances: balanceService, slot: make(chan struct{}, 1)}
+	return &Service{db: db, now: now, balances: balanceService, slots: make(chan struct{}, maxConcurrentExports)}
 }
 
 // total is the sum of the rows of an export.
@@ -57,23 +60,21 @@ func (s *Service) buildWorkbook(ctx context.Context, principal auth.Principal, c
 		return spreadsheet.File{}, err
 	}
 	select {
-	case s.slot <- struct{}{}:
-		defer func() { <-s.slot }()
+	case s.slots <- struct{}{}:
+		defer func() { <-s.slots }()
 	case <-ctx.Done():
 		return spreadsheet.File{}, ctx.Err()
 	}
 
-	writer := spreadsheet.NewWriter()
-	defer writer.Close()
-	writer.AddSheet(content.title, content.columns)
-	total, err := content.writeRows(writer)
-	if err != nil {
-		return spreadsheet.File{}, fmt.Errorf("export %s: %w", content.title, err)
-	}
 	now := s.now().In(principal.Company.Location)
-	writer.AddSheet("Summary", summaryColumns)
-	writer.AddRow(principal.Company.Name, now, principal.Name, principal.Company.Currency, total.count, total.amount)
-	return writer.Finish(strings.ToLower(content.title) + "-" + now.Format(time.DateOnly) + ".xlsx")
+	fileName := strings.ToLower(content.title) + "-" + now.Format(time.DateOnly) + ".xlsx"
+	return spreadsheet.WriteWorkbook(fileName, func(writer *spreadsheet.Writer) error {
+		writer.AddSheet(content.title, content.columns)
+		total, err := content.writeRows(writer)
+		writer.AddSheet("Summary", summaryColumns)
+		writer.AddRow(principal.Company.Name, now, principal.Name, principal.Company.Currency, total.count, total.amount)
+		return err
+	})
 }
 
 // checkRowCount stops counting at the limit, so that the refusal is quick.

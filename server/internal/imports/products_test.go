@@ -65,3 +65,13 @@ func TestAmbiguousAmountsNameTheirCause(t *testing.T) {
 		})
 	}
 }
+
+func TestImportTellsOtherPhonesToResync(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	socket := server.CreateUser(api.RoleRep).OpenSocket()
+
+	importFile(server.Superadmin, "products", readSample(t, "products"))
+
+	assert.Equal(t, api.SocketEventTypeResync, socket.WaitForEvent(api.SocketEventTypeResync).Type)
+}

@@ -1,8 +1,6 @@
 package imports
 
 import (
-	"strings"
-
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/spreadsheet"
 )
@@ -29,21 +27,20 @@ func buildTemplate(principal auth.Principal, layout layout) (spreadsheet.File, e
 	if err := principal.RequireAdmin(); err != nil {
 		return spreadsheet.File{}, err
 	}
-	writer := spreadsheet.NewWriter()
-	defer writer.Close()
-
 	var columns []spreadsheet.Column
 	for _, column := range layout.columns {
 		columns = append(columns, column.Column)
 	}
-	writer.AddSheet(layout.sheetName, columns)
-	writer.AddSheet("Help", helpColumns)
-	for _, column := range layout.columns {
-		requirement := "Optional"
-		if column.isRequired {
-			requirement = "Yes"
+	return spreadsheet.WriteWorkbook(layout.table+"-template.xlsx", func(writer *spreadsheet.Writer) error {
+		writer.AddSheet(layout.sheetName, columns)
+		writer.AddSheet("Help", helpColumns)
+		for _, column := range layout.columns {
+			requirement := "Optional"
+			if column.isRequired {
+				requirement = "Yes"
+			}
+			writer.AddRow(column.Title, requirement, column.example, column.help)
 		}
-		writer.AddRow(column.Title, requirement, column.example, column.help)
-	}
-	return writer.Finish(strings.ToLower(layout.sheetName) + "-template.xlsx")
+		return nil
+	})
 }

@@ -25,6 +25,10 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 		Cursor:        params.Cursor,
 		IsOldestFirst: workflow.GetValue(params.Sort) == api.ListOrdersParamsSortOldest,
 	}
+	if params.To == nil {
+		// No order is approved before it is created, so the list can skip the newer ones.
+		params.To = params.ApprovedTo
+	}
 	items, nextCursor, err := s.ListPage(ctx, principal, BuildFilter(params, principal.Company.Location), paging)
 	return api.OrderPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -1,26 +1,27 @@
 package spreadsheet
 
 import (
+	"archive/zip"
+	"bufio"
 	"errors"
 	"fmt"
 	"io"
-	"strconv"
-	"time"
+	"os"
 
-	"github.com/shopspring/decimal"
-	"github.com/xuri/excelize/v2"
+	"github.com/klauspost/compress/flate"
 )
 
-// Format is the number format of a column.
-type Format string
+// Format is the look of a column's cells. Its value is an index into cellXfs in parts/styles.xml.
+type Format int
 
 // The formats. Grouping and the decimal sign follow the reader's locale.
 const (
-	FormatText     Format = "@"
-	FormatAmount   Format = "#,##0.00"
-	FormatNumber   Format = "General"
-	FormatDate     Format = "dd mmm yyyy"
-	FormatDateTime Format = "dd mmm yyyy hh:mm"
+	FormatNumber Format = iota
+	FormatText
+	FormatAmount
+	FormatDate
+	FormatDateTime
+	formatTitle
 )
 
 // Column is a heading and the look of the cells below it.
@@ -31,131 +32,99 @@ type Column struct {
 	Width float64
 }
 
-// File is a finished workbook.
+// File is a finished workbook. Closing Content deletes it.
 type File struct {
 	Name    string
-	Content io.Reader
 	Size    int64
+	Content io.ReadCloser
 }
 
-// Writer builds a workbook one sheet after another, and one row at a time. After
-// an error its methods do nothing, and Finish returns the error.
+// Writer adds sheets and rows to a workbook, compressing each row as it arrives.
+// excelize's StreamWriter is not used, because it buffers tens of megabytes per sheet.
 type Writer struct {
-	workbook *excelize.File
-	stream   *excelize.StreamWriter
-	styleIDs []int
-	cells    []any
+	archive    *zip.Writer
+	sheetNames []string
+	// output receives the current sheet. It keeps its first error, and returns it from Flush.
+	output   *bufio.Writer
+	columns  []Column
 	rowCount int
 	err      error
 }
 
-// NewWriter returns a Writer, which the caller must close.
-func NewWriter() *Writer {
-	return &Writer{workbook: excelize.NewFile()}
+// WriteWorkbook returns the workbook that fill writes. It is complete before any of it
+// is sent, so that a failure is an error and not a truncated download.
+func WriteWorkbook(fileName string, fill func(*Writer) error) (File, error) {
+	file, err := os.CreateTemp("", "tillbook-*.xlsx")
+	if err != nil {
+		return File{}, fmt.Errorf("create a temporary file for %s: %w", fileName, err)
+	}
+	content := temporaryFile{file}
+	size, err := writeArchive(file, fill)
+	if err != nil {
+		return File{}, errors.Join(fmt.Errorf("write %s: %w", fileName, err), content.Close())
+	}
+	return File{Name: fileName, Size: size, Content: content}, nil
 }
 
-// AddSheet ends the current sheet, and starts one whose frozen first row holds the titles of columns.
+// AddSheet ends the current sheet, and starts one of at most 26 columns whose frozen first row holds their titles.
 func (w *Writer) AddSheet(name string, columns []Column) {
-	if w.err == nil {
-		w.err = w.openStream(name)
+	w.endSheet()
+	w.sheetNames = append(w.sheetNames, name)
+	w.startPart(fmt.Sprintf("xl/worksheets/sheet%d.xml", len(w.sheetNames)))
+	w.writeTemplate("sheet-start.xml", columns)
+
+	w.columns, w.rowCount = make([]Column, len(columns)), 0
+	titles := make([]any, len(columns))
+	for index, column := range columns {
+		w.columns[index].Format, titles[index] = formatTitle, column.Title
 	}
-	if w.err == nil {
-		w.err = w.writeHeader(columns)
-	}
+	w.AddRow(titles...)
+	w.columns = columns
 }
 
 // AddRow appends one value per column. A string is always a text cell, never a formula.
-// A time.Time is written as its wall clock, and nil or a nil pointer as an empty cell.
+// A time.Time is written as its wall clock, and a nil pointer as an empty cell.
 func (w *Writer) AddRow(values ...any) {
-	if w.err != nil {
-		return
-	}
-	w.cells = w.cells[:0]
-	for index, value := range values {
-		w.cells = append(w.cells, buildCell(value, w.styleIDs[index]))
-	}
 	w.rowCount++
-	w.err = w.stream.SetRow("A"+strconv.Itoa(w.rowCount), w.cells)
+	fmt.Fprintf(w.output, `<row r="%d">`, w.rowCount)
+	for index, value := range values {
+		w.writeCell(index, value)
+	}
+	fmt.Fprint(w.output, `</row>`)
 }
 
-// Finish returns the workbook as a file with fileName.
-func (w *Writer) Finish(fileName string) (File, error) {
-	if w.err == nil {
-		w.err = w.stream.Flush()
-	}
-	if w.err != nil {
-		return File{}, fmt.Errorf("write %s: %w", fileName, w.err)
-	}
-	content, err := w.workbook.WriteToBuffer()
-	if err != nil {
-		return File{}, fmt.Errorf("compress %s: %w", fileName, err)
-	}
-	return File{Name: fileName, Content: content, Size: int64(content.Len())}, nil
-}
-
-// Close deletes the temporary files of large sheets.
-func (w *Writer) Close() error {
-	return w.workbook.Close()
-}
-
-func (w *Writer) openStream(sheetName string) (err error) {
-	if w.stream == nil {
-		err = w.workbook.SetSheetName(w.workbook.GetSheetName(0), sheetName)
-	} else if err = w.stream.Flush(); err == nil {
-		_, err = w.workbook.NewSheet(sheetName)
-	}
-	if err == nil {
-		w.stream, err = w.workbook.NewStreamWriter(sheetName)
-	}
-	return err
-}
-
-func (w *Writer) writeHeader(columns []Column) error {
-	titleStyleID, err := w.workbook.NewStyle(&excelize.Style{
-		Font: &excelize.Font{Bold: true, Color: "FFFFFF"},
-		Fill: excelize.Fill{Type: "pattern", Pattern: 1, Color: []string{"0B1B32"}},
+// writeArchive leaves file at its start, and returns its size.
+func writeArchive(file *os.File, fill func(*Writer) error) (int64, error) {
+	writer := &Writer{archive: zip.NewWriter(file), output: bufio.NewWriter(io.Discard)}
+	writer.archive.RegisterCompressor(zip.Deflate, func(target io.Writer) (io.WriteCloser, error) {
+		return flate.NewWriter(target, flate.DefaultCompression)
 	})
-	if err != nil {
-		return err
+	if err := fill(writer); err != nil {
+		return 0, err
 	}
-	w.styleIDs, w.rowCount = make([]int, len(columns)), 1
-	titles := make([]any, len(columns))
-	for index, column := range columns {
-		titles[index] = excelize.Cell{StyleID: titleStyleID, Value: column.Title}
-		if w.styleIDs[index], err = w.workbook.NewStyle(&excelize.Style{CustomNumFmt: new(string(column.Format))}); err != nil {
-			return err
-		}
-		number := index + 1
-		if err := errors.Join(w.stream.SetColWidth(number, number, column.Width), w.stream.SetColStyle(number, number, w.styleIDs[index])); err != nil {
-			return err
-		}
+	writer.endSheet()
+	writer.writePackageParts()
+	if err := errors.Join(writer.err, writer.output.Flush(), writer.archive.Close()); err != nil {
+		return 0, err
 	}
-	if err := w.stream.SetPanes(&excelize.Panes{Freeze: true, YSplit: 1, TopLeftCell: "A2", ActivePane: "bottomLeft"}); err != nil {
-		return err
+
+	size, err := file.Seek(0, io.SeekCurrent)
+	if err == nil {
+		_, err = file.Seek(0, io.SeekStart)
 	}
-	return w.stream.SetRow("A1", titles)
+	return size, err
 }
 
-func buildCell(value any, styleID int) any {
-	switch value := value.(type) {
-	case decimal.Decimal:
-		return excelize.Cell{StyleID: styleID, Value: value.InexactFloat64()}
-	case *decimal.Decimal:
-		return buildOptionalCell(value, styleID)
-	case *time.Time:
-		return buildOptionalCell(value, styleID)
-	case *int:
-		return buildOptionalCell(value, styleID)
+func (w *Writer) endSheet() {
+	if len(w.sheetNames) > 0 {
+		fmt.Fprint(w.output, `</sheetData></worksheet>`)
 	}
-	if value == nil || value == "" {
-		return nil
-	}
-	return excelize.Cell{StyleID: styleID, Value: value}
 }
 
-func buildOptionalCell[T any](value *T, styleID int) any {
-	if value == nil {
-		return nil
-	}
-	return buildCell(*value, styleID)
+type temporaryFile struct {
+	*os.File
+}
+
+func (f temporaryFile) Close() error {
+	return errors.Join(f.File.Close(), os.Remove(f.Name()))
 }
