@@ -45,7 +45,7 @@ export function ImportPreview({ resource, file, result, onChangeFile }) {
       {result.errors.length > 0 && (
         <Banner
           tone="error"
-          message="Nothing is imported until these are fixed. Correct the file, then choose it again."
+          message="Nothing is imported while the file has a problem. Correct it, then choose it again."
         />
       )}
       {section && (

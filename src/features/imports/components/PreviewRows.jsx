@@ -20,7 +20,9 @@ export function ErrorRow({ error }) {
         color="error"
         text={error.row === 0 ? 'This file' : `Row ${error.row}`}
       />
-      <AppText>{error.message}</AppText>
+      {error.message.split('\n').map(cause => (
+        <AppText key={cause}>{cause}</AppText>
+      ))}
     </Card>
   );
 }

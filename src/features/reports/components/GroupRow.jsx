@@ -45,14 +45,12 @@ export function GroupRow({
             {amount}
           </AppText>
         </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              { width: `${getBarPercent(group.amount, maxAmount)}%` },
-            ]}
-          />
-        </View>
+        <View
+          style={[
+            styles.bar,
+            { width: `${getBarPercent(group.amount, maxAmount)}%` },
+          ]}
+        />
         <View style={styles.captions}>
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
             {caption}
@@ -73,7 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexGrow: 1, flexBasis: 130 },
   amount: { fontFamily: fonts.bold },
-  track: { borderRadius: radii.full, backgroundColor: colors.surfaceVariant },
   bar: { height: 8, borderRadius: radii.full, backgroundColor: colors.brand },
   captions: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },

@@ -24,7 +24,7 @@ function describeTransfer({ progress, errorMessage }) {
 export function TransferSheet({ title, name, transfer, onRetry, onCancel }) {
   const { colors } = useTheme();
   // The sheet stays on screen for a moment after a transfer ends.
-  const { progress, errorMessage } = transfer ?? { progress: 1 };
+  const { progress, errorMessage, canRetry } = transfer ?? { progress: 1 };
 
   return (
     <Sheet isOpen={transfer !== null} onClose={onCancel} title={title}>
@@ -49,7 +49,7 @@ export function TransferSheet({ title, name, transfer, onRetry, onCancel }) {
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <ButtonRow>
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
-        {errorMessage && <Button label="Try again" onPress={onRetry} />}
+        {canRetry && <Button label="Try again" onPress={onRetry} />}
       </ButtonRow>
     </Sheet>
   );

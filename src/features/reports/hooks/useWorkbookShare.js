@@ -10,10 +10,12 @@ export const WORKBOOK_TYPE =
 
 const TOO_MANY_ROWS_STATUS = 422;
 
-function describeError(error) {
-  return error.status === TOO_MANY_ROWS_STATUS
-    ? 'There are too many rows for one file. Choose a shorter period.'
-    : getErrorMessage(error);
+function describeFailure(error) {
+  const canRetry = error.status !== TOO_MANY_ROWS_STATUS;
+  const errorMessage = canRetry
+    ? getErrorMessage(error)
+    : 'There are too many rows for one file. Choose a shorter period.';
+  return { errorMessage, canRetry };
 }
 
 /**
@@ -45,7 +47,7 @@ export function useWorkbookShare() {
       updateTransfer(null);
       return signal.aborted ? null : file;
     } catch (error) {
-      updateTransfer({ errorMessage: describeError(error) });
+      updateTransfer(describeFailure(error));
       return null;
     }
   }

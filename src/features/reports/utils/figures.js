@@ -12,13 +12,12 @@ const INTERNATIONAL_UNITS = [
 /** Rounds a chart label to a few digits, without a symbol: "8.4L", "25K", "950". */
 export function formatShortAmount(amount, currency) {
   const units = currency === 'INR' ? INDIAN_UNITS : INTERNATIONAL_UNITS;
-  const rounded = Number(amount.toPrecision(amount < 1000 ? 3 : 2));
+  const rounded = Number(amount.toPrecision(3));
   const unit = units.find(({ size }) => rounded >= size);
   if (!unit) {
     return String(Math.round(amount));
   }
-  const unitCount = amount / unit.size;
-  return `${Number(unitCount.toFixed(unitCount < 10 ? 1 : 0))}${unit.suffix}`;
+  return `${Number((rounded / unit.size).toFixed(1))}${unit.suffix}`;
 }
 
 export function formatShare(amount, total) {
