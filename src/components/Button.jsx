@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useColor } from '../theme';
 import { AppText } from './AppText';
+import { IsInButtonRowContext } from './ButtonRow';
 import { Icon } from './Icon';
 import { useIsCovered } from './sheets/OverlayProvider';
 import { Touchable } from './Touchable';
@@ -28,6 +30,7 @@ export function Button({
   style,
 }) {
   const styles = useStyles();
+  const isInRow = useContext(IsInButtonRowContext);
   const labelColor = useColor(LABEL_COLORS[variant]);
   const { isPending, handlePress } = useGuardedPress(onPress);
   // A press that awaits the user's answer in a sheet is not work in progress.
@@ -43,6 +46,7 @@ export function Button({
       style={[
         styles.button,
         styles[variant],
+        isInRow && styles.stretched,
         isDisabled && styles.disabled,
         style,
       ]}
@@ -73,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   button: {
     minHeight: sizes.control,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
     borderWidth: 1,
@@ -87,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { flexShrink: 1 },
   spinner: { position: 'absolute', alignSelf: 'center' },
+  stretched: { flexGrow: 1 },
   hidden: { opacity: 0 },
   disabled: { opacity: 0.45 },
   primary: { backgroundColor: colors.primary },

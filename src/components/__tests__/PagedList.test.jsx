@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { press } from '../../../test/userActions';
 import { AppText, EmptyState, PagedList } from '..';
@@ -49,4 +50,15 @@ test('shows a spinner while the next page loads', async () => {
   await renderList({ items: ITEMS, isLoadingMore: true });
 
   expect(await screen.findByLabelText('Loading more')).toBeOnTheScreen();
+});
+
+test('returns to the top when the query changes', async () => {
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo');
+  const listProps = { items: ITEMS, renderItem: () => null };
+  await renderComponent(<PagedList {...listProps} queryKey="" />);
+  scrollTo.mockClear();
+
+  await screen.rerenderAsync(<PagedList {...listProps} queryKey="urea" />);
+
+  expect(scrollTo).toHaveBeenCalledWith({ x: 0, y: 0, animated: false });
 });

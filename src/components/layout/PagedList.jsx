@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useContext } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from '../../theme';
 import { Banner } from '../Banner';
@@ -18,7 +18,10 @@ function getItemId(item) {
   return item.id;
 }
 
-/** A list of cards with its loading, error, empty, refreshing and loading-more states. */
+/**
+ * A list of cards with its loading, error, empty, refreshing and loading-more states.
+ * It returns to the top when `queryKey`, a string of the search and filters, changes.
+ */
 export function PagedList({
   items,
   isLoading,
@@ -68,6 +71,7 @@ function ItemList({
   items,
   renderItem,
   keyExtractor = getItemId,
+  queryKey,
   header,
   errorMessage,
   isRefreshing,
@@ -80,6 +84,12 @@ function ItemList({
   const { colors } = useTheme();
   const { bottomInset } = useContext(BottomLayoutContext);
   const refreshControl = useRefreshControl(isRefreshing, onRefresh);
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [queryKey]);
+
   const renderRow = useCallback(
     row => (
       <Entrance index={row.index} style={styles.row}>
@@ -101,6 +111,7 @@ function ItemList({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderRow}
       CellRendererComponent={ListCell}

@@ -87,7 +87,7 @@ export function MasterDataList({
         onChange={filter.setValue}
       />
       <PagedList
-        key={filter.value}
+        queryKey={`${filter.value}:${filter.searchText}`}
         header={header}
         {...getPagedListProps(list)}
         items={list.items}
