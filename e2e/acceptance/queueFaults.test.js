@@ -76,7 +76,7 @@ test.each(Object.keys(networkFaults))(
     });
 
     await submitOrder(phone, 'only');
-    await drainQueue(phone);
+    expect(await drainQueue(phone)).toEqual([]);
     phone.terminate();
 
     expect(faults).toEqual([]);
@@ -101,7 +101,7 @@ test.each(['before', 'after'])(
       }
       await drainQueue(phone);
       await phone.saveCache();
-      await drainQueue(phone);
+      expect(await drainQueue(phone)).toEqual([]);
       phone.terminate();
       hasTerminated = writeCount >= writeIndex;
     }

@@ -183,6 +183,19 @@ test('the app comes back online when the first probe after a gap fails', async (
   expect(phone.getEntries()).toEqual([]);
 });
 
+test('a sent entry stays in storage until its record is cached there', async () => {
+  const phone = await startStore();
+  const listKeys = () => phone.services.storage.getAllKeys();
+  const queueKey = expect.stringMatching(/^queue:/);
+
+  await phone.saveOrder('a');
+  expect(await listKeys()).toContainEqual(queueKey);
+  await advanceTime(1000);
+
+  expect(await listKeys()).toContain('cache:order:0');
+  expect(await listKeys()).not.toContainEqual(queueKey);
+});
+
 test('an entry in an unknown format stays in storage', async () => {
   const phone = await startStore();
   const key = `queue:${phone.select(state => state.queue.userId)}:future`;

@@ -46,16 +46,13 @@ export function NotificationCard({ notification }) {
           >
             {title}
           </AppText>
-          <AppText variant="caption" color={isRead ? 'textSecondary' : 'brand'}>
-            {time}
-          </AppText>
           {isRead ? null : <View style={styles.unreadDot} />}
         </View>
         <AppText variant="caption" numberOfLines={2}>
           {subject}
         </AppText>
         <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {detail}
+          {time} · {detail}
         </AppText>
       </View>
     </Card>
@@ -65,13 +62,8 @@ export function NotificationCard({ notification }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   text: { flex: 1, gap: 2 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-  },
-  title: { flexGrow: 1, flexBasis: 110 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   unreadDot: {
     width: 8,
     height: 8,

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.md,
   },
-  label: { flexGrow: 1, flexBasis: 100 },
+  label: { flexGrow: 1, flexShrink: 1 },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
