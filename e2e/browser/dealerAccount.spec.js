@@ -149,7 +149,7 @@ test("an admin's credit note appears on the statement", async ({
   await page.getByLabel('Amount').fill('1,050');
   await page.getByLabel('Reason').fill('Damaged bags');
   await app.press('Add adjustment');
-  await app.press('Confirm adjustment');
+  await app.press(/^Confirm$/);
 
   await expect(
     page.getByLabel(/^Credit note, Damaged bags.*balance ₹24,000$/),

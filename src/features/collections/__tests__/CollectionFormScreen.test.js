@@ -173,7 +173,7 @@ test('a repeated reference shows a warning, offline too', async () => {
 
   expect(
     await screen.findByText(
-      'COL-2026-00017 has the same reference: ₹5,000 on 9 Mar 2026.',
+      'Possible duplicate: COL-2026-00017 has the same reference.',
     ),
   ).toBeOnTheScreen();
 });
@@ -187,7 +187,7 @@ test('a duplicate that is too old for the cache is found on the server', async (
 
   await fillField('Receipt number (optional)', '004512');
 
-  expect(await screen.findByText('This may be a duplicate')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Possible duplicate/)).toBeOnTheScreen();
 });
 
 test('a likely duplicate can still be submitted', async () => {
@@ -199,7 +199,7 @@ test('a likely duplicate can still be submitted', async () => {
   const { api } = await openFilledForm({
     'GET /collections': buildPage([earlier]),
   });
-  await screen.findByText(/^COL-2026-00012 has the same amount and date/);
+  await screen.findByText(/COL-2026-00012 has the same amount and date/);
 
   expect((await submitAndGetBody(api)).amount).toBe(5000);
 });

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 
 import { Banner } from '../../../components';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { buildCollectionInput } from '../utils/collectionForm';
 import { findDuplicate } from '../utils/findDuplicate';
@@ -13,8 +12,8 @@ const MATCH_TEXTS = {
 };
 
 /** Warns, without blocking, when the form seems to repeat one of the dealer's collections. */
-export function DuplicateWarning({ collectionId }) {
-  const input = buildCollectionInput(useWatch());
+export function DuplicateWarning({ control, collectionId }) {
+  const input = buildCollectionInput(useWatch({ control }));
   return (
     input.dealerId && <DuplicateBanner input={{ ...input, id: collectionId }} />
   );
@@ -22,7 +21,6 @@ export function DuplicateWarning({ collectionId }) {
 
 function DuplicateBanner({ input }) {
   const navigation = useNavigation();
-  const { formatMoney, formatDate } = useFormatters();
   const { dealerId, reference, collectedOn } = input;
   // Two queries, because a duplicate may be older than the cached collections.
   const byReference = useRecordList('collection', { dealerId, q: reference });
@@ -41,15 +39,11 @@ function DuplicateBanner({ input }) {
   }
 
   const { collection, match } = duplicate;
-  const name = collection.number ?? 'A payment on this phone';
-  const amountText = formatMoney(collection.amount, {
-    shouldOmitZeroFraction: true,
-  });
+  const name = collection.number ?? 'an unsent payment';
   return (
     <Banner
       icon="copy-outline"
-      title="This may be a duplicate"
-      message={`${name} has ${MATCH_TEXTS[match]}: ${amountText} on ${formatDate(collection.collectedOn)}.`}
+      message={`Possible duplicate: ${name} has ${MATCH_TEXTS[match]}.`}
       actionLabel="View"
       onAction={() =>
         navigation.push('CollectionDetail', { id: collection.id })

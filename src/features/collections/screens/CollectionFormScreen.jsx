@@ -44,13 +44,20 @@ function CollectionForm({ record, draft, dealerId, orderId }) {
   });
 
   return (
-    <RecordForm recordForm={recordForm}>
+    <RecordForm
+      recordForm={recordForm}
+      total={
+        <DuplicateWarning
+          control={recordForm.form.control}
+          collectionId={record?.id ?? draft.recordId}
+        />
+      }
+    >
       <DealerField onChange={() => recordForm.form.setValue('orderId', null)}>
         <OutstandingRow />
       </DealerField>
       <AmountAndDateFields dateName="collectedOn" />
       <PaymentFields />
-      <DuplicateWarning collectionId={record?.id ?? draft.recordId} />
       <LinkedOrderField />
     </RecordForm>
   );

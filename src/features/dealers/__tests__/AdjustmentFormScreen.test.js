@@ -49,7 +49,7 @@ async function openFilledForm(kind, routes) {
 
 async function submitAdjustment() {
   await press('Add adjustment');
-  await press('Confirm adjustment');
+  await press('Confirm');
 }
 
 async function submitAndGetBody(api) {

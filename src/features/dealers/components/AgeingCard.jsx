@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Card } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { radii, spacing, useTheme } from '../../../theme';
 
 const BUCKET_TONES = ['brand', 'info', 'warning', 'error'];
+// Below this width, or with a longer amount, the legend has two columns instead of four.
+const MIN_SINGLE_ROW_WIDTH = 375;
+const MAX_SINGLE_ROW_AMOUNT_LENGTH = 10;
 
 function describeDays({ fromDays, toDays }) {
   return toDays === null ? `Over ${fromDays - 1}` : `${fromDays}–${toDays}`;
@@ -14,6 +17,7 @@ function describeDays({ fromDays, toDays }) {
 export function AgeingCard({ buckets }) {
   const { colors } = useTheme();
   const { formatMoney } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const segments = buckets.map((bucket, index) => ({
     days: describeDays(bucket),
     amount: bucket.amount,
@@ -21,6 +25,11 @@ export function AgeingCard({ buckets }) {
     color: colors.tones[BUCKET_TONES[index]].text,
   }));
   const largestAmount = Math.max(...buckets.map(bucket => bucket.amount));
+  const isSingleRow =
+    width / fontScale >= MIN_SINGLE_ROW_WIDTH &&
+    segments.every(
+      ({ amountText }) => amountText.length <= MAX_SINGLE_ROW_AMOUNT_LENGTH,
+    );
 
   return (
     <Card style={styles.card}>
@@ -46,6 +55,7 @@ export function AgeingCard({ buckets }) {
             key={days}
             accessible
             accessibilityLabel={`${days} days: ${amountText}`}
+            style={!isSingleRow && styles.column}
           >
             <AppText variant="caption" color={color}>
               {index === 0 ? `${days} days` : days}
@@ -62,6 +72,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.cardGap },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 10, minWidth: 6, borderRadius: radii.full },
+  column: { flexGrow: 1, minWidth: '45%' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

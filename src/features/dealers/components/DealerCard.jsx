@@ -6,8 +6,13 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 
 /** Returns the one fact about `balance` that most needs attention, if any. */
-function getCreditNotice({ availableCredit, ageingBuckets }, formatAmount) {
+function getCreditNotice(balance, formatAmount) {
+  const { outstandingAmount, availableCredit, ageingBuckets } = balance;
   const oldestBucket = ageingBuckets.at(-1);
+  if (outstandingAmount < 0) {
+    const text = 'Paid in advance';
+    return { icon: 'checkmark-circle-outline', color: 'success', text };
+  }
   if (availableCredit < 0) {
     const text = `${formatAmount(-availableCredit)} over credit limit`;
     return { icon: 'alert-circle-outline', color: 'error', text };
@@ -34,14 +39,12 @@ export const DealerCard = memo(function DealerCard({ dealer, balance }) {
   const subtitle = [dealer.region, dealer.repId !== user.id && dealer.repName]
     .filter(Boolean)
     .join(' · ');
-  const value = balance && formatAmount(Math.abs(balance.outstandingAmount));
-  const valueCaption =
-    balance && (balance.outstandingAmount < 0 ? 'in advance' : 'outstanding');
+  const value = balance && formatAmount(balance.outstandingAmount);
   const notice = balance && getCreditNotice(balance, formatAmount);
   const labelParts = [
     dealer.name,
     subtitle,
-    balance && `${value} ${valueCaption}`,
+    balance && `${value} outstanding`,
     notice?.text,
     !dealer.active && 'Deactivated',
   ];
@@ -57,7 +60,6 @@ export const DealerCard = memo(function DealerCard({ dealer, balance }) {
         title={dealer.name}
         subtitle={subtitle}
         value={value}
-        valueCaption={valueCaption}
         hasChevron={!balance}
       />
       {(notice || !dealer.active) && (

@@ -27,8 +27,8 @@ export function LastOrderCard({ dealer }) {
       <View style={styles.order}>
         <CardRow
           icon="receipt-outline"
-          title={`Last order · ${formatDay(order.createdAt)}`}
-          subtitle={summarizeProducts(order.lines)}
+          title="Last order"
+          subtitle={`${formatDay(order.createdAt)} · ${summarizeProducts(order.lines)}`}
           onPress={() => navigation.push('OrderDetail', { id: order.id })}
         />
       </View>

@@ -19,7 +19,8 @@ export function StatementRow({ entry }) {
   const detailRoute = RECORD_TYPES[entry.type]?.detailRoute;
 
   const title = describeEntry(entry);
-  const subtitle = `${entry.number ?? entry.reason} · ${formatDay(entry.date)}`;
+  const unbreakableDay = formatDay(entry.date).replaceAll(' ', '\u00a0');
+  const subtitle = `${entry.number ?? entry.reason} · ${unbreakableDay}`;
   const [amountText, balanceText] = [entry.amount, entry.balance].map(amount =>
     formatMoney(amount, { shouldOmitZeroFraction: true }).replace('-', '−'),
   );

@@ -29,14 +29,14 @@ export function useAdjustmentForm({ dealer, draft }) {
       reason: '',
     },
   });
-  const { closeDraft } = useAutosave(form, draft);
+  const { hasChanges, closeDraft } = useAutosave(form, draft);
 
   function confirmAdjustment({ amount }) {
     const direction = amount > 0 ? 'more' : 'less';
     return confirm({
       title: 'Add this adjustment?',
       message: `${dealer.name} will owe ${formatMoney(Math.abs(amount))} ${direction}. An adjustment can't be edited or deleted.`,
-      confirmLabel: 'Confirm adjustment',
+      confirmLabel: 'Confirm',
     });
   }
 
@@ -60,8 +60,16 @@ export function useAdjustmentForm({ dealer, draft }) {
       );
     }
     await closeDraft();
-    navigation.goBack();
+    // The user may have left while the request was in flight.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
-  return { form, submitForm: useFormSubmit(form, saveAdjustment) };
+  return {
+    form,
+    hasChanges,
+    discardChanges: closeDraft,
+    submitForm: useFormSubmit(form, saveAdjustment),
+  };
 }

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import {
   Button,
+  DiscardButton,
   Form,
   FormChipGroup,
   FormTextField,
@@ -39,13 +40,17 @@ export function AdjustmentFormScreen({ route }) {
 }
 
 function AdjustmentForm({ dealer, draft }) {
-  const { form, submitForm } = useAdjustmentForm({ dealer, draft });
+  const { form, hasChanges, discardChanges, submitForm } = useAdjustmentForm({
+    dealer,
+    draft,
+  });
 
   return (
     <Screen
       title="New adjustment"
       subtitle={dealer.name}
       backIcon="close"
+      actions={hasChanges && <DiscardButton onDiscard={discardChanges} />}
       footer={<Button label="Add adjustment" onPress={submitForm} />}
     >
       <Form form={form}>

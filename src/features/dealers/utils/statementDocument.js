@@ -3,7 +3,7 @@ import { formatRange } from '../../reports/utils/periods';
 import { describeEntry } from './statementText';
 
 const COLUMNS = [
-  { label: 'Date' },
+  { label: 'Date', isNumeric: true },
   { label: 'Details' },
   { label: 'Debit', isNumeric: true },
   { label: 'Credit', isNumeric: true },
@@ -13,7 +13,7 @@ const COLUMNS = [
 function buildRow(entry, { formatMoney, formatDate }) {
   const { date, number, reason, amount, balance } = entry;
   return [
-    formatDate(date).replaceAll(' ', '\u00a0'),
+    formatDate(date),
     [describeEntry(entry), number ?? reason].join(' · '),
     amount >= 0 ? formatMoney(amount) : '',
     amount < 0 ? formatMoney(-amount) : '',
@@ -36,14 +36,18 @@ export function buildStatementDocument(
   const amounts = entries.map(entry => entry.amount);
   const debitTotal = sumAmounts(amounts.filter(amount => amount > 0));
   const creditTotal = sumAmounts(amounts.filter(amount => amount < 0));
+  const closingBalance = {
+    label: 'Closing balance',
+    value: formatMoney(statement.closingBalance),
+  };
 
   return {
     name: `Statement ${dealer.name}`,
     title: 'Account statement',
     facts: [
-      { label: 'Dealer', value: dealer.name },
-      { label: 'Region', value: dealer.region },
+      { label: 'Dealer', value: `${dealer.name}, ${dealer.region}` },
       { label: 'Period', value: range.from ? formatRange(range) : 'All dates' },
+      closingBalance,
     ],
     table: {
       columns: COLUMNS,
@@ -56,10 +60,7 @@ export function buildStatementDocument(
       },
       { label: 'Debits', value: formatMoney(debitTotal) },
       { label: 'Credits', value: formatMoney(creditTotal) },
-      {
-        label: 'Closing balance',
-        value: formatMoney(statement.closingBalance),
-      },
+      closingBalance,
     ],
     note: 'Only approved orders and confirmed payments are listed. A negative balance is paid in advance.',
   };
