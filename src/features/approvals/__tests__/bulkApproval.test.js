@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { timeoutError } from '../../../../test/createFakeApi';
+import { buildBalance, buildPage } from '../../../../test/fixtures';
 import { press } from '../../../../test/userActions';
 import {
   buildPendingOrder,
@@ -67,6 +68,22 @@ test('the confirmation counts the warnings', async () => {
   await press('Approve 1');
 
   expect(await screen.findByText(/^1 has a warning/)).toBeOnTheScreen();
+});
+
+test('the confirmation warns of orders that pass a credit limit only together', async () => {
+  const { dealerId, dealerName, subtotal } = first;
+  const balance = buildBalance({ dealerId, availableCredit: subtotal });
+  await openInbox([first, { ...second, dealerId, dealerName }], {
+    'GET /balances': buildPage([balance]),
+  });
+  await press('Select');
+  await press('Select all');
+
+  await press('Approve 2');
+
+  expect(
+    await screen.findByText(/go over the credit limit of Dealer 1/),
+  ).toBeOnTheScreen();
 });
 
 test('a record that changed meanwhile fails alone', async () => {

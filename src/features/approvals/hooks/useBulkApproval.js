@@ -2,20 +2,16 @@ import { useState } from 'react';
 
 import { isConnectionError } from '../../../api/errors';
 import { useConfirm, useDisclosure } from '../../../components';
+import { useBalances } from '../../../hooks/useBalances';
 import { useRecordTransition } from '../../../hooks/useRecordTransition';
 import { useServices } from '../../../services/ServicesContext';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
-import { hasWarning } from '../utils/approvalHints';
-
-function describeBatch(items) {
-  const warningCount = items.filter(hasWarning).length;
-  const warningText = `${warningCount} ${warningCount === 1 ? 'has' : 'have'} a warning. `;
-  return `${warningCount > 0 ? warningText : ''}This can't be undone.`;
-}
+import { getBatchWarning } from '../utils/batchWarning';
 
 /** Approves several inbox items in turn, and keeps a result `{item, error}` for each. */
 export function useBulkApproval() {
   const confirm = useConfirm();
+  const { balancesByDealerId } = useBalances();
   const { haptics } = useServices();
   const { transitionRecord } = useRecordTransition();
   const resultSheet = useDisclosure();
@@ -53,7 +49,7 @@ export function useBulkApproval() {
     const itemsText = items.length === 1 ? '1 item' : `${items.length} items`;
     const isConfirmed = await confirm({
       title: `Approve ${itemsText}?`,
-      message: describeBatch(items),
+      message: getBatchWarning(items, balancesByDealerId),
       confirmLabel: `Approve ${itemsText}`,
     });
     if (!isConfirmed) {

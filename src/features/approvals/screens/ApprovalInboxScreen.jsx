@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import { ChipGroup, Screen, TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { PinnedBar } from '../../records/components/PinnedBar';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ApprovalList } from '../components/ApprovalList';
@@ -31,8 +29,8 @@ export function ApprovalInboxScreen({ navigation, route }) {
 
   async function approveSelection() {
     const itemResults = await approveItems(selection.selectedItems);
-    // An item that failed but is still pending stays selected for another try.
-    if (itemResults?.every(({ error }) => !error || isFinal(error))) {
+    // After a timeout or a server fault, the selection stays for another try.
+    if (itemResults?.every(({ error }) => !error || isRefusal(error))) {
       selection.endSelection();
     }
   }
@@ -42,7 +40,11 @@ export function ApprovalInboxScreen({ navigation, route }) {
       title="Approvals"
       banner={<SyncBanner />}
       subtitle={getSubtitle(selection, counts.all)}
-      actions={<SelectionToggle items={inbox.items} selection={selection} />}
+      actions={
+        !progress && (
+          <SelectionToggle items={inbox.items} selection={selection} />
+        )
+      }
       footer={
         (selection.isActive || progress) && (
           <SelectionBar
@@ -54,7 +56,7 @@ export function ApprovalInboxScreen({ navigation, route }) {
         )
       }
     >
-      <View style={styles.filters}>
+      <PinnedBar>
         <ChipGroup
           isScrollable
           accessibilityLabel="Type"
@@ -69,7 +71,7 @@ export function ApprovalInboxScreen({ navigation, route }) {
             })
           }
         />
-      </View>
+      </PinnedBar>
       <ApprovalList
         inbox={inbox}
         entityType={entityType}
@@ -85,7 +87,7 @@ export function ApprovalInboxScreen({ navigation, route }) {
   );
 }
 
-function isFinal(error) {
+function isRefusal(error) {
   return error.status >= 400 && error.status < 500;
 }
 
@@ -111,7 +113,3 @@ function SelectionToggle({ items, selection }) {
     )
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { paddingTop: spacing.md },
-});

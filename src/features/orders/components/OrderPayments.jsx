@@ -70,7 +70,7 @@ export function OrderPayments({ order }) {
               value={formatMoney(collection.amount)}
               valueCaption={getStatusLabel(getDisplayStatus(collection))}
               onPress={() =>
-                navigation.push('CollectionDetail', { id: collection.id })
+                navigation.navigate('CollectionDetail', { id: collection.id })
               }
             />
           ))}

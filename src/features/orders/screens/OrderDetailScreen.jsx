@@ -33,7 +33,7 @@ export function OrderDetailScreen({ navigation }) {
           label="Repeat order"
           variant="secondary"
           onPress={() =>
-            navigation.push('OrderForm', { repeatOrderId: order.id })
+            navigation.navigate('OrderForm', { repeatOrderId: order.id })
           }
         />
       ),
@@ -42,7 +42,7 @@ export function OrderDetailScreen({ navigation }) {
           key="collect"
           label={`Add ${collectionNoun}`}
           onPress={() =>
-            navigation.push('CollectionForm', {
+            navigation.navigate('CollectionForm', {
               dealerId: order.dealerId,
               orderId: order.id,
             })

@@ -61,7 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     gap: 6,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
   },
   tab: {
     flexGrow: 1,

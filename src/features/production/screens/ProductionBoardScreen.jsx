@@ -8,6 +8,7 @@ import {
 } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
 import { useRecordList } from '../../../hooks/useRecordList';
+import { PinnedBar } from '../../records/components/PinnedBar';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ProductionCard } from '../components/ProductionCard';
@@ -46,13 +47,15 @@ export function ProductionBoardScreen({ navigation, route }) {
         />
       }
     >
-      <StageTabs
-        counts={Object.fromEntries(
-          stageCounts.map(({ status, count }) => [status, count]),
-        )}
-        selectedStage={stage}
-        onSelect={nextStage => navigation.setParams({ stage: nextStage })}
-      />
+      <PinnedBar>
+        <StageTabs
+          counts={Object.fromEntries(
+            stageCounts.map(({ status, count }) => [status, count]),
+          )}
+          selectedStage={stage}
+          onSelect={nextStage => navigation.setParams({ stage: nextStage })}
+        />
+      </PinnedBar>
       <PagedList
         key={stage}
         {...getPagedListProps(list)}

@@ -15,6 +15,7 @@ import {
 import { useRecord } from '../../../hooks/useRecord';
 import { spacing } from '../../../theme';
 import { RecordPlaceholder } from '../../records/components/RecordPlaceholder';
+import { useCloseModal } from '../../records/hooks/useModalResult';
 import { useStatusChange } from '../../records/hooks/useStatusChange';
 import { getNextStatus } from '../../records/utils/recordTypes';
 import { QuantityRows } from '../components/QuantityRows';
@@ -26,10 +27,11 @@ const MAX_NOTE_LENGTH = 300;
  * Confirms one step forward. `stage` and `version` are what the user saw, so a
  * live update can't turn the confirmation into the step after.
  */
-export function StageChangeScreen({ navigation, route }) {
+export function StageChangeScreen({ route }) {
   const { id, stage, version } = route.params;
   const query = useRecord('order', id);
   const changeStatus = useStatusChange();
+  const closeModal = useCloseModal();
   const form = useForm({ defaultValues: { note: '' } });
   const order = query.record;
 
@@ -49,7 +51,7 @@ export function StageChangeScreen({ navigation, route }) {
       { to: nextStage, reason: note.trim() || undefined },
     );
     if (outcome !== 'failed') {
-      navigation.goBack();
+      closeModal();
     }
   }
 

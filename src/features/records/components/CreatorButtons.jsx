@@ -32,7 +32,9 @@ export function CreatorButtons({ entityType, record }) {
     try {
       await deleteRecord(record.id);
       showSuccessToast('Draft deleted');
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { EmptyState, PagedList, Screen, SearchBar } from '../../../components';
 import { spacing } from '../../../theme';
 import { getPagedListProps } from '../utils/pagedListProps';
+import { PinnedBar } from './PinnedBar';
 
 /** A searchable modal list over `list`, a result of `useDealers` or `useProducts`. */
 export function PickerScreen({
@@ -26,14 +27,14 @@ export function PickerScreen({
 
   return (
     <Screen title={title} subtitle={subtitle} backIcon="close" footer={footer}>
-      <View style={styles.search}>
+      <PinnedBar style={styles.search}>
         <SearchBar
           value={searchText}
           onChangeText={onSearchTextChange}
           placeholder={searchPlaceholder}
           accessibilityLabel={searchPlaceholder}
         />
-      </View>
+      </PinnedBar>
       <PagedList
         {...getPagedListProps(list)}
         items={list.items}
@@ -45,5 +46,5 @@ export function PickerScreen({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  search: { paddingHorizontal: spacing.gutter },
 });

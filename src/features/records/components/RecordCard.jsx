@@ -31,7 +31,9 @@ export function RecordCard({
   const footerText = status === 'rejected' ? record.rejectionReason : summary;
 
   function openDetail() {
-    navigation.push(RECORD_TYPES[entityType].detailRoute, { id: record.id });
+    navigation.navigate(RECORD_TYPES[entityType].detailRoute, {
+      id: record.id,
+    });
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getStatusLabel, SearchBar, useDisclosure } from '../../../components';
 import { spacing } from '../../../theme';
 import { VoiceSearchBar } from '../../voice/components/VoiceSearchBar';
+import { PinnedBar } from './PinnedBar';
 import { RecordFilterChips } from './RecordFilterChips';
 import { RecordFilterSheet } from './RecordFilterSheet';
 
@@ -37,7 +38,7 @@ export function RecordListControls({
   };
 
   return (
-    <View style={styles.controls}>
+    <PinnedBar>
       <View style={styles.search}>
         {entityType === 'expense' ? (
           <SearchBar {...searchProps} />
@@ -59,11 +60,10 @@ export function RecordListControls({
         filters={filters}
         onApply={updateFilters}
       />
-    </View>
+    </PinnedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.sm, paddingTop: spacing.md },
   search: { paddingHorizontal: spacing.gutter },
 });

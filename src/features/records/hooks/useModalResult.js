@@ -33,6 +33,10 @@ export function useCloseModal() {
   const route = useRoute();
 
   return value => {
+    // Once the modal has closed, going back would close the screen under it.
+    if (!navigation.isFocused()) {
+      return;
+    }
     navigation.goBack();
     const openerKey = route.params?.openerKey;
     if (openerKey) {
