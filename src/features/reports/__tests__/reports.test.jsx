@@ -90,7 +90,7 @@ test("a rep's cash today is their own, confirmed or not", async () => {
   const { api, signedInAs } = await openReports({ role: 'rep' });
   await press('Collections', 'tab');
 
-  await press(/Cash collected today/);
+  await press(/Cash today/);
 
   await expectRequest(api, 'GET /collections', {
     status: 'pending,confirmed',
@@ -105,7 +105,7 @@ test("an admin sees today's cash by rep", async () => {
   await openReports();
   await press('Collections', 'tab');
 
-  await press(/Cash collected today/);
+  await press(/Cash today/);
 
   expect(await screen.findByText(/Pending and confirmed/)).toBeOnTheScreen();
   expect(

@@ -50,11 +50,11 @@ export function CashToday() {
       <CardRow
         icon="cash-outline"
         tone="success"
-        title={TITLE}
+        title="Cash today"
         subtitle={
           hasCash
-            ? `${formatCount(data.count)}, pending or confirmed`
-            : 'None so far'
+            ? `${formatCount(data.count)}, confirmed or not`
+            : 'None collected so far'
         }
         value={formatFigure(data.amount)}
         hasChevron={hasCash}

@@ -71,7 +71,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexGrow: 1, flexBasis: 130 },
   amount: { fontFamily: fonts.bold },
-  bar: { height: 8, borderRadius: radii.full, backgroundColor: colors.brand },
+  bar: {
+    minWidth: 2,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.brand,
+  },
   captions: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
 }));

@@ -11,9 +11,7 @@ import { formatRange } from '../utils/periods';
 /** Names the filters that the list's own controls don't show. */
 function describeScope({ approvedFrom: from, approvedTo: to, productId }) {
   const period = from && to && `Approved ${formatRange({ from, to })}`;
-  return [period, productId && 'Total of this product only']
-    .filter(Boolean)
-    .join(' · ');
+  return [period, productId && 'This product only'].filter(Boolean).join(' · ');
 }
 
 /** The count and the sum of every record that matches a filtered list, loaded or not. */

@@ -52,7 +52,7 @@ export function MonthSection({ entityType, range }) {
             <GroupBars
               entityType={entityType}
               groupBy="month"
-              report={report}
+              report={{ ...report, items: [...report.items].reverse() }}
               onPress={openMonth}
             />
           )
