@@ -38,6 +38,7 @@ export function PickerScreen({
       <PagedList
         {...getPagedListProps(list)}
         items={list.items}
+        queryKey={searchText}
         empty={searchText.trim() ? noMatches : empty}
         {...listProps}
       />

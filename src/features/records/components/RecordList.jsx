@@ -89,6 +89,7 @@ export function RecordList({
       <PagedList
         {...getPagedListProps(list)}
         items={list.records}
+        queryKey={JSON.stringify(filters)}
         renderItem={({ item }) => renderRecord(item)}
         header={
           (isFiltered || params?.filters) && (
