@@ -2131,11 +2131,15 @@ components:
         token: { type: string }
         pushToken: { type: string }
     SocketEvent:
-      description: The event `ready` follows authentication. `change` carries entityType and id. `notification` sets shouldShowBanner on the connection that holds the user's pushToken. `resync` means that events may have been missed.
+      description: The event `ready` follows authentication. `change` carries entityType and id. `notification` sets shouldShowBanner on the connection that holds the user's pushToken. `resync` means that events may have been missed. `heartbeat` comes every 30 s, since a phone's WebSocket doesn't expose pings.
       type: object
       required: [type]
       properties:
-        type: { type: string, enum: [ready, change, notification, resync] }
+        type:
+          {
+            type: string,
+            enum: [ready, change, notification, resync, heartbeat],
+          }
         entityType:
           {
             type: string,

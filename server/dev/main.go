@@ -60,6 +60,14 @@ func run(ctx context.Context, opts options) error {
 	variables["DATABASE_URL"] = databaseURL
 	variables["ALLOWED_ORIGINS"] = cmp.Or(variables["ALLOWED_ORIGINS"], "*")
 	variables["LOG_LEVEL"] = cmp.Or(variables["LOG_LEVEL"], "warn")
+	if variables["S3_ENDPOINT"] == "" {
+		receiptStore, err := startReceiptStore()
+		if err != nil {
+			return err
+		}
+		defer receiptStore.Close()
+		variables["S3_ENDPOINT"] = receiptStore.URL
+	}
 	standIns, err := standins.Start(ctx, variables, printMail)
 	if err != nil {
 		return err

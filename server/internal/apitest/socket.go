@@ -71,7 +71,7 @@ func (s *Socket) ListChangesUntil(lastID uuid.UUID) []uuid.UUID {
 	}
 }
 
-// WaitForClose returns the server's close code, and the events other than resync that preceded it.
+// WaitForClose returns the server's close code, and the events other than resync and heartbeat that preceded it.
 func (s *Socket) WaitForClose() (closeCode int, events []api.SocketEvent) {
 	s.t.Helper()
 	for {
@@ -80,7 +80,7 @@ func (s *Socket) WaitForClose() (closeCode int, events []api.SocketEvent) {
 			return closeError.Code, events
 		}
 		require.NoError(s.t, err, "waiting for a close frame")
-		if event.Type != api.SocketEventTypeResync {
+		if event.Type != api.SocketEventTypeResync && event.Type != api.SocketEventTypeHeartbeat {
 			events = append(events, event)
 		}
 	}

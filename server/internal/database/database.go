@@ -33,7 +33,7 @@ func Open(ctx context.Context, url string, poolSize int) (*gorm.DB, error) {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
 
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
@@ -85,8 +85,9 @@ func GetCurrentTime() time.Time {
 	return time.Now().UTC().Truncate(time.Microsecond)
 }
 
-// scanTimestampsInUTC keeps responses, and so their ETags, independent of the host's time zone.
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	RegisterUUIDEncoding(connection.TypeMap())
+	// Scanning in UTC keeps responses, and so their ETags, independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -39,7 +39,7 @@ func (c *connection) sendEvents(ctx context.Context, subscriber *queue) error {
 		case <-c.hub.stopped:
 			return nil
 		case <-pingTicker.C:
-			err = c.sendPing(ctx)
+			err = c.sendHeartbeat(ctx)
 		case received := <-subscriber.events:
 			err = c.handleEvent(ctx, subscriber.resolveOverflow(received))
 		}
@@ -59,9 +59,13 @@ func (c *connection) readUntilDisconnected() {
 	}
 }
 
-// sendPing also checks access, which covers an expired session and a revocation that Redis didn't relay.
-func (c *connection) sendPing(ctx context.Context) error {
+// sendHeartbeat also checks access, which covers an expired session and a revocation that Redis didn't relay.
+func (c *connection) sendHeartbeat(ctx context.Context) error {
 	if err := c.checkAccess(ctx); err != nil {
+		return err
+	}
+	// The pong tells the server that the client is alive. A phone's WebSocket hides pings, so the event tells the client.
+	if err := c.send(api.SocketEvent{Type: api.SocketEventTypeHeartbeat}); err != nil {
 		return err
 	}
 	return c.socket.WriteControl(websocket.PingMessage, nil, time.Now().Add(ioTimeout))
