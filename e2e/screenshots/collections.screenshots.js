@@ -63,7 +63,7 @@ captureScreen('form with a duplicate', { as: 'rep' }, async context => {
     '/collections?q=Green+Valley&status=confirmed',
   );
   await fillForm(context, items.find(item => item.reference).reference);
-  await context.page.getByText('Possible duplicate').waitFor();
+  await context.page.getByText('Duplicate?').waitFor();
 });
 captureScreen('order picker', { as: 'rep' }, async context => {
   await fillForm(context);

@@ -172,9 +172,7 @@ test('a repeated reference shows a warning, offline too', async () => {
   await fillField('Cheque number', '004512');
 
   expect(
-    await screen.findByText(
-      'Possible duplicate: COL-2026-00017 has the same reference.',
-    ),
+    await screen.findByText('Duplicate? Same reference as COL-2026-00017'),
   ).toBeOnTheScreen();
 });
 
@@ -187,7 +185,7 @@ test('a duplicate that is too old for the cache is found on the server', async (
 
   await fillField('Receipt number (optional)', '004512');
 
-  expect(await screen.findByText(/^Possible duplicate/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Duplicate\?/)).toBeOnTheScreen();
 });
 
 test('a likely duplicate can still be submitted', async () => {
@@ -199,7 +197,7 @@ test('a likely duplicate can still be submitted', async () => {
   const { api } = await openFilledForm({
     'GET /collections': buildPage([earlier]),
   });
-  await screen.findByText(/COL-2026-00012 has the same amount and date/);
+  await screen.findByText(/Same amount and date as COL-2026-00012/);
 
   expect((await submitAndGetBody(api)).amount).toBe(5000);
 });

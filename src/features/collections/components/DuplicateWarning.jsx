@@ -7,8 +7,8 @@ import { buildCollectionInput } from '../utils/collectionForm';
 import { findDuplicate } from '../utils/findDuplicate';
 
 const MATCH_TEXTS = {
-  reference: 'the same reference',
-  amount_and_date: 'the same amount and date',
+  reference: 'Same reference',
+  amount_and_date: 'Same amount and date',
 };
 
 /** Warns, without blocking, when the form seems to repeat one of the dealer's collections. */
@@ -43,7 +43,7 @@ function DuplicateBanner({ input }) {
   return (
     <Banner
       icon="copy-outline"
-      message={`Possible duplicate: ${name} has ${MATCH_TEXTS[match]}.`}
+      message={`Duplicate? ${MATCH_TEXTS[match]} as ${name}`}
       actionLabel="View"
       onAction={() =>
         navigation.push('CollectionDetail', { id: collection.id })

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.cardGap },
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 10, minWidth: 6, borderRadius: radii.full },
-  column: { flexGrow: 1, minWidth: '45%' },
+  column: { minWidth: '48%' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

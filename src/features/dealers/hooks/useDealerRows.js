@@ -28,7 +28,7 @@ export function useDealerRows({ q, sort }) {
     isLoading: dealers.isLoading,
     isRefreshing: dealers.isRefreshing || balances.isRefreshing,
     error: dealers.error ?? (rows.length > 0 ? balances.error : null),
-    updatedAt: balances.updatedAt,
+    updatedAt: dealers.updatedAt && balances.updatedAt,
     refresh: () => Promise.all([dealers.refresh(), balances.refresh()]),
   };
 }
