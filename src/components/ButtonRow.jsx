@@ -14,7 +14,7 @@ export function ButtonRow({ children }) {
         <View key={button.key} style={!isCompact && styles.cell}>
           <IsInButtonRowContext value={!isCompact}>
             {button}
-          </IsInButtonRowContext>{' '}
+          </IsInButtonRowContext>
         </View>
       ))}
     </View>
