@@ -87,7 +87,9 @@ export function MasterDataList({
         onChange={filter.setValue}
       />
       <PagedList
-        queryKey={`${filter.value}:${filter.searchText}`}
+        // A chip may reorder the rows, and recycled views would keep their old focus order.
+        key={filter.value}
+        queryKey={filter.searchText}
         header={header}
         {...getPagedListProps(list)}
         items={list.items}
