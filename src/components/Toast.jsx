@@ -1,4 +1,5 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, DeviceEventEmitter, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createThemedStyles, radii, spacing } from '../theme';
@@ -6,10 +7,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { WindowOverlay } from './WindowOverlay';
 
+const TOAST_EVENT = 'toastRequested';
 const VISIBILITY_MS = { success: 3000, info: 3000, error: 5000 };
 
 function showToast(type, text, detail) {
-  Toast.show({
+  DeviceEventEmitter.emit(TOAST_EVENT, {
     type,
     text1: text,
     text2: detail,
@@ -46,8 +48,24 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const [request, setRequest] = useState({ id: 0, params: null });
+
+  useEffect(() => {
+    const subscription = DeviceEventEmitter.addListener(TOAST_EVENT, params =>
+      setRequest(({ id }) => ({ id: id + 1, params })),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (request.params) {
+      Toast.show(request.params);
+    }
+  }, [request]);
+
+  // iOS stacks overlays and modal screens in mount order, so each toast mounts a new overlay.
   return (
-    <WindowOverlay isModal={false}>
+    <WindowOverlay key={request.id} isModal={false}>
       <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />
     </WindowOverlay>
   );

@@ -24,8 +24,10 @@ export {
   FormMultiSelect,
   FormSelect,
 } from './form/FormSheetFields';
+export { getDecimalKeyboardType } from './form/getDecimalKeyboardType';
 export { SelectField } from './form/SelectField';
 export { TextField } from './form/TextField';
+export { useUnsavedInputGuard } from './form/useUnsavedInputGuard';
 export { HeaderGradient } from './HeaderGradient';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
@@ -35,7 +37,7 @@ export { LaunchScreen } from './LaunchScreen';
 export { PagedList } from './layout/PagedList';
 export { Screen } from './layout/Screen';
 export { ScreenScroll } from './layout/ScreenScroll';
-export { useIsTabScreen } from './layout/useIsTabScreen';
+export { useCloseScreen } from './layout/useCloseScreen';
 export { OptionRow } from './OptionRow';
 export { ProgressBar, StepBar } from './ProgressBar';
 export { SearchBar } from './SearchBar';
@@ -57,6 +59,7 @@ export { showErrorToast, showInfoToast, showSuccessToast } from './Toast';
 export { toggleValue } from './toggleValue';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
+export { useAndroidBack } from './useAndroidBack';
 export { useAnnouncement } from './useAnnouncement';
 export { useDisclosure } from './useDisclosure';
 export { useGuardedPress } from './useGuardedPress';

@@ -40,6 +40,21 @@ test('an open sheet hides the screen behind it from screen readers', async () =>
   expect(screen.queryByRole('button', { name: 'Delete draft' })).toBeNull();
 });
 
+test('a sheet stays mounted when one that opened before it unmounts', async () => {
+  const renderSheets = hasFirstSheet => (
+    <>
+      {hasFirstSheet && <Sheet isOpen title="First" onClose={jest.fn()} />}
+      <Sheet isOpen title="Second" onClose={jest.fn()} />
+    </>
+  );
+  await renderComponent(renderSheets(true));
+  const title = await screen.findByText('Second');
+
+  await screen.rerenderAsync(renderSheets(false));
+
+  expect(screen.getByText('Second') === title).toBe(true);
+});
+
 test("Android's back button closes an open sheet and goes no further", async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,23 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../sheets/ConfirmProvider';
+import { useCloseScreen } from '../layout/useCloseScreen';
 import { TextButton } from '../TextButton';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /** The header action of an autosaved form. After a confirmation it awaits `onDiscard` and goes back. */
 export function DiscardButton({ onDiscard }) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
+  const closeScreen = useCloseScreen();
+  const confirmDiscard = useConfirmDiscard();
 
   async function discardChanges() {
-    const isConfirmed = await confirm({
-      title: 'Discard what you entered?',
-      message: 'To keep it for later, go back instead.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+    if (await confirmDiscard('To keep it for later, go back instead.')) {
       await onDiscard();
-      navigation.goBack();
+      closeScreen();
     }
   }
 

@@ -4,18 +4,20 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { useAndroidBack } from '../useAndroidBack';
 import { WindowOverlay } from '../WindowOverlay';
 import { useOverlayRegistration } from './OverlayProvider';
 
@@ -30,6 +32,7 @@ const SheetContext = createContext(null);
  */
 export function Sheet({ isOpen, ...panelProps }) {
   useOverlayRegistration(isOpen);
+  const sheetId = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
     setIsMounted(true);
@@ -46,9 +49,10 @@ export function Sheet({ isOpen, ...panelProps }) {
   if (!isMounted) {
     return null;
   }
+  // The portal host renders all sheets as one array, so each needs a key.
   return (
     <Portal>
-      <WindowOverlay>
+      <WindowOverlay key={sheetId}>
         <SheetPanel isOpen={isOpen} {...panelProps} />
       </WindowOverlay>
     </Portal>
@@ -98,22 +102,6 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
       </SheetContext>
     </View>
   );
-}
-
-function useAndroidBack(isEnabled, onBack) {
-  useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
 }
 
 function SheetBackdrop({ style, ...backdropProps }) {

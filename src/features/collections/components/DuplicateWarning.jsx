@@ -46,7 +46,7 @@ function DuplicateBanner({ input }) {
       message={`Duplicate? ${MATCH_TEXTS[match]} as ${name}`}
       actionLabel="View"
       onAction={() =>
-        navigation.push('CollectionDetail', { id: collection.id })
+        navigation.navigate('CollectionDetail', { id: collection.id })
       }
     />
   );

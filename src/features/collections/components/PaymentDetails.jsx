@@ -24,7 +24,9 @@ export function PaymentDetails({ collection }) {
       {orderId && (
         <>
           <SectionHeader title="For order" />
-          <Card onPress={() => navigation.push('OrderDetail', { id: orderId })}>
+          <Card
+            onPress={() => navigation.navigate('OrderDetail', { id: orderId })}
+          >
             <LinkedOrderRow
               orderId={orderId}
               orderNumber={orderNumber}

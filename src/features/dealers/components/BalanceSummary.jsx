@@ -14,7 +14,7 @@ export function BalanceSummary({ dealer, balance }) {
   }
 
   function openPendingCollections() {
-    navigation.push('CollectionList', {
+    navigation.navigate('CollectionList', {
       filters: { dealerId: dealer.id, status: ['pending'] },
       title: dealer.name,
     });

@@ -33,7 +33,7 @@ export function DealerActions({ dealer }) {
   ];
 
   function openRoute(routeName) {
-    navigation.push(
+    navigation.navigate(
       routeName,
       routeName === 'DealerForm' ? { id: dealer.id } : listParams,
     );

@@ -29,7 +29,7 @@ export function LastOrderCard({ dealer }) {
           icon="receipt-outline"
           title="Last order"
           subtitle={`${formatDay(order.createdAt)} · ${summarizeProducts(order.lines)}`}
-          onPress={() => navigation.push('OrderDetail', { id: order.id })}
+          onPress={() => navigation.navigate('OrderDetail', { id: order.id })}
         />
       </View>
       {canCreateOrder && dealer.active && (

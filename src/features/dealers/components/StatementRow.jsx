@@ -34,7 +34,8 @@ export function StatementRow({ entry }) {
       valueCaption={isCompact ? `Balance ${balanceText}` : balanceText}
       accessibilityLabel={`${title}, ${subtitle}, ${amountText}, balance ${balanceText}`}
       onPress={
-        detailRoute && (() => navigation.push(detailRoute, { id: entry.id }))
+        detailRoute &&
+        (() => navigation.navigate(detailRoute, { id: entry.id }))
       }
     />
   );

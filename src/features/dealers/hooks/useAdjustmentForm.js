@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 
 import {
   showErrorToast,
   showSuccessToast,
+  useCloseScreen,
   useConfirm,
 } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
@@ -15,7 +15,7 @@ import { buildAdjustmentInput } from '../utils/adjustmentForm';
 
 /** `draft` supplies the adjustment's ID, so that a retry after a timeout adds nothing. */
 export function useAdjustmentForm({ dealer, draft }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const { haptics } = useServices();
   const { mutate } = useApiMutation();
@@ -60,10 +60,7 @@ export function useAdjustmentForm({ dealer, draft }) {
       );
     }
     await closeDraft();
-    // The user may have left while the request was in flight.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
   return {

@@ -1,4 +1,4 @@
-import { FormTextField } from '../../../components';
+import { FormTextField, getDecimalKeyboardType } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createDecimalRules, createTextRules } from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
@@ -86,7 +86,7 @@ function DealerForm({ item: dealer, draft }) {
         placeholder="No limit"
         hint="An order above the limit shows a warning, but isn't blocked."
         rules={CREDIT_LIMIT_RULES}
-        inputMode="decimal"
+        keyboardType={getDecimalKeyboardType()}
       />
       <RepField
         name="repId"

@@ -70,6 +70,10 @@ export function useMasterDataForm({
     await clearDraft();
     haptics.notifySuccess();
     showSuccessToast(item ? 'Changes saved' : `${label} added`);
+    // The user may have left while the request was in flight.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (!item && onCreated) {
       onCreated(savedItem);
     } else {

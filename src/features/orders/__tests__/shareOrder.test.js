@@ -79,3 +79,15 @@ test('a PDF that cannot be made is reported', async () => {
 
   expect(await screen.findByText(/Couldn't share the PDF/)).toBeOnTheScreen();
 });
+
+test('a second tap while the PDF is being made makes no second PDF', async () => {
+  const { services } = await openDetail(buildOrder());
+  const createPdf = jest
+    .spyOn(services.printing, 'createPdf')
+    .mockReturnValue(new Promise(() => {}));
+
+  await press('Share as PDF');
+  await press('Share as PDF');
+
+  expect(createPdf).toHaveBeenCalledTimes(1);
+});

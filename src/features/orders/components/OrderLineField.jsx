@@ -7,6 +7,7 @@ import {
   Card,
   FieldAnchor,
   FieldError,
+  getDecimalKeyboardType,
   IconButton,
   TextField,
 } from '../../../components';
@@ -72,7 +73,7 @@ export const OrderLineField = memo(function OrderLineField({
             accessibilityLabel={`Price of ${productName}`}
             prefix={currencySymbol}
             suffix={`per ${unit}`}
-            inputMode="decimal"
+            keyboardType={getDecimalKeyboardType()}
             returnKeyType="done"
             selectTextOnFocus
             value={price.field.value}

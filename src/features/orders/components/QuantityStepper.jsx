@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 
-import { IconButton } from '../../../components';
+import { getDecimalKeyboardType, IconButton } from '../../../components';
 import { useInputBoxStyle } from '../../../components/form/useInputBoxStyle';
 import {
   createThemedStyles,
-  MAX_FONT_SCALE,
   fonts,
+  MAX_FONT_SCALE,
   sizes,
   typography,
+  useTheme,
 } from '../../../theme';
 import { stepQuantity } from '../utils/orderForm';
 
@@ -17,6 +18,7 @@ const MIN_CHARACTER_COUNT = 5;
 
 export function QuantityStepper({ productName, value, hasError, onChange }) {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
   const width =
@@ -35,7 +37,8 @@ export function QuantityStepper({ productName, value, hasError, onChange }) {
       />
       <TextInput
         accessibilityLabel={`Quantity of ${productName}`}
-        inputMode="decimal"
+        keyboardType={getDecimalKeyboardType()}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         returnKeyType="done"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         selectTextOnFocus

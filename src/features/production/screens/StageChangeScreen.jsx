@@ -11,6 +11,7 @@ import {
   Icon,
   Screen,
   StatusChip,
+  useUnsavedInputGuard,
 } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
 import { spacing } from '../../../theme';
@@ -33,6 +34,7 @@ export function StageChangeScreen({ route }) {
   const changeStatus = useStatusChange();
   const closeModal = useCloseModal();
   const form = useForm({ defaultValues: { note: '' } });
+  useUnsavedInputGuard(form);
   const order = query.record;
 
   if (!order) {

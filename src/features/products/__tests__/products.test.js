@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createDeferred } from '../../../../test/createDeferred';
 import { reply } from '../../../../test/createFakeApi';
 import { buildPage, buildProduct, buildUser } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
@@ -6,6 +7,8 @@ import { fillField, openTab, press } from '../../../../test/userActions';
 
 const ZINC = buildProduct();
 const UREA = buildProduct({ name: 'Urea', active: false });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function openProductList() {
   await openTab('More');
@@ -154,3 +157,40 @@ test('says when the product to edit no longer exists', async () => {
 
   expect(await screen.findByText('Product not found')).toBeOnTheScreen();
 });
+
+test('a save that ends after the form was closed leaves the list open', async () => {
+  const response = createDeferred();
+  const { api } = await renderProductList({
+    routes: { 'POST /products': () => response.promise },
+  });
+  await fillNewProduct();
+  await press('Add product');
+  await waitFor(() =>
+    expect(api.getRequests('POST /products')).toHaveLength(1),
+  );
+  await press('Back');
+
+  response.resolve(reply(201, ZINC));
+
+  await screen.findByText('Product added');
+  expect(screen.getByRole('header', { name: 'Products' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['en-IN', 'decimal-pad'],
+  ['de-DE', 'numbers-and-punctuation'],
+])(
+  'an iPhone set to %s gets a price keyboard with a dot: %s',
+  async (locale, expected) => {
+    const deviceFormat = new Intl.NumberFormat(locale);
+    jest.spyOn(Intl, 'NumberFormat').mockReturnValue(deviceFormat);
+    await renderProductList();
+
+    await press('New product');
+
+    expect(await screen.findByLabelText('Price')).toHaveProp(
+      'keyboardType',
+      expected,
+    );
+  },
+);

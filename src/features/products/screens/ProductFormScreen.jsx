@@ -1,5 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { FormChipGroup, FormTextField } from '../../../components';
+import {
+  FormChipGroup,
+  FormTextField,
+  getDecimalKeyboardType,
+} from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createDecimalRules, createTextRules } from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
@@ -64,7 +68,7 @@ function ProductForm({ item: product, draft }) {
           product ? 'Orders already submitted keep their price.' : undefined
         }
         rules={PRICE_RULES}
-        inputMode="decimal"
+        keyboardType={getDecimalKeyboardType()}
       />
       {product ? (
         <ActivationButton

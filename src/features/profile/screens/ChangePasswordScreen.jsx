@@ -7,11 +7,13 @@ import {
   NewPasswordField,
   Screen,
   showSuccessToast,
+  useCloseScreen,
 } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 
-export function ChangePasswordScreen({ navigation }) {
+export function ChangePasswordScreen() {
+  const closeScreen = useCloseScreen();
   const { mutate } = useApiMutation();
   const form = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -19,7 +21,7 @@ export function ChangePasswordScreen({ navigation }) {
   const submitForm = useFormSubmit(form, async data => {
     await mutate({ method: 'put', url: '/me/password', data });
     showSuccessToast('Password changed');
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   FormDateField,
   FormTextField,
+  getDecimalKeyboardType,
   useIsCompact,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -46,7 +47,7 @@ export function AmountAndDateFields({
         name="amount"
         label="Amount"
         prefix={currencySymbol}
-        inputMode="decimal"
+        keyboardType={getDecimalKeyboardType()}
         returnKeyType="done"
         rules={amountRules}
         containerStyle={fieldStyle}

@@ -8,6 +8,7 @@ import {
   Form,
   FormTextField,
   Screen,
+  useUnsavedInputGuard,
 } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
 import { RecordPlaceholder } from '../components/RecordPlaceholder';
@@ -37,6 +38,7 @@ function RejectionForm({ entityType, record }) {
   const changeStatus = useStatusChange();
   const closeModal = useCloseModal();
   const form = useForm({ defaultValues: { reason: '' } });
+  useUnsavedInputGuard(form);
   const reason = useWatch({ control: form.control, name: 'reason' });
   const { noun, rejectionReasons } = RECORD_TYPES[entityType];
 

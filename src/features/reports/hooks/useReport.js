@@ -19,7 +19,7 @@ export function useDrillDown(entityType) {
   const navigation = useNavigation();
 
   function openList(title, filters) {
-    navigation.push(REPORT_TYPES[entityType].listRoute, { title, filters });
+    navigation.navigate(REPORT_TYPES[entityType].listRoute, { title, filters });
   }
 
   function openGroup(groupBy, group, filters) {

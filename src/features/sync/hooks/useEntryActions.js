@@ -51,8 +51,8 @@ export function useEntryActions(entry) {
   }
 
   return {
-    openRecord: () => navigation.push(detailRoute, params),
-    editRecord: () => navigation.push(formRoute, params),
+    openRecord: () => navigation.navigate(detailRoute, params),
+    editRecord: () => navigation.navigate(formRoute, params),
     retryEntry: () => dispatch(retryEntry(entry.id)).catch(showError),
     confirmDiscard,
     acceptPrices,

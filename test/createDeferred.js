@@ -1,0 +1,8 @@
+/** Returns a promise with the function that resolves it, for a response that a test delays. */
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise(resolvePromise => {
+    resolve = resolvePromise;
+  });
+  return { promise, resolve };
+}
