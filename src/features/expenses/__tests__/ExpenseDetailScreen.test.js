@@ -4,6 +4,7 @@ import { reply } from '../../../../test/createFakeApi';
 import { buildExpense, buildPage, buildUser } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 import { openTab, press, takeReceiptPhoto } from '../../../../test/userActions';
+import { getToday } from '../../../utils/dates';
 
 const RECEIPT_URL = '/expenses/id/receipt?v=1';
 const UPLOAD_ROUTE = 'POST /expenses/:id/receipt';
@@ -181,4 +182,41 @@ test('a receipt that could not load offline appears on reconnect', async () => {
   await phone.setOnline(true);
 
   expect(await screen.findByLabelText('View receipt')).toBeOnTheScreen();
+});
+
+describe('submitting a draft from its detail', () => {
+  function buildDraft(overrides) {
+    const spentOn = getToday('Asia/Kolkata');
+    return buildExpense({
+      status: 'draft',
+      spentOn,
+      allowedActions: ['edit', 'delete', 'submit'],
+      ...overrides,
+    });
+  }
+
+  test('sends the draft as it stands', async () => {
+    const draft = buildDraft();
+    const { api } = await openExpense(draft);
+    api.on('PUT /expenses/:id', buildExpense({ id: draft.id, version: 2 }));
+
+    await press('Submit expense');
+
+    await screen.findByText('Expense submitted');
+    expect(api.getRequests('PUT /expenses/:id')[0].body).toMatchObject({
+      amount: 450,
+      spentOn: draft.spentOn,
+      shouldSubmit: true,
+    });
+  });
+
+  test.each([
+    ['no date', { spentOn: null }],
+    ['a date over 90 days ago', { spentOn: '2020-01-01' }],
+    ['maintenance without its details', { category: 'vehicle_maintenance' }],
+  ])('is not offered for %s', async (_description, overrides) => {
+    await openExpense(buildDraft(overrides));
+
+    expect(screen.queryByRole('button', { name: 'Submit expense' })).toBeNull();
+  });
 });

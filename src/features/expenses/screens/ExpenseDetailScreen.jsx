@@ -1,13 +1,18 @@
 import { Button, IconSquare } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { RecordDetail } from '../../records/components/RecordDetail';
 import { RecordSummary } from '../../records/components/RecordSummary';
 import { ExpenseDetails } from '../components/ExpenseDetails';
 import { ReceiptSection } from '../components/ReceiptSection';
+import { useAssignedVehicle } from '../hooks/useAssignedVehicle';
+import { buildSubmitInput } from '../utils/expenseForm';
 import { EXPENSE_CATEGORIES } from '../utils/expenseText';
 
 export function ExpenseDetailScreen({ navigation }) {
   const { canCreateExpense } = usePermissions();
+  const { getToday } = useFormatters();
+  const vehicle = useAssignedVehicle();
 
   return (
     <RecordDetail
@@ -29,6 +34,9 @@ export function ExpenseDetailScreen({ navigation }) {
           <ReceiptSection expense={expense} />
         </>
       )}
+      buildSubmitInput={expense =>
+        buildSubmitInput(expense, { today: getToday(), vehicle })
+      }
       renderFooter={expense =>
         canCreateExpense &&
         expense.status === 'rejected' && (

@@ -1,4 +1,5 @@
 import { parseDecimal } from '../../../utils/parseDecimal';
+import { validateDate } from '../../records/utils/amountAndDateRules';
 
 export const MAX_EXPENSE_AMOUNT = 1_000_000;
 export const MAX_EXPENSE_AGE_DAYS = 90;
@@ -73,4 +74,40 @@ export function validateOdometer(
     value <= maxKm ||
     `Enter ${formatQuantity(maxKm)} km or less. If the reading is right, contact your admin.`
   );
+}
+
+function isMaintenanceComplete(
+  { subcategories, vehicleId, odometerKm },
+  vehicle,
+) {
+  const options = {
+    shouldSubmit: true,
+    lastOdometerKm: vehicle?.lastOdometerKm,
+    formatQuantity: String,
+  };
+  return (
+    vehicleId === vehicle?.id &&
+    subcategories.length > 0 &&
+    validateOdometer(odometerKm, options) === true
+  );
+}
+
+/**
+ * Returns the request body that submits `expense` unchanged, or null if the form would refuse it.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Expense']} expense
+ */
+export function buildSubmitInput(expense, { today, vehicle }) {
+  const { amount, spentOn, category } = expense;
+  const values = getFormValues(expense, { today, vehicle });
+  const isComplete =
+    amount > 0 &&
+    spentOn !== null &&
+    validateDate(spentOn, { today, maxAgeDays: MAX_EXPENSE_AGE_DAYS }) ===
+      true &&
+    (category !== 'vehicle_maintenance' ||
+      isMaintenanceComplete(values, vehicle));
+  return isComplete
+    ? buildExpenseInput({ ...values, shouldSubmit: true }, vehicle)
+    : null;
 }

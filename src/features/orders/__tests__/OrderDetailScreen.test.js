@@ -77,6 +77,59 @@ test('a draft is deleted after a confirmation', async () => {
   expect(api.getRequests('DELETE /orders/:id')).toHaveLength(1);
 });
 
+describe('submitting a draft from its detail', () => {
+  const draft = buildOrder({
+    status: 'draft',
+    number: null,
+    allowedActions: ['edit', 'delete', 'submit'],
+  });
+
+  test('sends the draft as it stands', async () => {
+    const { api } = await openDetail(draft);
+    api.on('PUT /orders/:id', buildOrder({ id: draft.id, version: 3 }));
+
+    await press('Submit order');
+
+    await screen.findByText('Awaiting approval');
+    expect(api.getRequests('PUT /orders/:id')[0].body).toMatchObject({
+      dealerId: draft.dealerId,
+      lines: [{ qty: 10, unitPrice: 250.5 }],
+      shouldSubmit: true,
+    });
+  });
+
+  test('waits to sync while offline', async () => {
+    const phone = await openDetail(draft);
+    await phone.setOnline(false);
+
+    await press('Submit order');
+
+    expect(await screen.findByText('Waiting to sync')).toBeOnTheScreen();
+  });
+
+  test('opens the form with the reason for a refusal', async () => {
+    const { api } = await openDetail(draft);
+    const fieldErrors = [{ field: 'lines.0.productId', code: 'inactive' }];
+    api.on(
+      'PUT /orders/:id',
+      reply(422, { code: 'validation_failed', fieldErrors }),
+    );
+
+    await press('Submit order');
+
+    await screen.findByRole('header', { name: 'Edit order' });
+    expect(
+      screen.getByText('This product has been deactivated'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is not offered without a product', async () => {
+    await openDetail({ ...draft, lines: [], subtotal: 0 });
+
+    expect(screen.queryByRole('button', { name: 'Submit order' })).toBeNull();
+  });
+});
+
 test('a rejected order is edited and resubmitted', async () => {
   const order = buildOrder({
     status: 'rejected',
@@ -159,6 +212,32 @@ describe('an admin deciding', () => {
 
     await screen.findByText('Reason for rejection');
     expect(api.getRequests(TRANSITION)[0].body.reason).toBe('Out of stock');
+  });
+
+  test('is asked before a typed reason is lost', async () => {
+    await openDetail(order, 'admin');
+    await press('Reject');
+    await fillField('Reason', 'Wrong shop');
+
+    await press('Back');
+    await press('Keep editing');
+
+    expect(await screen.findByLabelText('Reason')).toHaveDisplayValue(
+      'Wrong shop',
+    );
+  });
+
+  test('returns to the order after discarding a typed reason', async () => {
+    await openDetail(order, 'admin');
+    await press('Reject');
+    await fillField('Reason', 'Wrong shop');
+
+    await press('Back');
+    await press('Discard');
+
+    expect(
+      await screen.findByRole('button', { name: 'Approve' }),
+    ).toBeOnTheScreen();
   });
 
   test('keeps the typed reason when the rejection fails', async () => {

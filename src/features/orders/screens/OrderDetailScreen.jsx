@@ -16,6 +16,7 @@ import { PlaySummaryButton } from '../../voice/components/PlaySummaryButton';
 import { OrderLines } from '../components/OrderLines';
 import { OrderPayments } from '../components/OrderPayments';
 import { buildOrderDocument } from '../utils/orderDocument';
+import { buildSubmitInput } from '../utils/orderForm';
 import { PLACED_STATUSES } from '../utils/repeatOrder';
 
 export function OrderDetailScreen({ navigation }) {
@@ -84,6 +85,7 @@ export function OrderDetailScreen({ navigation }) {
         </>
       )}
       renderFooter={renderFooter}
+      buildSubmitInput={buildSubmitInput}
     />
   );
 }

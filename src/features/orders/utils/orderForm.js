@@ -115,3 +115,19 @@ export function validateLines(lines, values) {
     'The subtotal is too large. Split this into smaller orders.'
   );
 }
+
+/**
+ * Returns the request body that submits `order` unchanged, or null if the form would refuse it.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Order']} order
+ */
+export function buildSubmitInput(order) {
+  const values = { ...getFormValues(order), shouldSubmit: true };
+  const results = [
+    validateLines(values.lines, values),
+    ...values.lines.map(line => validateQuantity(line.qty, values)),
+  ];
+  return results.every(result => result === true)
+    ? buildOrderInput(values)
+    : null;
+}

@@ -6,15 +6,19 @@ import {
   ButtonRow,
   showErrorToast,
   showSuccessToast,
+  useCloseScreen,
   useConfirm,
 } from '../../../components';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useRecordType } from '../hooks/useRecordType';
+import { SubmitDraftButton } from './SubmitDraftButton';
 
 const EDIT_LABELS = { draft: 'Edit draft', rejected: 'Edit and resubmit' };
 
-export function CreatorButtons({ entityType, record }) {
+/** `submitInput` is the request body that submits `record`, if it is a complete draft. */
+export function CreatorButtons({ entityType, record, submitInput }) {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const { deleteRecord } = useRecordWrites(entityType);
   const { noun, formRoute } = useRecordType(entityType);
@@ -32,29 +36,37 @@ export function CreatorButtons({ entityType, record }) {
     try {
       await deleteRecord(record.id);
       showSuccessToast('Draft deleted');
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
       showErrorToast(getErrorMessage(error));
     }
   }
 
   return (
-    <ButtonRow>
-      {record.allowedActions.includes('delete') && (
+    <>
+      <ButtonRow>
+        {record.allowedActions.includes('delete') && (
+          <Button
+            label="Delete"
+            icon="trash-outline"
+            variant="danger"
+            onPress={deleteAfterConfirmation}
+          />
+        )}
         <Button
-          label="Delete"
-          icon="trash-outline"
-          variant="danger"
-          onPress={deleteAfterConfirmation}
+          label={EDIT_LABELS[record.status] ?? 'Edit'}
+          icon="create-outline"
+          variant={submitInput ? 'secondary' : 'primary'}
+          onPress={() => navigation.navigate(formRoute, { id: record.id })}
+        />
+      </ButtonRow>
+      {submitInput && (
+        <SubmitDraftButton
+          entityType={entityType}
+          recordId={record.id}
+          input={submitInput}
         />
       )}
-      <Button
-        label={EDIT_LABELS[record.status] ?? 'Edit'}
-        icon="create-outline"
-        onPress={() => navigation.navigate(formRoute, { id: record.id })}
-      />
-    </ButtonRow>
+    </>
   );
 }

@@ -18,7 +18,8 @@ import { StatusHistory } from './StatusHistory';
 /**
  * The detail screen of the record named by the route param `id`. Each `render…`
  * prop receives the record. `renderFooter` applies when the user can neither
- * decide on the record nor edit it.
+ * decide on the record nor edit it. `buildSubmitInput` returns the request body
+ * that submits a draft, or null if the draft is incomplete.
  */
 export function RecordDetail({
   entityType,
@@ -26,13 +27,14 @@ export function RecordDetail({
   renderBody,
   renderHeaderActions,
   renderFooter,
+  buildSubmitInput,
 }) {
   const { params } = useRoute();
   const { formatDay } = useFormatters();
   const query = useRecord(entityType, params.id);
   const { record } = query;
   const { user } = useSession();
-  const openNextApproval = useNextApproval();
+  const openNextApproval = useNextApproval(record);
   const openRejection = useOpenModal('RejectRecord', outcome => {
     if (outcome === 'changed') {
       openNextApproval();
@@ -57,7 +59,15 @@ export function RecordDetail({
       );
     }
     if (record.allowedActions.includes('edit')) {
-      return <CreatorButtons entityType={entityType} record={record} />;
+      const canSubmit =
+        record.status === 'draft' && record.syncState !== 'failed';
+      return (
+        <CreatorButtons
+          entityType={entityType}
+          record={record}
+          submitInput={canSubmit && buildSubmitInput(record)}
+        />
+      );
     }
     return renderFooter?.(record);
   }

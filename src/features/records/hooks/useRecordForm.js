@@ -6,6 +6,7 @@ import { showSuccessToast } from '../../../components';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useServices } from '../../../services/ServicesContext';
 import { showFormError } from '../../../utils/showFormError';
+import { getSaveMessage } from '../utils/recordTypes';
 import { useAutosave } from './useAutosave';
 import { useRecordType } from './useRecordType';
 
@@ -65,13 +66,9 @@ export function useRecordForm({
 
     await closeForm(values);
     haptics.notifySuccess();
-    if (isQueued) {
-      showSuccessToast(`${label} saved on this phone`);
-    } else {
-      showSuccessToast(
-        values.shouldSubmit ? `${label} submitted` : 'Draft saved',
-      );
-    }
+    showSuccessToast(
+      getSaveMessage(label, { isQueued, isSubmitted: values.shouldSubmit }),
+    );
     // The user may have left while the save was on its way.
     if (!navigation.isFocused()) {
       return;

@@ -120,3 +120,11 @@ const SYNC_STATUSES = { waiting: 'waiting_to_sync', failed: 'needs_attention' };
 export function getDisplayStatus(record) {
   return SYNC_STATUSES[record.syncState] ?? record.status;
 }
+
+/** Returns the confirmation of a save. `label` names the record type. */
+export function getSaveMessage(label, { isQueued, isSubmitted }) {
+  if (isQueued) {
+    return `${label} saved on this phone`;
+  }
+  return isSubmitted ? `${label} submitted` : 'Draft saved';
+}
