@@ -125,6 +125,26 @@ describe('deciding from a detail', () => {
     expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
   });
 
+  test('the next record may be one that the inbox had not loaded', async () => {
+    await openInbox([first, second], {
+      'GET /approvals': ({ query }) =>
+        query.cursor
+          ? new Promise(() => {})
+          : {
+              items: [{ entityType: 'order', order: first }],
+              nextCursor: 'page2',
+            },
+    });
+    await waitFor(() => expect(screen.queryByText('Dealer 2')).toBeNull());
+    await press(new RegExp(first.number));
+
+    await press('Approve');
+
+    expect(
+      await screen.findByRole('header', { name: second.number }),
+    ).toBeOnTheScreen();
+  });
+
   test('a rejection opens the next record', async () => {
     await openInbox([first, second]);
     await press(new RegExp(first.number));

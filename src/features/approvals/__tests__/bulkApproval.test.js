@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { timeoutError } from '../../../../test/createFakeApi';
 import { buildBalance, buildPage } from '../../../../test/fixtures';
@@ -16,6 +17,8 @@ const overLimit = buildPendingOrder(3, {
   approvalHints: { overCreditLimitAmount: 38500 },
 });
 const own = buildPendingOrder(4, { allowedActions: [] });
+
+afterEach(() => jest.restoreAllMocks());
 
 async function selectBoth(routes) {
   const phone = await openInbox([first, second], routes);
@@ -58,6 +61,36 @@ test("selecting all leaves out warnings and the user's own records", async () =>
   expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(
     /^Dealer 1/,
   );
+});
+
+test('selecting all includes the rows that were not scrolled to', async () => {
+  const orders = Array.from({ length: 120 }, () => buildPendingOrder(1));
+  const items = orders.map(order => ({ entityType: 'order', order }));
+  await openInbox(orders, {
+    'GET /approvals': ({ query }) =>
+      query.cursor
+        ? buildPage(items.slice(100))
+        : { items: items.slice(0, 100), nextCursor: 'page2' },
+  });
+  await press('Select');
+
+  await screen.findByRole('button', { name: 'Select all', disabled: false });
+  await press('Select all');
+
+  expect(await screen.findByText('120 selected')).toBeOnTheScreen();
+});
+
+test("Android's back button ends the selection", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await openInbox([first]);
+  await screen.findByText('1 waiting · oldest first');
+  await press('Select');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
 });
 
 test('the confirmation counts the warnings', async () => {

@@ -16,12 +16,9 @@ export function ApprovalList({ inbox, entityType, selection, onRefresh }) {
     : 'orders, collections and expenses';
 
   function openItem(item) {
-    const nextItems = inbox.items
-      .slice(inbox.items.indexOf(item) + 1)
-      .map(({ entityType, id }) => ({ entityType, id }));
     navigation.navigate(RECORD_TYPES[item.entityType].detailRoute, {
       id: item.id,
-      nextItems,
+      inboxFilter: { entityType },
     });
   }
 

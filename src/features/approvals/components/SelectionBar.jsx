@@ -6,7 +6,13 @@ import { hasWarning } from '../utils/approvalHints';
 import { canDecide } from '../utils/pendingItems';
 
 /** The inbox's footer while selecting, and while a batch is being approved. */
-export function SelectionBar({ items, selection, progress, onApprove }) {
+export function SelectionBar({
+  items,
+  hasAllItems,
+  selection,
+  progress,
+  onApprove,
+}) {
   if (progress) {
     const text = `Approving ${progress.doneCount + 1} of ${progress.totalCount}`;
     return (
@@ -33,6 +39,7 @@ export function SelectionBar({ items, selection, progress, onApprove }) {
               ? 'Select all without warnings'
               : 'Select all'
           }
+          isDisabled={!hasAllItems}
           onPress={() => selection.selectItems(clearItems)}
         />
       )}

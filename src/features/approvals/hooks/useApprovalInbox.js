@@ -37,12 +37,12 @@ export function useApprovalInbox(entityType) {
     );
   }, [entityType, pendingItems, serverIds]);
 
-  async function appendPage(previous) {
+  async function appendItems(previous, itemCount) {
     if (!previous.nextCursor) {
       return previous;
     }
     const { ids, nextCursor } = await dispatch(
-      fetchApprovals({ entityType, cursor: previous.nextCursor }),
+      fetchApprovals({ entityType, cursor: previous.nextCursor, itemCount }),
     );
     return { ids: [...previous.ids, ...ids], nextCursor };
   }
@@ -59,6 +59,8 @@ export function useApprovalInbox(entityType) {
     isLoadingMore: loader.isLoadingMore,
     error: isOnline ? loader.error : offlineError,
     refresh: loader.refresh,
-    loadMore: async () => hasMore && loader.loadMore(appendPage),
+    hasMore,
+    loadMore: async () => hasMore && loader.loadMore(appendItems),
+    loadAll: () => loader.loadMore(previous => appendItems(previous, Infinity)),
   };
 }

@@ -1,36 +1,32 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 
-import { selectRecord } from '../../../store/cache/recordSelectors';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { selectNextItem } from '../utils/pendingItems';
 
 /**
- * Returns a function for a detail to call after a decision. When the inbox opened
- * the detail, it passed the rows below as the route param `nextItems`: the first
- * that is still undecided opens, and after the last the inbox returns.
+ * Returns a function for the detail of `record` to call after a decision. If the
+ * inbox opened the detail, with the route param `inboxFilter`, the next undecided
+ * record opens, and after the last the inbox returns.
  */
-export function useNextApproval() {
+export function useNextApproval(record) {
   const navigation = useNavigation();
   const store = useStore();
-  const { nextItems } = useRoute().params;
+  const { inboxFilter } = useRoute().params;
 
   return function openNextApproval() {
     // The user may have left while the decision was on its way.
-    if (!nextItems || !navigation.isFocused()) {
+    if (!inboxFilter || !navigation.isFocused()) {
       return;
     }
-    const [nextItem, ...laterItems] = nextItems.filter(({ entityType, id }) =>
-      selectRecord(store.getState(), entityType, id)?.allowedActions.includes(
-        'approve',
-      ),
-    );
+    const nextItem = selectNextItem(store.getState(), record, inboxFilter);
     if (!nextItem) {
       navigation.goBack();
       return;
     }
     navigation.replace(RECORD_TYPES[nextItem.entityType].detailRoute, {
       id: nextItem.id,
-      nextItems: laterItems,
+      inboxFilter,
       isOpenedAutomatically: true,
     });
   };

@@ -1,5 +1,12 @@
-import { ChipGroup, Screen, TextButton } from '../../../components';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  ChipGroup,
+  Screen,
+  TextButton,
+  useAndroidBack,
+} from '../../../components';
 import { PinnedBar } from '../../records/components/PinnedBar';
+import { useRemainingPages } from '../../records/hooks/useRemainingPages';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ApprovalList } from '../components/ApprovalList';
@@ -26,6 +33,10 @@ export function ApprovalInboxScreen({ navigation, route }) {
   const { counts, refresh: refreshCounts } = useApprovalCounts();
   const selection = useSelection(inbox.items);
   const { approveItems, progress, results, resultSheet } = useBulkApproval();
+  const isFocused = useIsFocused();
+  useAndroidBack(selection.isActive && isFocused, selection.endSelection);
+  // "Select all" covers every row, not only those scrolled to.
+  useRemainingPages({ ...inbox, loadMore: inbox.loadAll }, selection.isActive);
 
   async function approveSelection() {
     const itemResults = await approveItems(selection.selectedItems);
@@ -49,6 +60,7 @@ export function ApprovalInboxScreen({ navigation, route }) {
         (selection.isActive || progress) && (
           <SelectionBar
             items={inbox.items}
+            hasAllItems={!inbox.hasMore}
             selection={selection}
             progress={progress}
             onApprove={approveSelection}

@@ -26,3 +26,15 @@ export const selectPendingItems = createSelector(
 export function canDecide({ record }) {
   return record.allowedActions.includes('approve');
 }
+
+/** Returns the oldest item from `record` onward that the user may decide. `entityType` limits it to one type. */
+export function selectNextItem(state, record, { entityType }) {
+  const submissionTime = getSubmissionTime({ record });
+  return selectPendingItems(state).find(
+    item =>
+      item.id !== record.id &&
+      (!entityType || item.entityType === entityType) &&
+      getSubmissionTime(item) >= submissionTime &&
+      canDecide(item),
+  );
+}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -17,6 +16,7 @@ import { useRecordList } from '../../../hooks/useRecordList';
 import { spacing } from '../../../theme';
 import { sumAmounts } from '../../../utils/money';
 import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { useRemainingPages } from '../../records/hooks/useRemainingPages';
 import { getDisplayStatus } from '../../records/utils/recordTypes';
 
 /** The collections linked to `order`. Only confirmed ones count as collected. */
@@ -30,12 +30,7 @@ export function OrderPayments({ order }) {
   const collections = list.records;
 
   // The total needs every page.
-  const loadMore = useEffectEvent(() => list.loadMore());
-  useEffect(() => {
-    if (list.hasMore) {
-      loadMore();
-    }
-  }, [list.hasMore, collections.length]);
+  useRemainingPages(list);
 
   if (collections.length === 0 && (list.isLoading || !order.approvedAt)) {
     return null;
