@@ -39,7 +39,7 @@ test('check 8: vehicle maintenance without a subcategory is blocked', async () =
   await press('Submit expense');
 
   expect(
-    await screen.findByText('Choose at least one kind of work.'),
+    await screen.findByText('Choose at least one kind of work'),
   ).toBeOnTheScreen();
   expect(await listExpenses(rep)).toEqual([]);
 });
@@ -51,7 +51,7 @@ test('check 9: 41,500 km is blocked, and 42,300 km reaches the vehicle on approv
   await fillField('Odometer', '41,500');
   await press('Submit expense');
   expect(
-    await screen.findByText('Enter 42,000 km or more, the last reading.'),
+    await screen.findByText('Enter 42,000 km or more, the last reading'),
   ).toBeOnTheScreen();
   expect(await listExpenses(rep)).toEqual([]);
 

@@ -62,7 +62,7 @@ test('check 4: a rejection needs a reason, which the rep then sees', async () =>
 
   await press('Reject');
   await press('Reject order');
-  expect(await screen.findByText('Choose or type a reason.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose or type a reason')).toBeOnTheScreen();
   expect(await rep.api.get(`/orders/${order.id}`)).toMatchObject({
     status: 'submitted',
   });

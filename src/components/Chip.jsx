@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
-export function Chip({
+function Chip({
   label,
   icon,
   isSelected = false,

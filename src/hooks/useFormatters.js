@@ -9,13 +9,22 @@ import {
   formatRelativeTime,
   getToday,
 } from '../utils/dates';
-import { formatMoney, formatQuantity, getCurrencySymbol } from '../utils/money';
+import {
+  formatCount,
+  formatMoney,
+  formatQuantity,
+  getCurrencySymbol,
+} from '../utils/money';
 import { useCompany } from './useCompany';
 
 export function createFormatters({ currency, timeZone }) {
   return {
     currencySymbol: getCurrencySymbol(currency),
-    formatMoney: (amount, options) => formatMoney(amount, currency, options),
+    formatMoney: amount => formatMoney(amount, currency),
+    /** Omits ".00", for lists and summaries. */
+    formatTrimmedMoney: amount =>
+      formatMoney(amount, currency, { shouldOmitZeroFraction: true }),
+    formatCount: (count, noun) => formatCount(count, noun, currency),
     formatQuantity: qty => formatQuantity(qty, currency),
     formatDate: timestampOrDate => formatDate(timestampOrDate, timeZone),
     formatDateTime: timestamp => formatDateTime(timestamp, timeZone),

@@ -1,19 +1,36 @@
 // Validation rules for react-hook-form fields. The server enforces the same limits.
 import { parseDecimal } from './parseDecimal';
 
+export const MAX_AMOUNT = 999_999_999_999.99;
+export const MAX_UNIT_PRICE = 1_000_000;
+export const MAX_ODOMETER_KM = 9_999_999;
 const MAX_NAME_LENGTH = 120;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+/** Counts code points after trimming, as the server does. */
+export function countCharacters(text) {
+  return Array.from(text.trim()).length;
+}
+
+export function validateMaxLength(text, maxLength) {
+  return (
+    countCharacters(text) <= maxLength || `Use at most ${maxLength} characters`
+  );
+}
+
+/** An optional text of at most `maxLength` characters, after trimming. */
+export function createOptionalTextRules(maxLength) {
+  return { validate: text => validateMaxLength(text, maxLength) };
+}
 
 /** A required text of at most `maxLength` characters, after trimming. */
 export function createTextRules(requiredMessage, maxLength = MAX_NAME_LENGTH) {
   return {
     validate: {
       required: text => text.trim() !== '' || requiredMessage,
-      maxLength: text =>
-        Array.from(text.trim()).length <= maxLength ||
-        `Use at most ${maxLength} characters`,
+      maxLength: text => validateMaxLength(text, maxLength),
     },
   };
 }

@@ -64,3 +64,8 @@ export function formatMoney(amount, currency, options) {
 export function formatQuantity(qty, currency) {
   return groupDigits(Big(qty).toFixed(), currency);
 }
+
+/** Formats `count` with a `noun` whose plural ends in "s": "1 row", "2,000 rows". */
+export function formatCount(count, noun, currency) {
+  return `${formatQuantity(count, currency)} ${noun}${count === 1 ? '' : 's'}`;
+}

@@ -32,7 +32,7 @@ test('shows the empty state without items', async () => {
 
 test('offers a retry after a failed load', async () => {
   const onRetry = jest.fn();
-  await renderList({ errorMessage: 'The server is busy.', onRetry });
+  await renderList({ error: { code: 'unavailable' }, onRetry });
 
   await press('Try again');
 
@@ -40,10 +40,10 @@ test('offers a retry after a failed load', async () => {
 });
 
 test('keeps its items beside the error of a failed refresh', async () => {
-  await renderList({ items: ITEMS, errorMessage: 'The server is busy.' });
+  await renderList({ items: ITEMS, error: { code: 'unavailable' } });
 
   expect(await screen.findByText('Urea')).toBeOnTheScreen();
-  expect(screen.getByText('The server is busy.')).toBeOnTheScreen();
+  expect(screen.getByText(/^The server is busy/)).toBeOnTheScreen();
 });
 
 test('shows a spinner while the next page loads', async () => {

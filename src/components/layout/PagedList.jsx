@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useContext, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../api/errorMessages';
 import { spacing, useTheme } from '../../theme';
 import { Banner } from '../Banner';
 import { Entrance } from '../Entrance';
-import { ErrorState } from '../states/EmptyState';
+import { ErrorState } from '../states/ErrorState';
 import { SkeletonList } from '../states/Skeleton';
 import { BottomLayoutContext } from './BottomLayoutContext';
 import { ListCell } from './ListCell';
@@ -22,38 +23,20 @@ function getItemId(item) {
  * A list of cards with its loading, error, empty, refreshing and loading-more states.
  * It returns to the top when `queryKey`, a string of the search and filters, changes.
  */
-export function PagedList({
-  items,
-  isLoading,
-  errorMessage,
-  isOffline,
-  empty,
-  ...listProps
-}) {
+export function PagedList({ items, isLoading, error, empty, ...listProps }) {
   const { header, isRefreshing, onRefresh, onRetry = onRefresh } = listProps;
 
   if (items.length > 0) {
     return (
-      <ItemList
-        {...listProps}
-        items={items}
-        errorMessage={errorMessage}
-        onRetry={onRetry}
-      />
+      <ItemList {...listProps} items={items} error={error} onRetry={onRetry} />
     );
   }
 
   let content = empty;
   if (isLoading) {
     content = <SkeletonList />;
-  } else if (errorMessage) {
-    content = (
-      <ErrorState
-        message={errorMessage}
-        isOffline={isOffline}
-        onRetry={onRetry}
-      />
-    );
+  } else if (error) {
+    content = <ErrorState error={error} onRetry={onRetry} />;
   }
   return (
     <ScreenScroll
@@ -73,7 +56,7 @@ function ItemList({
   keyExtractor = getItemId,
   queryKey,
   header,
-  errorMessage,
+  error,
   isRefreshing,
   isLoadingMore,
   onRefresh,
@@ -98,11 +81,11 @@ function ItemList({
     ),
     [renderItem],
   );
-  const errorBanner = errorMessage ? (
+  const errorBanner = error ? (
     <View style={styles.row}>
       <Banner
         tone="error"
-        message={errorMessage}
+        message={getErrorMessage(error)}
         actionLabel="Try again"
         onAction={onRetry}
       />

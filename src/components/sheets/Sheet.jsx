@@ -1,30 +1,21 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetFooter,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../../theme';
-import { AppText } from '../AppText';
-import { IconButton } from '../IconButton';
+import { spacing } from '../../theme';
 import { useAndroidBack } from '../useAndroidBack';
 import { WindowOverlay } from '../WindowOverlay';
 import { useOverlayRegistration } from './OverlayProvider';
+import {
+  SheetBackdrop,
+  SheetBackground,
+  SheetContext,
+  SheetFooter,
+  SheetHeader,
+} from './SheetParts';
 
 const CLOSE_DURATION_MS = 200;
-
-// BottomSheet takes its handle and footer as components, so their content comes through a context.
-const SheetContext = createContext(null);
 
 /**
  * A bottom sheet as tall as its content. It renders in the root portal, where the calling screen's
@@ -60,7 +51,6 @@ export function Sheet({ isOpen, ...panelProps }) {
 }
 
 function SheetPanel({ isOpen, onClose, title, footer, children }) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -104,103 +94,11 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   );
 }
 
-function SheetBackdrop({ style, ...backdropProps }) {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, styles.backdrop]}
-    />
-  );
-}
-
-function SheetBackground({ style }) {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
-
-function SheetHeader() {
-  const styles = useStyles();
-  const { title, onClose } = useContext(SheetContext);
-  return (
-    <View>
-      <View style={styles.grabber} />
-      <View style={styles.header}>
-        <AppText
-          variant="title"
-          accessibilityRole="header"
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <IconButton
-          icon="close"
-          variant="plain"
-          color="textSecondary"
-          accessibilityLabel="Close"
-          onPress={onClose}
-        />
-      </View>
-    </View>
-  );
-}
-
-function SheetFooter({ animatedFooterPosition }) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { footer, setFooterHeight } = useContext(SheetContext);
-  return (
-    <BottomSheetFooter animatedFooterPosition={animatedFooterPosition}>
-      <View
-        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: spacing.md + insets.bottom }]}
-      >
-        {footer}
-      </View>
-    </BottomSheetFooter>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.scrim },
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  grabber: {
-    width: 36,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: spacing.sm,
-    borderRadius: radii.full,
-    backgroundColor: colors.skeleton,
-  },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.xs,
-    paddingVertical: spacing.xs,
-  },
-  title: { flex: 1 },
   content: {
     gap: spacing.md,
     paddingBottom: spacing.lg,
     paddingHorizontal: spacing.gutter,
   },
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-}));
+});

@@ -39,25 +39,6 @@ export function EmptyState({
   );
 }
 
-export function ErrorState({
-  isOffline = false,
-  title = isOffline ? "You're offline" : "Couldn't load this",
-  message,
-  onRetry,
-}) {
-  return (
-    <EmptyState
-      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      tone={isOffline ? 'warning' : 'error'}
-      title={title}
-      message={isOffline ? 'Connect to the internet to see this.' : message}
-      actionLabel="Try again"
-      actionIcon="refresh"
-      onAction={onRetry}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { isConnectionError } from '../../../api/errors';
 import { useConfirm, useDisclosure } from '../../../components';
 import { useBalances } from '../../../hooks/useBalances';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordTransition } from '../../../hooks/useRecordTransition';
 import { useServices } from '../../../services/ServicesContext';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
@@ -11,6 +12,7 @@ import { getBatchWarning } from '../utils/batchWarning';
 /** Approves several inbox items in turn, and keeps a result `{item, error}` for each. */
 export function useBulkApproval() {
   const confirm = useConfirm();
+  const { formatCount } = useFormatters();
   const { balancesByDealerId } = useBalances();
   const { haptics } = useServices();
   const { transitionRecord } = useRecordTransition();
@@ -46,7 +48,7 @@ export function useBulkApproval() {
 
   /** Resolves to the results, or to null if the user cancels. */
   async function approveItems(items) {
-    const itemsText = items.length === 1 ? '1 item' : `${items.length} items`;
+    const itemsText = formatCount(items.length, 'item');
     const isConfirmed = await confirm({
       title: `Approve ${itemsText}?`,
       message: getBatchWarning(items, balancesByDealerId),

@@ -24,10 +24,10 @@ function createDuplicateHint(duplicate, text, explanation) {
   };
 }
 
-function getOrderHints({ approvalHints }, { formatMoney }) {
+function getOrderHints({ approvalHints }, { formatTrimmedMoney }) {
   const excess = approvalHints?.overCreditLimitAmount;
   if (excess > 0) {
-    const amount = formatMoney(excess, { shouldOmitZeroFraction: true });
+    const amount = formatTrimmedMoney(excess);
     return [
       {
         icon: 'alert-circle-outline',

@@ -25,12 +25,12 @@ const DESCRIBERS = {
 };
 
 /** Returns the `CardRow` props that identify an inbox item. */
-export function describeItem({ entityType, record }, { formatMoney }) {
+export function describeItem({ entityType, record }, { formatTrimmedMoney }) {
   const { icon, title, detail, amount } = DESCRIBERS[entityType](record);
   return {
     icon: icon ?? RECORD_TYPES[entityType].icon,
     title,
     subtitle: `${getRecordName(entityType, record)} · ${detail}`,
-    value: formatMoney(amount, { shouldOmitZeroFraction: true }),
+    value: formatTrimmedMoney(amount),
   };
 }

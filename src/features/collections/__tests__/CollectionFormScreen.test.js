@@ -67,9 +67,9 @@ test('an empty form names what is missing, and sends nothing', async () => {
 
   await press('Submit collection');
 
-  expect(await screen.findByText('Choose a dealer.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter the amount.')).toBeOnTheScreen();
-  expect(screen.getByText('Choose how it was paid.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a dealer')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the amount')).toBeOnTheScreen();
+  expect(screen.getByText('Choose how it was paid')).toBeOnTheScreen();
   expect(api.getRequests('POST /collections')).toEqual([]);
 });
 
@@ -108,8 +108,8 @@ test('the amount 12,50 gets an error that names the comma', async () => {
 });
 
 test.each([
-  ['Cheque', 'Enter the cheque number.'],
-  ['Bank transfer', 'Enter the transfer reference.'],
+  ['Cheque', 'Enter the cheque number'],
+  ['Bank transfer', 'Enter the transfer reference'],
 ])('the mode %s needs a reference', async (mode, expected) => {
   await openFilledForm();
 

@@ -5,7 +5,7 @@ import { getRecordName } from '../../records/utils/recordTypes';
 
 /** The order that a collection pays for. `orderNumber` shows until the order has loaded. */
 export function LinkedOrderRow({ orderId, orderNumber, ...rowProps }) {
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatDay, formatTrimmedMoney } = useFormatters();
   const { record: order } = useRecord('order', orderId);
 
   if (!order) {
@@ -17,9 +17,7 @@ export function LinkedOrderRow({ orderId, orderNumber, ...rowProps }) {
       />
     );
   }
-  const amountText = formatMoney(order.subtotal, {
-    shouldOmitZeroFraction: true,
-  });
+  const amountText = formatTrimmedMoney(order.subtotal);
   return (
     <CardRow
       icon="receipt-outline"

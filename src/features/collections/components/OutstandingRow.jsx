@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 /** What the form's dealer owes, if the user may see it. */
 export function OutstandingRow() {
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const balance = useBalance(useWatch({ name: 'dealerId' }));
   if (!balance) {
     return null;
@@ -18,9 +18,7 @@ export function OutstandingRow() {
       text={outstandingAmount < 0 ? 'Paid in advance' : 'Outstanding'}
       right={
         <AppText variant="label">
-          {formatMoney(Math.abs(outstandingAmount), {
-            shouldOmitZeroFraction: true,
-          })}
+          {formatTrimmedMoney(Math.abs(outstandingAmount))}
         </AppText>
       }
     />

@@ -24,7 +24,7 @@ export function PaymentFields() {
         name="mode"
         label="Paid by"
         options={MODE_OPTIONS}
-        rules={{ required: 'Choose how it was paid.', deps: ['reference'] }}
+        rules={{ required: 'Choose how it was paid', deps: ['reference'] }}
       />
       <FormTextField
         name="reference"

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { EmptyState } from '../../../components';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { OrderCard } from '../../orders/components/OrderCard';
+import { PLACED_STATUSES } from '../../orders/utils/orderStatuses';
 import { PickerScreen } from '../../records/components/PickerScreen';
 import { useCloseModal } from '../../records/hooks/useModalResult';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
 
 /** Returns the ID of one of the dealer's submitted orders, queued ones included. */
 export function OrderPickerScreen({ route }) {
@@ -13,7 +13,7 @@ export function OrderPickerScreen({ route }) {
   const [searchText, setSearchText] = useState('');
   const orders = useRecordList('order', {
     dealerId: route.params.dealerId,
-    status: RECORD_TYPES.order.statusSequence,
+    status: PLACED_STATUSES,
     q: searchText,
   });
 

@@ -1,3 +1,4 @@
+import { validateMaxLength } from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
 import { PAYMENT_MODES } from './paymentModes';
 
@@ -30,10 +31,7 @@ export function buildCollectionInput(values) {
 export function validateReference(text, { mode }) {
   const reference = text.trim();
   if (reference === '' && PAYMENT_MODES[mode]?.isReferenceRequired) {
-    return `Enter the ${PAYMENT_MODES[mode].referenceLabel.toLowerCase()}.`;
+    return `Enter the ${PAYMENT_MODES[mode].referenceLabel.toLowerCase()}`;
   }
-  return (
-    Array.from(reference).length <= MAX_REFERENCE_LENGTH ||
-    `Use at most ${MAX_REFERENCE_LENGTH} characters.`
-  );
+  return validateMaxLength(reference, MAX_REFERENCE_LENGTH);
 }

@@ -64,10 +64,10 @@ test('an empty form names the missing kind, amount and reason', async () => {
   await press('Add adjustment');
 
   expect(
-    await screen.findByText('Choose the kind of adjustment.'),
+    await screen.findByText('Choose the kind of adjustment'),
   ).toBeOnTheScreen();
-  expect(screen.getByText('Enter the amount.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter the reason.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the amount')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the reason')).toBeOnTheScreen();
 });
 
 test.each([

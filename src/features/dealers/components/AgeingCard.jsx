@@ -16,12 +16,12 @@ function describeDays({ fromDays, toDays }) {
 /** @param {{buckets: import('../../../api/schema').components['schemas']['AgeingBucket'][]}} props */
 export function AgeingCard({ buckets }) {
   const { colors } = useTheme();
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const segments = buckets.map((bucket, index) => ({
     days: describeDays(bucket),
     amount: bucket.amount,
-    amountText: formatMoney(bucket.amount, { shouldOmitZeroFraction: true }),
+    amountText: formatTrimmedMoney(bucket.amount),
     color: colors.tones[BUCKET_TONES[index]].text,
   }));
   const largestAmount = Math.max(...buckets.map(bucket => bucket.amount));

@@ -5,12 +5,12 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 export function BalanceSummary({ dealer, balance }) {
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const { outstandingAmount, availableCredit, pendingAmount } = balance;
 
   // The labels say which way an amount goes.
   function formatMagnitude(amount) {
-    return formatMoney(Math.abs(amount), { shouldOmitZeroFraction: true });
+    return formatTrimmedMoney(Math.abs(amount));
   }
 
   function openPendingCollections() {

@@ -6,7 +6,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 
 /** Returns the one fact about `balance` that most needs attention, if any. */
-function getCreditNotice(balance, formatAmount) {
+function getCreditNotice(balance, formatTrimmedMoney) {
   const { outstandingAmount, availableCredit, ageingBuckets } = balance;
   const oldestBucket = ageingBuckets.at(-1);
   if (outstandingAmount < 0) {
@@ -14,15 +14,15 @@ function getCreditNotice(balance, formatAmount) {
     return { icon: 'checkmark-circle-outline', color: 'success', text };
   }
   if (availableCredit < 0) {
-    const text = `${formatAmount(-availableCredit)} over credit limit`;
+    const text = `${formatTrimmedMoney(-availableCredit)} over credit limit`;
     return { icon: 'alert-circle-outline', color: 'error', text };
   }
   if (oldestBucket.amount > 0) {
-    const text = `${formatAmount(oldestBucket.amount)} due over 90 days`;
+    const text = `${formatTrimmedMoney(oldestBucket.amount)} due over 90 days`;
     return { icon: 'time-outline', color: 'warning', text };
   }
   if (availableCredit !== null) {
-    const text = `${formatAmount(availableCredit)} credit available`;
+    const text = `${formatTrimmedMoney(availableCredit)} credit available`;
     return { icon: 'shield-checkmark-outline', color: 'textSecondary', text };
   }
   return null;
@@ -32,15 +32,13 @@ function getCreditNotice(balance, formatAmount) {
 export const DealerCard = memo(function DealerCard({ dealer, balance }) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const { formatMoney } = useFormatters();
-  const formatAmount = amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true });
+  const { formatTrimmedMoney } = useFormatters();
 
   const subtitle = [dealer.region, dealer.repId !== user.id && dealer.repName]
     .filter(Boolean)
     .join(' · ');
-  const value = balance && formatAmount(balance.outstandingAmount);
-  const notice = balance && getCreditNotice(balance, formatAmount);
+  const value = balance && formatTrimmedMoney(balance.outstandingAmount);
+  const notice = balance && getCreditNotice(balance, formatTrimmedMoney);
   const labelParts = [
     dealer.name,
     subtitle,

@@ -6,18 +6,16 @@ import { spacing } from '../../../theme';
 
 /** The count and the outstanding total of `list`, a result of `useDealerRows`. */
 export function DealerTotals({ list: { items, outstandingAmount } }) {
-  const { formatMoney, formatQuantity } = useFormatters();
+  const { formatTrimmedMoney, formatCount } = useFormatters();
 
   return (
     <View accessible style={styles.row}>
       <AppText variant="label" color="textSecondary">
-        {formatQuantity(items.length)}{' '}
-        {items.length === 1 ? 'dealer' : 'dealers'}
+        {formatCount(items.length, 'dealer')}
       </AppText>
       {outstandingAmount !== null && (
         <AppText variant="label">
-          {formatMoney(outstandingAmount, { shouldOmitZeroFraction: true })}{' '}
-          outstanding
+          {formatTrimmedMoney(outstandingAmount)} outstanding
         </AppText>
       )}
     </View>

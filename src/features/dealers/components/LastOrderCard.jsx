@@ -6,8 +6,8 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { spacing } from '../../../theme';
+import { PLACED_STATUSES } from '../../orders/utils/orderStatuses';
 import { summarizeProducts } from '../../orders/utils/orderText';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
 
 /** The dealer's latest order, with a button that repeats it. */
 export function LastOrderCard({ dealer }) {
@@ -16,7 +16,7 @@ export function LastOrderCard({ dealer }) {
   const { canCreateOrder } = usePermissions();
   const [order] = useRecordList('order', {
     dealerId: dealer.id,
-    status: RECORD_TYPES.order.statusSequence,
+    status: PLACED_STATUSES,
   }).records;
   if (!order) {
     return null;

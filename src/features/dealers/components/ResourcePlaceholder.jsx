@@ -1,4 +1,3 @@
-import { getErrorMessage } from '../../../api/errorMessages';
 import { ErrorState, SkeletonList } from '../../../components';
 
 /** The loading or error state of a cached `resource`, or else `children`. */
@@ -7,13 +6,7 @@ export function ResourcePlaceholder({ resource, children }) {
     return <SkeletonList count={3} />;
   }
   if (resource.error) {
-    return (
-      <ErrorState
-        message={getErrorMessage(resource.error)}
-        isOffline={resource.error.code === 'offline'}
-        onRetry={resource.refresh}
-      />
-    );
+    return <ErrorState error={resource.error} onRetry={resource.refresh} />;
   }
   return children;
 }

@@ -14,7 +14,7 @@ const ENTRY_ICONS = {
 /** @param {{entry: import('../../../api/schema').components['schemas']['StatementEntry']}} props */
 export function StatementRow({ entry }) {
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatDay, formatTrimmedMoney } = useFormatters();
   const isCompact = useIsCompact();
   const detailRoute = RECORD_TYPES[entry.type]?.detailRoute;
 
@@ -22,7 +22,7 @@ export function StatementRow({ entry }) {
   const unbreakableDay = formatDay(entry.date).replaceAll(' ', '\u00a0');
   const subtitle = `${entry.number ?? entry.reason} · ${unbreakableDay}`;
   const [amountText, balanceText] = [entry.amount, entry.balance].map(amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true }).replace('-', '−'),
+    formatTrimmedMoney(amount).replace('-', '−'),
   );
 
   return (

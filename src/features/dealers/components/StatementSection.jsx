@@ -36,12 +36,12 @@ export function StatementSection({ dealer, statement }) {
 }
 
 function StatementEntries({ statement }) {
-  const { formatMoney, formatDate } = useFormatters();
+  const { formatDate, formatTrimmedMoney } = useFormatters();
   const { items, data, hasMore, range } = statement;
   const { from, to } = range;
 
   function renderBalance(label, amount) {
-    const value = formatMoney(amount, { shouldOmitZeroFraction: true });
+    const value = formatTrimmedMoney(amount);
     return <DetailRow label={label} value={value} />;
   }
 

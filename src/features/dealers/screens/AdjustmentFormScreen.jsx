@@ -58,7 +58,7 @@ function AdjustmentForm({ dealer, draft }) {
           name="kind"
           label="Kind"
           options={KIND_OPTIONS}
-          rules={{ required: 'Choose the kind of adjustment.' }}
+          rules={{ required: 'Choose the kind of adjustment' }}
         />
         <SignField />
         <AmountAndDateFields dateName="effectiveOn" />
@@ -67,7 +67,7 @@ function AdjustmentForm({ dealer, draft }) {
           label="Reason"
           hint="The dealer sees this on the statement."
           multiline
-          rules={createTextRules('Enter the reason.', MAX_REASON_LENGTH)}
+          rules={createTextRules('Enter the reason', MAX_REASON_LENGTH)}
         />
         <AdjustmentPreview dealerId={dealer.id} />
       </Form>

@@ -1,6 +1,11 @@
 import { FormTextField, getDecimalKeyboardType } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createDecimalRules, createTextRules } from '../../../utils/fieldRules';
+import {
+  createDecimalRules,
+  createOptionalTextRules,
+  createTextRules,
+  MAX_AMOUNT,
+} from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
 import { ActivationButton } from '../../masterData/components/ActivationButton';
 import { MasterDataForm } from '../../masterData/components/MasterDataForm';
@@ -8,10 +13,8 @@ import { MasterDataFormLoader } from '../../masterData/components/MasterDataLoad
 import { useMasterDataForm } from '../../masterData/hooks/useMasterDataForm';
 import { RepField } from '../../users/components/RepField';
 
-const PHONE_RULES = {
-  maxLength: { value: 30, message: 'Use at most 30 characters' },
-};
-const CREDIT_LIMIT_RULES = createDecimalRules({ max: 999_999_999_999.99 });
+const PHONE_RULES = createOptionalTextRules(30);
+const CREDIT_LIMIT_RULES = createDecimalRules({ max: MAX_AMOUNT });
 
 function getDefaultValues(dealer) {
   return {

@@ -59,8 +59,8 @@ test('an empty form names the missing category and amount', async () => {
 
   await press('Submit expense');
 
-  expect(await screen.findByText('Choose a category.')).toBeOnTheScreen();
-  expect(screen.getByText('Enter the amount.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a category')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the amount')).toBeOnTheScreen();
 });
 
 test('a draft needs only a category', async () => {
@@ -83,9 +83,7 @@ test('an amount over 10,00,000 is refused', async () => {
   await fillField('Amount', '1000000.01');
   await press('Submit expense');
 
-  expect(
-    await screen.findByText('Enter ₹10,00,000 or less.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Enter ₹10,00,000 or less')).toBeOnTheScreen();
 });
 
 test('the calendar disables the days more than 90 days ago', async () => {
@@ -140,7 +138,7 @@ describe('vehicle maintenance', () => {
   test('its errors do not block another category', async () => {
     const { api } = await openFilledForm('Vehicle maintenance');
     await press('Submit expense');
-    await screen.findByText('Enter the odometer reading.');
+    await screen.findByText('Enter the odometer reading');
 
     await press('Food', 'radio');
     await press('Submit expense');

@@ -30,7 +30,7 @@ test.each(odometerVectors)(
 );
 
 test.each([
-  ['', 'Enter the odometer reading.'],
+  ['', 'Enter the odometer reading'],
   ['42300.5', 'Enter a whole number'],
 ])('the reading "%s" is refused on submit', (text, expected) => {
   expect(validateReading(text)).toBe(expected);

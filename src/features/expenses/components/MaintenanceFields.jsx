@@ -25,7 +25,7 @@ const SUBCATEGORY_RULES = {
   validate: (subcategories, { shouldSubmit }) =>
     !shouldSubmit ||
     subcategories.length > 0 ||
-    'Choose at least one kind of work.',
+    'Choose at least one kind of work',
 };
 
 /** The vehicle, the work done and the odometer, shown only for vehicle maintenance. */

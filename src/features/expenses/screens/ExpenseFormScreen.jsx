@@ -1,4 +1,5 @@
 import { Banner, FormChipGroup, FormTextField } from '../../../components';
+import { createOptionalTextRules } from '../../../utils/fieldRules';
 import { AmountAndDateFields } from '../../records/components/AmountAndDateFields';
 import { RecordForm } from '../../records/components/RecordForm';
 import { RecordFormLoader } from '../../records/components/RecordFormLoader';
@@ -16,12 +17,7 @@ const CATEGORY_OPTIONS = Object.entries(EXPENSE_CATEGORIES).map(
   ([value, { label }]) => ({ value, label }),
 );
 
-const DESCRIPTION_RULES = {
-  maxLength: {
-    value: MAX_DESCRIPTION_LENGTH,
-    message: `Use at most ${MAX_DESCRIPTION_LENGTH} characters.`,
-  },
-};
+const DESCRIPTION_RULES = createOptionalTextRules(MAX_DESCRIPTION_LENGTH);
 
 export function ExpenseFormScreen({ route }) {
   return (
@@ -44,7 +40,7 @@ function ExpenseForm({ record, source, draft }) {
         name="category"
         label="Category"
         options={CATEGORY_OPTIONS}
-        rules={{ required: 'Choose a category.' }}
+        rules={{ required: 'Choose a category' }}
       />
       <MaintenanceFields />
       <AmountAndDateFields

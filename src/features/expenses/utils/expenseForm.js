@@ -1,3 +1,4 @@
+import { MAX_ODOMETER_KM } from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
 import { validateDate } from '../../records/utils/amountAndDateRules';
 
@@ -5,7 +6,6 @@ export const MAX_EXPENSE_AMOUNT = 1_000_000;
 export const MAX_EXPENSE_AGE_DAYS = 90;
 export const MAX_DESCRIPTION_LENGTH = 1000;
 const MAX_DISTANCE_KM = 20_000;
-const MAX_ODOMETER_KM = 9_999_999;
 
 /**
  * Returns the values that a form starts with. `receipt` is a newly chosen photo,
@@ -61,13 +61,13 @@ export function validateOdometer(
     return error;
   }
   if (!shouldSubmit) {
-    return value <= MAX_ODOMETER_KM || 'This reading is too high.';
+    return value <= MAX_ODOMETER_KM || 'This reading is too high';
   }
   if (value === null) {
-    return 'Enter the odometer reading.';
+    return 'Enter the odometer reading';
   }
   if (value < lastOdometerKm) {
-    return `Enter ${formatQuantity(lastOdometerKm)} km or more, the last reading.`;
+    return `Enter ${formatQuantity(lastOdometerKm)} km or more, the last reading`;
   }
   const maxKm = Math.min(lastOdometerKm + MAX_DISTANCE_KM, MAX_ODOMETER_KM);
   return (

@@ -10,12 +10,12 @@ const MIN_BAR_HEIGHT = 4;
 /** Approved orders by month, oldest first, with the current month highlighted. */
 export function MonthBars({ months, onPress }) {
   const styles = useStyles();
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const maxAmount = Math.max(...months.map(({ amount }) => amount), 1);
   const description = months
     .map(
       ({ month, amount }) =>
-        `${formatMonth(month)}: ${formatMoney(amount, { shouldOmitZeroFraction: true })}`,
+        `${formatMonth(month)}: ${formatTrimmedMoney(amount)}`,
     )
     .join(', ');
 

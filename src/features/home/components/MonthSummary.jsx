@@ -18,7 +18,7 @@ const monthNameFormat = new Intl.DateTimeFormat('en', {
 export function MonthSummary() {
   const navigation = useNavigation();
   const { user } = useSession();
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const { summary, isLoading } = useMonthSummary();
 
   if (!summary) {
@@ -31,15 +31,13 @@ export function MonthSummary() {
 
   const { from, to } = summary;
   const monthName = monthNameFormat.format(new Date(from));
-  const formatFigure = amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true });
   const collectedLabel = user.role === 'dealer' ? 'Paid' : 'Collected';
-  const isInCredit = summary.outstandingAmount < 0;
+  const isPaidInAdvance = summary.outstandingAmount < 0;
 
   const stats = [
     {
       label: collectedLabel,
-      value: formatFigure(summary.collectedAmount),
+      value: formatTrimmedMoney(summary.collectedAmount),
       onPress: () =>
         navigation.navigate('CollectionList', {
           title: `${collectedLabel} in ${monthName}`,
@@ -47,8 +45,8 @@ export function MonthSummary() {
         }),
     },
     {
-      label: isInCredit ? 'In credit' : 'Outstanding',
-      value: formatFigure(Math.abs(summary.outstandingAmount)),
+      label: isPaidInAdvance ? 'Paid in advance' : 'Outstanding',
+      value: formatTrimmedMoney(Math.abs(summary.outstandingAmount)),
       onPress: () =>
         navigation.navigate(BALANCE_ROUTES[user.role] ?? 'DealerList'),
     },
@@ -66,7 +64,7 @@ export function MonthSummary() {
   return (
     <SummaryCard
       label={`Approved in ${monthName}`}
-      amount={formatFigure(summary.approvedAmount)}
+      amount={formatTrimmedMoney(summary.approvedAmount)}
       aside={
         <MonthBars
           months={summary.months}

@@ -33,12 +33,9 @@ export function WorkTiles({ tiles }) {
 
 function WorkTile({ title, icon, count, amount, statuses, routeName }) {
   const navigation = useNavigation();
-  const { formatMoney, formatQuantity } = useFormatters();
+  const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { width } = useWindowDimensions();
-  const amountText =
-    amount > 0
-      ? formatMoney(amount, { shouldOmitZeroFraction: true })
-      : undefined;
+  const amountText = amount > 0 ? formatTrimmedMoney(amount) : undefined;
 
   return (
     <Card

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Avatar,
   ErrorState,
@@ -57,13 +56,7 @@ function HomeContent({ user, onRetry }) {
   const { isAdmin, canSeeAmounts } = usePermissions();
 
   if (error) {
-    return (
-      <ErrorState
-        message={getErrorMessage(error)}
-        isOffline={error.code === 'offline'}
-        onRetry={onRetry}
-      />
-    );
+    return <ErrorState error={error} onRetry={onRetry} />;
   }
   if (!dashboard) {
     return <HomeSkeleton />;

@@ -1,5 +1,6 @@
 import { getStatusIcon, getStatusLabel } from '../../../components';
 import { sumAmounts } from '../../../utils/money';
+import { STAGES } from '../../production/utils/stages';
 
 const ORDERS = { dashboardKey: 'orders', routeName: 'OrderList' };
 const COLLECTIONS = {
@@ -8,12 +9,7 @@ const COLLECTIONS = {
 };
 const EXPENSES = { dashboardKey: 'expenses', routeName: 'ExpenseList' };
 
-const PRODUCTION_STATUSES = [
-  'approved',
-  'in_production',
-  'ready',
-  'dispatched',
-];
+const PRODUCTION_STATUSES = Object.keys(STAGES);
 
 function createTile(source, title, icon, statuses) {
   return { ...source, title, icon, statuses };

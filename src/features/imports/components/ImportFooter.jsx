@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner, Button } from '../../../components';
-import { useCountText } from '../../reports/hooks/useCountText';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { IMPORT_TYPES } from '../utils/importTypes';
 
 /** The next action for the `useImport` result `fileImport`, below the reason why the last one failed. */
 export function ImportFooter({ resource, fileImport }) {
   const navigation = useNavigation();
-  const formatCount = useCountText();
+  const { formatCount } = useFormatters();
   const { step, result, failure, chooseFile } = fileImport;
 
   function getAction() {

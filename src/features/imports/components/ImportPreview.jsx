@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Banner, EmptyState, PagedList } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
-import { useCountText } from '../../reports/hooks/useCountText';
 import { IMPORT_TYPES } from '../utils/importTypes';
 import { FileCard } from './FileCard';
 import { PreviewCounts } from './PreviewCounts';
@@ -20,7 +20,7 @@ function listSections({ createdCount, updatedCount, errors }) {
 
 /** @param {{result: import('../../../api/schema').components['schemas']['ImportResult']}} props */
 export function ImportPreview({ resource, file, result, onChangeFile }) {
-  const formatCount = useCountText();
+  const { formatCount } = useFormatters();
   const [chosenValue, setChosenValue] = useState(null);
   const sections = listSections(result);
   const filledSections = sections.filter(({ count }) => count > 0);

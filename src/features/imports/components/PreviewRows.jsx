@@ -47,10 +47,9 @@ export function ChangeRow({ icon, change }) {
 }
 
 function FieldChange({ field, before, after }) {
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const { label, isAmount } = CHANGE_FIELDS[field];
-  const format = value =>
-    isAmount ? formatMoney(value, { shouldOmitZeroFraction: true }) : value;
+  const format = value => (isAmount ? formatTrimmedMoney(value) : value);
 
   return (
     <View style={styles.field}>

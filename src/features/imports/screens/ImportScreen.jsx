@@ -5,7 +5,7 @@ import {
   ScreenScroll,
   SkeletonList,
 } from '../../../components';
-import { useCountText } from '../../reports/hooks/useCountText';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { FileCard } from '../components/FileCard';
 import { ImportFooter } from '../components/ImportFooter';
@@ -63,7 +63,7 @@ export function ImportScreen({ route }) {
 }
 
 function ImportSuccess({ resource, result }) {
-  const formatCount = useCountText();
+  const { formatCount } = useFormatters();
   const { noun } = IMPORT_TYPES[resource];
   const outcomes = [
     [result.createdCount, 'added'],

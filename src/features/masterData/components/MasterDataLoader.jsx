@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   EmptyState,
   ErrorState,
@@ -54,13 +53,7 @@ function Placeholder({ type, query: { error, refresh } }) {
     );
   }
   if (error) {
-    return (
-      <ErrorState
-        message={getErrorMessage(error)}
-        isOffline={error.code === 'offline'}
-        onRetry={refresh}
-      />
-    );
+    return <ErrorState error={error} onRetry={refresh} />;
   }
   return <SkeletonList count={3} />;
 }

@@ -60,8 +60,8 @@ test('an empty order names the missing dealer and products, and sends nothing', 
 
   await press('Submit order');
 
-  expect(await screen.findByText('Choose a dealer.')).toBeOnTheScreen();
-  expect(screen.getByText('Add at least one product.')).toBeOnTheScreen();
+  expect(await screen.findByText('Choose a dealer')).toBeOnTheScreen();
+  expect(screen.getByText('Add at least one product')).toBeOnTheScreen();
   expect(api.getRequests('POST /orders')).toEqual([]);
 });
 
@@ -113,9 +113,7 @@ test('a quantity of zero blocks the submit', async () => {
 
   await press('Submit order');
 
-  expect(
-    await screen.findByText('Enter a quantity above 0.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Enter a quantity above 0')).toBeOnTheScreen();
 });
 
 test('a rep cannot edit a price', async () => {

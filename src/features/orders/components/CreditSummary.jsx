@@ -9,7 +9,7 @@ import { spacing } from '../../../theme';
 
 /** The chosen dealer's available credit, if they have a limit that the user may see. */
 export function CreditSummary() {
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const dealerId = useWatch({ name: 'dealerId' });
   const creditLimit = useDealer(dealerId)?.creditLimit;
   const availableCredit = useBalance(dealerId)?.availableCredit;
@@ -18,13 +18,11 @@ export function CreditSummary() {
     return null;
   }
 
-  const formatAmount = amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true });
   const isOverLimit = availableCredit < 0;
   const label = isOverLimit ? 'Over the credit limit' : 'Credit available';
   const value = isOverLimit
-    ? `by ${formatAmount(-availableCredit)}`
-    : `${formatAmount(availableCredit)} of ${formatAmount(creditLimit)}`;
+    ? `by ${formatTrimmedMoney(-availableCredit)}`
+    : `${formatTrimmedMoney(availableCredit)} of ${formatTrimmedMoney(creditLimit)}`;
   const usedShare =
     availableCredit > 0 ? Math.max(1 - availableCredit / creditLimit, 0) : 1;
 

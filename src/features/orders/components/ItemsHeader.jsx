@@ -1,7 +1,8 @@
 import { SectionHeader } from '../../../components';
 import { useProducts } from '../../../hooks/useMasterData';
 import { useRecordList } from '../../../hooks/useRecordList';
-import { PLACED_STATUSES, repeatOrder } from '../utils/repeatOrder';
+import { PLACED_STATUSES } from '../utils/orderStatuses';
+import { repeatOrder } from '../utils/repeatOrder';
 
 /** The heading of the form's lines. `onRepeat` receives a result of `repeatOrder`. */
 export function ItemsHeader({ lineCount, dealerId, onRepeat }) {

@@ -15,7 +15,7 @@ import { summarizeProducts } from '../utils/orderText';
  * @param {() => void} [props.onPress]
  */
 export function OrderCard({ order, productId, onPress }) {
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatDay, formatTrimmedMoney } = useFormatters();
   const formatLineQuantity = useQuantityFormatter();
 
   function describeContents() {
@@ -30,9 +30,7 @@ export function OrderCard({ order, productId, onPress }) {
     if (order.subtotal === undefined) {
       return { summary: quantityText };
     }
-    const totalText = formatMoney(order.subtotal, {
-      shouldOmitZeroFraction: true,
-    });
+    const totalText = formatTrimmedMoney(order.subtotal);
     return {
       amount: sumAmounts(lines.map(line => line.lineTotal)),
       summary: `${quantityText} · order total ${totalText}`,

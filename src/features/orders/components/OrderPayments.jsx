@@ -76,9 +76,7 @@ export function OrderPayments({ order }) {
 }
 
 function CollectedAmount({ order, collections }) {
-  const { formatMoney } = useFormatters();
-  const formatAmount = amount =>
-    formatMoney(amount, { shouldOmitZeroFraction: true });
+  const { formatTrimmedMoney } = useFormatters();
   const sumByStatus = status =>
     sumAmounts(
       collections
@@ -87,7 +85,7 @@ function CollectedAmount({ order, collections }) {
     );
   const collectedAmount = sumByStatus('confirmed');
   const pendingAmount = sumByStatus('pending');
-  const text = `${formatAmount(collectedAmount)} of ${formatAmount(order.subtotal)} collected`;
+  const text = `${formatTrimmedMoney(collectedAmount)} of ${formatTrimmedMoney(order.subtotal)} collected`;
 
   return (
     <View style={styles.summary}>
@@ -102,7 +100,7 @@ function CollectedAmount({ order, collections }) {
       />
       {pendingAmount > 0 && (
         <AppText variant="caption" color="textSecondary">
-          {formatAmount(pendingAmount)} more is not confirmed yet
+          {formatTrimmedMoney(pendingAmount)} more is not confirmed yet
         </AppText>
       )}
     </View>

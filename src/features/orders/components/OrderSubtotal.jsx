@@ -10,7 +10,7 @@ import { getSubtotal } from '../utils/orderForm';
 
 /** The live subtotal, with a warning when it exceeds the dealer's available credit. */
 export function OrderSubtotal({ control }) {
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatTrimmedMoney } = useFormatters();
   const subtotal = useWatch({ control, name: 'lines', compute: getSubtotal });
   const dealerId = useWatch({ control, name: 'dealerId' });
   const availableCredit = useBalance(dealerId)?.availableCredit;
@@ -26,7 +26,7 @@ export function OrderSubtotal({ control }) {
         <IconLabel
           icon="warning-outline"
           color="warning"
-          text={`${formatMoney(excess, { shouldOmitZeroFraction: true })} over the credit limit`}
+          text={`${formatTrimmedMoney(excess)} over the credit limit`}
         />
       )}
       <View

@@ -17,7 +17,7 @@ import { OrderLines } from '../components/OrderLines';
 import { OrderPayments } from '../components/OrderPayments';
 import { buildOrderDocument } from '../utils/orderDocument';
 import { buildSubmitInput } from '../utils/orderForm';
-import { PLACED_STATUSES } from '../utils/repeatOrder';
+import { PLACED_STATUSES } from '../utils/orderStatuses';
 
 export function OrderDetailScreen({ navigation }) {
   const formatters = useFormatters();

@@ -1,5 +1,6 @@
 import { FormTextField } from '../../../components';
 import { useProducts } from '../../../hooks/useMasterData';
+import { createOptionalTextRules } from '../../../utils/fieldRules';
 import { DealerField } from '../../records/components/DealerField';
 import { RecordForm } from '../../records/components/RecordForm';
 import { RecordFormLoader } from '../../records/components/RecordFormLoader';
@@ -71,12 +72,7 @@ function OrderForm({ title, notice, ...formOptions }) {
           label="Note (optional)"
           placeholder="Delivery instructions, packing…"
           multiline
-          rules={{
-            maxLength: {
-              value: MAX_NOTE_LENGTH,
-              message: `Use at most ${MAX_NOTE_LENGTH} characters.`,
-            },
-          }}
+          rules={createOptionalTextRules(MAX_NOTE_LENGTH)}
         />
       </RecordForm>
       <PriceChangeSheet {...priceChangeSheet} />

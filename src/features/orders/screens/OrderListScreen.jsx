@@ -2,14 +2,7 @@ import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { RecordList } from '../../records/components/RecordList';
 import { OrderCard } from '../components/OrderCard';
-
-const FACTORY_STATUSES = [
-  'approved',
-  'in_production',
-  'ready',
-  'dispatched',
-  'delivered',
-];
+import { APPROVED_STATUSES } from '../utils/orderStatuses';
 
 const EMPTY_MESSAGES = {
   rep: 'Orders you place for your dealers will appear here.',
@@ -24,7 +17,7 @@ export function OrderListScreen({ route }) {
   return (
     <RecordList
       entityType="order"
-      statuses={user.role === 'factory' ? FACTORY_STATUSES : undefined}
+      statuses={user.role === 'factory' ? APPROVED_STATUSES : undefined}
       searchPlaceholder="Order, dealer or product"
       emptyMessage={
         EMPTY_MESSAGES[user.role] ??

@@ -19,6 +19,7 @@ import { MAX_LINE_COUNT } from '../utils/orderForm';
 export function ProductPickerScreen({ route }) {
   const { addedIds, dealerId } = route.params;
   const closeModal = useCloseModal();
+  const { formatCount } = useFormatters();
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState([]);
   const products = useProductOptions({ dealerId, searchText });
@@ -64,20 +65,17 @@ export function ProductPickerScreen({ route }) {
       }
       footer={
         <Button
-          label={getAddLabel(selection.length)}
+          label={
+            selection.length > 0
+              ? `Add ${formatCount(selection.length, 'product')}`
+              : 'Add to order'
+          }
           isDisabled={selection.length === 0}
           onPress={() => closeModal(selection)}
         />
       }
     />
   );
-}
-
-function getAddLabel(productCount) {
-  if (productCount === 0) {
-    return 'Add to order';
-  }
-  return productCount === 1 ? 'Add 1 product' : `Add ${productCount} products`;
 }
 
 function ProductOption({ product, isUsual, isAdded, isSelected, onToggle }) {

@@ -1,13 +1,12 @@
 import Big from 'big.js';
 
+import { MAX_AMOUNT, MAX_UNIT_PRICE } from '../../../utils/fieldRules';
 import { calculateLineTotal, sumAmounts } from '../../../utils/money';
 import { parseDecimal } from '../../../utils/parseDecimal';
 
 export const MAX_LINE_COUNT = 50;
 export const MAX_NOTE_LENGTH = 1000;
 const MAX_QUANTITY = 1_000_000;
-const MAX_UNIT_PRICE = 1_000_000;
-const MAX_SUBTOTAL = 999_999_999_999.99;
 
 /**
  * A line as the form holds it, with the numbers as typed.
@@ -84,10 +83,10 @@ export function validateQuantity(text, values) {
     return error;
   }
   if (value > MAX_QUANTITY) {
-    return 'Enter a quantity of 1,000,000 or less.';
+    return 'Enter a quantity of 1,000,000 or less';
   }
   if (value < 0 || (values.shouldSubmit && !value)) {
-    return 'Enter a quantity above 0.';
+    return 'Enter a quantity above 0';
   }
   return true;
 }
@@ -98,20 +97,20 @@ export function validateUnitPrice(text) {
     return error;
   }
   if (value === null || value < 0) {
-    return 'Enter a price of 0 or more.';
+    return 'Enter a price of 0 or more';
   }
-  return value <= MAX_UNIT_PRICE || 'Enter a price of 1,000,000 or less.';
+  return value <= MAX_UNIT_PRICE || 'Enter a price of 1,000,000 or less';
 }
 
 export function validateLines(lines, values) {
   if (values.shouldSubmit && lines.length === 0) {
-    return 'Add at least one product.';
+    return 'Add at least one product';
   }
   if (lines.length > MAX_LINE_COUNT) {
     return `An order holds up to ${MAX_LINE_COUNT} products. Remove ${lines.length - MAX_LINE_COUNT}.`;
   }
   return (
-    getSubtotal(lines) <= MAX_SUBTOTAL ||
+    getSubtotal(lines) <= MAX_AMOUNT ||
     'The subtotal is too large. Split this into smaller orders.'
   );
 }

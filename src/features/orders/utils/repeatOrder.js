@@ -1,16 +1,7 @@
 import { createLine } from './orderForm';
+import { PLACED_STATUSES } from './orderStatuses';
 
 const MAX_USUAL_PRODUCT_COUNT = 8;
-
-/** The statuses of an order that a dealer really placed. */
-export const PLACED_STATUSES = [
-  'submitted',
-  'approved',
-  'in_production',
-  'ready',
-  'dispatched',
-  'delivered',
-];
 
 function listNames(lines) {
   return lines.map(line => line.productName).join(', ');

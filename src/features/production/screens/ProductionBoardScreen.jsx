@@ -7,6 +7,7 @@ import {
   Screen,
 } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { PinnedBar } from '../../records/components/PinnedBar';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
@@ -22,6 +23,7 @@ export function ProductionBoardScreen({ navigation, route }) {
   const list = useRecordList('order', { status: [stage], sort: 'oldest' });
   const { dashboard, refresh: refreshCounts } = useDashboard();
   const totals = useProductionTotals();
+  const { formatCount } = useFormatters();
 
   const stageCounts = (dashboard?.orders ?? []).filter(
     ({ status }) => status in STAGES,
@@ -32,9 +34,7 @@ export function ProductionBoardScreen({ navigation, route }) {
     <Screen
       title="Production"
       banner={<SyncBanner />}
-      subtitle={
-        dashboard && `${openCount} open ${openCount === 1 ? 'order' : 'orders'}`
-      }
+      subtitle={dashboard && formatCount(openCount, 'open order')}
       actions={
         <IconButton
           icon="search-outline"

@@ -5,6 +5,7 @@ import {
   PagedList,
   Screen,
 } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
 import { useProductionTotals } from '../hooks/useProductionTotals';
@@ -12,6 +13,7 @@ import { UNPRODUCED_STAGES } from '../utils/stages';
 
 export function ProductionTotalsScreen({ navigation }) {
   const totals = useProductionTotals();
+  const { formatCount } = useFormatters();
   const formatLineQuantity = useQuantityFormatter();
 
   function openOrders({ productId, productName }) {
@@ -31,7 +33,7 @@ export function ProductionTotalsScreen({ navigation }) {
           <Card onPress={() => openOrders(item)}>
             <CardRow
               title={item.productName}
-              subtitle={`In ${item.orderCount} ${item.orderCount === 1 ? 'order' : 'orders'}`}
+              subtitle={`In ${formatCount(item.orderCount, 'order')}`}
               value={formatLineQuantity(item)}
               hasChevron
             />

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
 import { spacing } from '../../../theme';
+import { createOptionalTextRules } from '../../../utils/fieldRules';
 import { RecordPlaceholder } from '../../records/components/RecordPlaceholder';
 import { useCloseModal } from '../../records/hooks/useModalResult';
 import { useStatusChange } from '../../records/hooks/useStatusChange';
@@ -87,12 +88,7 @@ export function StageChangeScreen({ route }) {
           placeholder={notePlaceholder}
           hint="The rep and the dealer see this in the order's history. An order can't move back a step."
           returnKeyType="done"
-          rules={{
-            maxLength: {
-              value: MAX_NOTE_LENGTH,
-              message: `Use at most ${MAX_NOTE_LENGTH} characters.`,
-            },
-          }}
+          rules={createOptionalTextRules(MAX_NOTE_LENGTH)}
         />
       </Form>
     </Screen>

@@ -5,7 +5,11 @@ import {
   getDecimalKeyboardType,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createDecimalRules, createTextRules } from '../../../utils/fieldRules';
+import {
+  createDecimalRules,
+  createTextRules,
+  MAX_UNIT_PRICE,
+} from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
 import { ActivationButton } from '../../masterData/components/ActivationButton';
 import { MasterDataForm } from '../../masterData/components/MasterDataForm';
@@ -19,7 +23,7 @@ const UNIT_OPTIONS = [
 ];
 const PRICE_RULES = createDecimalRules({
   requiredMessage: 'Enter the price',
-  max: 1_000_000,
+  max: MAX_UNIT_PRICE,
 });
 
 export function ProductFormScreen() {

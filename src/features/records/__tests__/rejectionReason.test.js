@@ -8,9 +8,9 @@ test.each([
 });
 
 test.each([
-  ['only spaces', '      ', 'Choose or type a reason.'],
-  ['4 characters after trimming', '  Late  ', 'Use at least 5 characters.'],
-  ['301 characters', 'a'.repeat(301), 'Use at most 300 characters.'],
+  ['only spaces', '      ', 'Choose or type a reason'],
+  ['4 characters after trimming', '  Late  ', 'Use at least 5 characters'],
+  ['301 characters', 'a'.repeat(301), 'Use at most 300 characters'],
 ])('a reason of %s is refused', (_description, reason, expected) => {
   expect(validateRejectionReason(reason)).toBe(expected);
 });

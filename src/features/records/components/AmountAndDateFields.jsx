@@ -9,9 +9,8 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { addDays } from '../../../utils/dates';
+import { MAX_AMOUNT } from '../../../utils/fieldRules';
 import { validateAmount, validateDate } from '../utils/amountAndDateRules';
-
-const MAX_AMOUNT = 999_999_999_999.99;
 
 function isDraft(values) {
   return values.shouldSubmit === false;
@@ -23,7 +22,7 @@ export function AmountAndDateFields({
   maxAmount = MAX_AMOUNT,
   maxAgeDays,
 }) {
-  const { currencySymbol, formatMoney, getToday } = useFormatters();
+  const { currencySymbol, getToday, formatTrimmedMoney } = useFormatters();
   const isCompact = useIsCompact();
   const today = getToday();
   const fieldStyle = !isCompact && styles.field;
@@ -33,7 +32,7 @@ export function AmountAndDateFields({
       validateAmount(text, {
         isRequired: !isDraft(values),
         maxAmount,
-        maxAmountText: formatMoney(maxAmount, { shouldOmitZeroFraction: true }),
+        maxAmountText: formatTrimmedMoney(maxAmount),
       }),
   };
   const dateRules = {

@@ -59,11 +59,11 @@ export function DealerField({ onChange, children }) {
     <FormField
       name="dealerId"
       rules={{
-        required: 'Choose a dealer.',
+        required: 'Choose a dealer',
         validate: (id, values) =>
           dealer?.active !== false ||
           !values.shouldSubmit ||
-          'This dealer has been deactivated.',
+          'This dealer has been deactivated',
       }}
     >
       {() => (dealerId ? chosenDealer : prompt)}

@@ -22,12 +22,9 @@ export function RecordCard({
   onPress,
 }) {
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const status = getDisplayStatus(record);
-  const amountText =
-    amount == null
-      ? undefined
-      : formatMoney(amount, { shouldOmitZeroFraction: true });
+  const amountText = amount == null ? undefined : formatTrimmedMoney(amount);
   const footerText = status === 'rejected' ? record.rejectionReason : summary;
 
   function openDetail() {

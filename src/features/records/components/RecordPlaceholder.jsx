@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   EmptyState,
   ErrorState,
@@ -37,13 +36,7 @@ function PlaceholderBody({ entityType, query }) {
     );
   }
   if (query.error) {
-    return (
-      <ErrorState
-        message={getErrorMessage(query.error)}
-        isOffline={query.error.code === 'offline'}
-        onRetry={query.refresh}
-      />
-    );
+    return <ErrorState error={query.error} onRetry={query.refresh} />;
   }
   return (
     <ScreenScroll>

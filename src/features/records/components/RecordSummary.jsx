@@ -20,14 +20,13 @@ const MAX_INLINE_AMOUNT_LENGTH = 12;
 
 /** The first card of a detail: who, how much, and how far the record has come. */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
-  const { formatMoney } = useFormatters();
+  const { formatTrimmedMoney } = useFormatters();
   const { statusSequence, pendingStatus, pendingLabel } =
     RECORD_TYPES[entityType];
   const status = getDisplayStatus(record);
   const completedCount = statusSequence.indexOf(status) + 1;
   const nextStatus = getNextStatus(entityType, status);
-  const amountText =
-    amount == null ? '' : formatMoney(amount, { shouldOmitZeroFraction: true });
+  const amountText = amount == null ? '' : formatTrimmedMoney(amount);
   const isAmountInline = amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
   const amountLine = amountText !== '' && (
     <AppText variant="display" adjustsFontSizeToFit numberOfLines={1}>

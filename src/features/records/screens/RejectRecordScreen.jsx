@@ -11,12 +11,12 @@ import {
   useUnsavedInputGuard,
 } from '../../../components';
 import { useRecord } from '../../../hooks/useRecord';
+import { countCharacters } from '../../../utils/fieldRules';
 import { RecordPlaceholder } from '../components/RecordPlaceholder';
 import { useCloseModal } from '../hooks/useModalResult';
 import { useStatusChange } from '../hooks/useStatusChange';
 import { RECORD_TYPES } from '../utils/recordTypes';
 import {
-  countReasonCharacters,
   MAX_REASON_LENGTH,
   validateRejectionReason,
 } from '../utils/rejectionReason';
@@ -85,7 +85,7 @@ function RejectionForm({ entityType, record }) {
           name="reason"
           label="Reason"
           placeholder="What needs to change?"
-          hint={`${record.createdByName} will see this · ${countReasonCharacters(reason)}/${MAX_REASON_LENGTH}`}
+          hint={`${record.createdByName} will see this · ${countCharacters(reason)}/${MAX_REASON_LENGTH}`}
           multiline
           rules={{ validate: validateRejectionReason }}
         />

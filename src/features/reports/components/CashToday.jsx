@@ -4,8 +4,9 @@ import { Card, CardRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
-import { useDrillDown, useReport } from '../hooks/useReport';
-import { useReportText } from '../hooks/useReportText';
+import { useDrillDown } from '../hooks/useDrillDown';
+import { useReport } from '../hooks/useReport';
+import { useRecordCountFormatter } from '../hooks/useRecordCountFormatter';
 
 const TITLE = 'Cash collected today';
 
@@ -14,8 +15,8 @@ export function CashToday() {
   const navigation = useNavigation();
   const { user } = useSession();
   const { isAdmin } = usePermissions();
-  const { getToday, formatDate } = useFormatters();
-  const { formatCount, formatFigure } = useReportText('collection');
+  const { getToday, formatDate, formatTrimmedMoney } = useFormatters();
+  const formatRecordCount = useRecordCountFormatter('collection');
   const { openList } = useDrillDown('collection');
   const today = getToday();
   const filters = {
@@ -53,10 +54,10 @@ export function CashToday() {
         title="Cash today"
         subtitle={
           hasCash
-            ? `${formatCount(data.count)}, confirmed or not`
+            ? `${formatRecordCount(data.count)}, confirmed or not`
             : 'None collected so far'
         }
-        value={formatFigure(data.amount)}
+        value={formatTrimmedMoney(data.amount)}
         hasChevron={hasCash}
       />
     </Card>

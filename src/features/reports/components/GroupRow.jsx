@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles, fonts, radii, spacing } from '../../../theme';
-import { useReportText } from '../hooks/useReportText';
+import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
+import { useRecordCountFormatter } from '../hooks/useRecordCountFormatter';
 import { formatShare, getBarPercent } from '../utils/figures';
 import { getGroupLabel, GROUPINGS } from '../utils/reportTypes';
 
@@ -16,15 +18,17 @@ export function GroupRow({
   onPress,
 }) {
   const styles = useStyles();
-  const text = useReportText(entityType);
+  const { formatTrimmedMoney } = useFormatters();
+  const formatRecordCount = useRecordCountFormatter(entityType);
+  const formatLineQuantity = useQuantityFormatter();
   const label = getGroupLabel(groupBy, group);
-  const amount = text.formatFigure(group.amount);
+  const amount = formatTrimmedMoney(group.amount);
   const share = formatShare(group.amount, totalAmount);
   const caption = [
     GROUPINGS[groupBy].getDetail?.(group),
     groupBy === 'product'
-      ? text.formatProductQuantity(group)
-      : text.formatCount(group.count),
+      ? formatLineQuantity({ qty: group.qty, unit: group.detail })
+      : formatRecordCount(group.count),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { SectionHeader } from '../../../components';
-import { useDrillDown, useReport } from '../hooks/useReport';
+import { useDrillDown } from '../hooks/useDrillDown';
+import { useReport } from '../hooks/useReport';
 import { GROUPINGS } from '../utils/reportTypes';
 import { GroupBars } from './GroupBars';
 import { SectionBody } from './SectionBody';

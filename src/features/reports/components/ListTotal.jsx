@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useQueryParams } from '../../../hooks/useQueryParams';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useReport } from '../hooks/useReport';
-import { useReportText } from '../hooks/useReportText';
+import { useRecordCountFormatter } from '../hooks/useRecordCountFormatter';
 import { formatRange } from '../utils/periods';
 
 /** Names the filters that the list's own controls don't show. */
@@ -18,7 +19,8 @@ function describeScope({ approvedFrom: from, approvedTo: to, productId }) {
 export function ListTotal({ entityType, filters }) {
   const styles = useStyles();
   const { canSeeAmounts } = usePermissions();
-  const { formatCount, formatFigure } = useReportText(entityType);
+  const { formatTrimmedMoney } = useFormatters();
+  const formatRecordCount = useRecordCountFormatter(entityType);
   const { params } = useQueryParams(filters);
   const isShown = canSeeAmounts && Object.keys(params).length > 0;
   const { data, error } = useReport(entityType, isShown ? params : null);
@@ -27,8 +29,8 @@ export function ListTotal({ entityType, filters }) {
   }
 
   const scope = describeScope(params);
-  const count = formatCount(data.count);
-  const total = formatFigure(data.amount);
+  const count = formatRecordCount(data.count);
+  const total = formatTrimmedMoney(data.amount);
   return (
     <View
       accessible

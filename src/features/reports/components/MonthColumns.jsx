@@ -5,7 +5,7 @@ import { useCompany } from '../../../hooks/useCompany';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles, spacing } from '../../../theme';
 import { formatMonth } from '../../../utils/dates';
-import { useReportText } from '../hooks/useReportText';
+import { useRecordCountFormatter } from '../hooks/useRecordCountFormatter';
 import {
   formatShortAmount,
   getBarPercent,
@@ -49,7 +49,8 @@ export function MonthColumns({ entityType, months, range, onPress }) {
 function MonthColumn({ entityType, month, barHeight, isInRange, onPress }) {
   const styles = useStyles();
   const { currency } = useCompany();
-  const { formatFigure, formatCount } = useReportText(entityType);
+  const { formatTrimmedMoney } = useFormatters();
+  const formatRecordCount = useRecordCountFormatter(entityType);
   const name = formatMonth(month.key);
   const labelProps = {
     variant: 'caption',
@@ -61,7 +62,7 @@ function MonthColumn({ entityType, month, barHeight, isInRange, onPress }) {
 
   return (
     <Touchable
-      accessibilityLabel={`${name}, ${formatFigure(month.amount)}, ${formatCount(month.count)}`}
+      accessibilityLabel={`${name}, ${formatTrimmedMoney(month.amount)}, ${formatRecordCount(month.count)}`}
       onPress={() => onPress(month)}
       style={styles.column}
     >

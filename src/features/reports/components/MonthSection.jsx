@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { SectionHeader, useIsCompact } from '../../../components';
-import { useDrillDown, useReport } from '../hooks/useReport';
+import { useDrillDown } from '../hooks/useDrillDown';
+import { useReport } from '../hooks/useReport';
 import { getMonthRange, getTrendRange } from '../utils/periods';
 import { getGroupLabel, GROUPINGS, REPORT_TYPES } from '../utils/reportTypes';
 import { GroupBars } from './GroupBars';

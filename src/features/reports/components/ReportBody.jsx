@@ -1,4 +1,3 @@
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Banner,
   EmptyState,
@@ -11,8 +10,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { radii } from '../../../theme';
 import { useRecordType } from '../../records/hooks/useRecordType';
-import { useDrillDown } from '../hooks/useReport';
-import { useReportText } from '../hooks/useReportText';
+import { useDrillDown } from '../hooks/useDrillDown';
 import { formatRange } from '../utils/periods';
 import { listGroupBys, REPORT_TYPES } from '../utils/reportTypes';
 import { CashToday } from './CashToday';
@@ -24,8 +22,7 @@ const SKELETON_HEIGHTS = [151, 220, 280];
 /** One report for `range`. `totalQuery` is the `useReport` result for its total. */
 export function ReportBody({ entityType, range, totalQuery }) {
   const { user } = useSession();
-  const { formatQuantity } = useFormatters();
-  const { formatFigure } = useReportText(entityType);
+  const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { icon, pluralLabel } = useRecordType(entityType);
   const { openList } = useDrillDown(entityType);
   const { data: total, error, refresh } = totalQuery;
@@ -33,11 +30,7 @@ export function ReportBody({ entityType, range, totalQuery }) {
 
   if (!total) {
     return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        isOffline={isOffline}
-        onRetry={refresh}
-      />
+      <ErrorState error={error} onRetry={refresh} />
     ) : (
       <SkeletonGroup>
         {SKELETON_HEIGHTS.map(height => (
@@ -73,7 +66,7 @@ export function ReportBody({ entityType, range, totalQuery }) {
     },
     {
       label: 'Average',
-      value: formatFigure(Math.round(total.amount / total.count)),
+      value: formatTrimmedMoney(Math.round(total.amount / total.count)),
     },
   ];
   return (
@@ -87,7 +80,7 @@ export function ReportBody({ entityType, range, totalQuery }) {
       )}
       <SummaryCard
         label={label}
-        amount={formatFigure(total.amount)}
+        amount={formatTrimmedMoney(total.amount)}
         stats={stats}
       />
       {hasCashToday && <CashToday />}

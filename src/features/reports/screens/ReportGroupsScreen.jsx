@@ -4,7 +4,8 @@ import { getPagedListProps } from '../../records/utils/pagedListProps';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { GroupRow } from '../components/GroupRow';
 import { ListTotal } from '../components/ListTotal';
-import { getReportPath, useDrillDown } from '../hooks/useReport';
+import { useDrillDown } from '../hooks/useDrillDown';
+import { getReportPath } from '../hooks/useReport';
 
 /** Every group of one breakdown. Reads the route params `entityType`, `groupBy`, `filters`, `title` and `subtitle`. */
 export function ReportGroupsScreen({ route }) {

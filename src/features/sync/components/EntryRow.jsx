@@ -7,8 +7,7 @@ export function EntryRow({ entry, user, onPress }) {
   const formatters = createFormatters(user.company);
   const { icon, title, actionLabel, amount } = describeEntry(entry, user.role);
   const subtitle = `${actionLabel} · ${formatters.formatDayTime(entry.queuedAt)}`;
-  const value =
-    amount && formatters.formatMoney(amount, { shouldOmitZeroFraction: true });
+  const value = amount && formatters.formatTrimmedMoney(amount);
 
   return (
     <CardRow

@@ -78,7 +78,7 @@ export function getDiscardQuestion(entry, entries, role) {
   if (entry.method !== 'POST') {
     return {
       title: 'Discard this change?',
-      message: `The ${noun} stays as the office has it.`,
+      message: `The ${noun} stays as head office has it.`,
     };
   }
   const hasLinkedCollection = entries.some(
@@ -89,6 +89,6 @@ export function getDiscardQuestion(entry, entries, role) {
     : '';
   return {
     title: `Discard this ${noun}?`,
-    message: `The office hasn't received it, so it will be gone for good.${consequence}`,
+    message: `Head office hasn't received it, so it will be gone for good.${consequence}`,
   };
 }

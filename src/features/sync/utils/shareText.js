@@ -38,7 +38,7 @@ function buildEntryText(entry, role, formatters) {
     amount && `Total ${formatters.formatMoney(amount)}`,
     `Saved ${formatters.formatDateTime(entry.queuedAt)}`,
     // The office must not enter it a second time unchecked.
-    entry.status === 'sending' && 'May already have reached the office',
+    entry.status === 'sending' && 'May already have reached head office',
   ]
     .filter(Boolean)
     .join('\n');

@@ -4,7 +4,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 /** The totals cover the approved expenses that the user may see, and need a connection. */
 export function VehicleSummary({ vehicle }) {
-  const { formatMoney, formatQuantity } = useFormatters();
+  const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { data: totals } = useApiQuery(
     '/reports/expenses',
     { vehicleId: vehicle.id, status: ['approved'] },
@@ -18,7 +18,7 @@ export function VehicleSummary({ vehicle }) {
     stats.push(
       {
         label: 'Approved cost',
-        value: formatMoney(totals.amount, { shouldOmitZeroFraction: true }),
+        value: formatTrimmedMoney(totals.amount),
       },
       { label: 'Jobs', value: String(totals.count) },
     );

@@ -1,5 +1,9 @@
 import { FormTextField } from '../../../components';
-import { createDecimalRules, createTextRules } from '../../../utils/fieldRules';
+import {
+  createDecimalRules,
+  createTextRules,
+  MAX_ODOMETER_KM,
+} from '../../../utils/fieldRules';
 import { parseDecimal } from '../../../utils/parseDecimal';
 import { ActivationButton } from '../../masterData/components/ActivationButton';
 import { MasterDataForm } from '../../masterData/components/MasterDataForm';
@@ -10,7 +14,7 @@ import { RepField } from '../../users/components/RepField';
 const REGISTRATION_RULES = createTextRules('Enter the registration number', 30);
 const ODOMETER_RULES = createDecimalRules({
   requiredMessage: 'Enter the current reading',
-  max: 9_999_999,
+  max: MAX_ODOMETER_KM,
   maxFractionDigits: 0,
 });
 

@@ -1,22 +1,18 @@
 import { getStatusLabel } from '../../../components';
-import { formatAmount, formatQuantity } from '../../../utils/money';
+import { formatAmount, formatCount } from '../../../utils/money';
 import {
   getDisplayStatus,
   getRecordName,
 } from '../../records/utils/recordTypes';
-
-function describeCount(count, noun, currency) {
-  return `${formatQuantity(count, currency)} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 function describeLines(lines, currency) {
   if (lines.length === 0) {
     return 'no items yet';
   }
   const lineTexts = lines.map(
-    line => `${line.productName}, ${describeCount(line.qty, 'unit', currency)}`,
+    line => `${line.productName}, ${formatCount(line.qty, 'unit', currency)}`,
   );
-  return `${describeCount(lines.length, 'item', currency)}: ${lineTexts.join('; ')}`;
+  return `${formatCount(lines.length, 'item', currency)}: ${lineTexts.join('; ')}`;
 }
 
 /**
