@@ -3,15 +3,17 @@ import { openApp } from '../support/appDriver';
 import { demoUsers } from '../support/demoUsers';
 import { ROOT_DIRECTORY } from '../support/paths';
 import { previewTest } from '../support/previewTest';
+import { VIEWPORTS } from './viewports';
 
+const COLOR_SCHEMES = ['light', 'dark'];
 const FRAME_INTERVAL_MS = 300;
 const MAX_FRAME_COUNT = 10;
 
-function getOutputPath({ titlePath: [file], title, project }) {
+function getOutputPath({ titlePath: [file], title }, directoryName) {
   const featureName = path.basename(file, '.screenshots.js');
   const slug = title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
   const fileName = `${featureName}-${slug}.png`;
-  return path.join(ROOT_DIRECTORY, 'screenshots', project.name, fileName);
+  return path.join(ROOT_DIRECTORY, 'screenshots', directoryName, fileName);
 }
 
 /** Captures until two frames are equal, so that loading and motion have ended. */
@@ -31,8 +33,8 @@ async function saveStableFrame(page, outputPath) {
 }
 
 /**
- * Registers one screenshot. `as` is a key of `demoUsers` to sign in with, and
- * `arrange` takes the app to the state to capture.
+ * Registers one scenario, captured in each viewport and colour scheme. `as` is a key
+ * of `demoUsers` to sign in with, and `arrange` takes the app to the state to capture.
  */
 export function captureScreen(title, { as }, arrange) {
   previewTest(title, async ({ page }, testInfo) => {
@@ -41,6 +43,14 @@ export function captureScreen(title, { as }, arrange) {
       await app.signIn(demoUsers[as]);
     }
     await arrange?.({ page, app });
-    await saveStableFrame(page, getOutputPath(testInfo));
+
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        const directoryName = `${colorScheme}-${viewport.width}`;
+        await saveStableFrame(page, getOutputPath(testInfo, directoryName));
+      }
+    }
   });
 }

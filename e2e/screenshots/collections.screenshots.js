@@ -64,6 +64,7 @@ captureScreen('form with a duplicate', { as: 'rep' }, async context => {
   );
   await fillForm(context, items.find(item => item.reference).reference);
   await context.page.getByText('Duplicate?').waitFor();
+  await context.app.scrollToEnd();
 });
 captureScreen('order picker', { as: 'rep' }, async context => {
   await fillForm(context);
@@ -96,3 +97,7 @@ captureScreen('detail waiting to sync', { as: 'rep' }, async context => {
   await context.app.goOffline();
   await context.app.press('Submit collection');
 });
+
+captureScreen('list for an admin', { as: 'admin' }, ({ app }) =>
+  app.openTab('Collections'),
+);

@@ -65,3 +65,19 @@ captureScreen('extreme content', {}, async ({ page, app }) => {
 });
 
 captureScreen('more', { as: 'superadmin' }, ({ app }) => app.openTab('More'));
+captureScreen('more for an admin', { as: 'admin' }, ({ app }) =>
+  app.openTab('More'),
+);
+
+captureScreen('crash', {}, async ({ page, app }) => {
+  // React logs the render error that this scenario causes.
+  await page.evaluate(() => {
+    console.error = () => {};
+  });
+  await app.stubResponse('/reports/summary', summary => ({
+    ...summary,
+    months: null,
+  }));
+  await app.signIn(demoUsers.rep);
+  await page.getByText('Something went wrong').waitFor();
+});

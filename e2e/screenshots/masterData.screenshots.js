@@ -70,3 +70,15 @@ captureScreen('vehicle of a rep', { as: 'rep' }, async ({ app }) => {
   await app.press('Open profile');
   await app.press(/ km$/);
 });
+
+captureScreen('products error', {}, async ({ app }) => {
+  await app.failRequests('/products');
+  await app.signIn(demoUsers.admin);
+  await openFromMore(app, 'Products');
+});
+
+captureScreen('vehicles empty', {}, async ({ app }) => {
+  await app.emptyList('/vehicles');
+  await app.signIn(demoUsers.admin);
+  await openFromMore(app, 'Vehicles');
+});

@@ -1,6 +1,12 @@
+import { expect } from '@playwright/test';
 import { captureScreen } from './captureScreen';
 import { withExtremeContent } from './extremeContent';
-import { captureListStates, openRecord, stubItems } from './listScenarios';
+import {
+  captureListStates,
+  captureStubbedScreen,
+  openRecord,
+  stubItems,
+} from './listScenarios';
 
 const ORDER_PATH = /^\/orders\/[\w-]+$/;
 
@@ -162,3 +168,53 @@ captureScreen(
     await page.getByText('Status history').scrollIntoViewIfNeeded();
   },
 );
+
+captureScreen('list loading more', { as: 'admin' }, async ({ page, app }) => {
+  await page.route(/\/orders\?.*cursor=/, () => {});
+  await app.openTab('Orders');
+  await page.getByRole('radio', { name: 'Delivered' }).click();
+  await expect(async () => {
+    await app.scrollToEnd();
+    await expect(page.getByLabel('Loading more')).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass({ timeout: 20_000 });
+});
+captureScreen('form for a dealer', { as: 'dealer' }, openNewOrder);
+captureScreen('form busy', { as: 'rep' }, async context => {
+  await fillOrder(context);
+  await context.app.holdRequests('/orders');
+  await context.app.press('Submit order');
+});
+captureScreen('form discard question', { as: 'rep' }, async context => {
+  await fillOrder(context);
+  await context.app.press('Discard');
+});
+captureScreen('detail for a dealer', { as: 'dealer' }, context =>
+  openOrder(context, 'Delivered'),
+);
+captureScreen('detail busy', { as: 'admin' }, async context => {
+  await context.app.holdRequests(/\/transition$/);
+  await openOrder(context, 'Submitted');
+  await context.app.press(/^Approve$/);
+});
+captureScreen('detail delete question', { as: 'rep' }, async context => {
+  await openOrder(context, 'Draft');
+  await context.app.press(/^Delete/);
+});
+
+async function openFromNotification({ app }) {
+  await app.press('Notifications');
+  await app.press(/^(Unread, )?Order /);
+}
+
+for (const [title, stubOrder] of [
+  ['detail loading', app => app.holdRequests(ORDER_PATH)],
+  ['detail error', app => app.failRequests(ORDER_PATH)],
+]) {
+  const stub = async app => {
+    await app.emptyList('/orders');
+    await stubOrder(app);
+  };
+  captureStubbedScreen(title, { stub }, openFromNotification);
+}

@@ -28,3 +28,18 @@ captureScreen('totals', { as: 'factory' }, async ({ app }) => {
   await app.openTab(/^Production/);
   await app.press('To produce');
 });
+
+captureScreen('board offline', { as: 'factory' }, async ({ page, app }) => {
+  await app.openTab(/^Production/);
+  await page.getByText('To produce').waitFor();
+  await app.goOffline();
+});
+
+captureScreen(
+  'board for a superadmin',
+  { as: 'superadmin' },
+  async ({ app }) => {
+    await app.openTab('More');
+    await app.press(/^Production/);
+  },
+);

@@ -25,3 +25,5 @@ captureScreen('change password', { as: 'rep' }, async ({ app }) => {
   await app.press('Change password');
   await app.press('Save password');
 });
+
+captureScreen('admin', { as: 'admin' }, ({ app }) => app.press('Open profile'));
