@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsCompact } from './useIsCompact';
 
 const TONE_ICONS = {
   brand: 'information-circle-outline',
@@ -26,6 +27,16 @@ export function Banner({
 }) {
   const { text, fill } = useTheme().colors.tones[tone];
   useAnnouncement(tone === 'error' && !isFullWidth ? message : null);
+  const isCompact = useIsCompact();
+  const isActionBelow = isCompact || Boolean(title);
+  const action = actionLabel ? (
+    <TextButton
+      label={actionLabel}
+      color={text}
+      onPress={onAction}
+      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+    />
+  ) : null;
 
   return (
     <View
@@ -36,24 +47,20 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={18} color={text} style={styles.icon} />
-      <View accessible accessibilityRole="alert" style={styles.text}>
-        {title ? (
-          <AppText variant="label" color={text}>
-            {title}
+      <View style={styles.body}>
+        <View accessible accessibilityRole="alert" style={styles.text}>
+          {title ? (
+            <AppText variant="label" color={text}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText variant={title ? 'body' : 'label'} color={text}>
+            {message}
           </AppText>
-        ) : null}
-        <AppText variant={title ? 'body' : 'label'} color={text}>
-          {message}
-        </AppText>
+        </View>
+        {isActionBelow ? action : null}
       </View>
-      {actionLabel ? (
-        <TextButton
-          label={actionLabel}
-          color={text}
-          onPress={onAction}
-          style={styles.action}
-        />
-      ) : null}
+      {isActionBelow ? null : action}
     </View>
   );
 }
@@ -66,6 +73,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.cardGap,
   },
   icon: { alignSelf: 'flex-start' },
-  text: { flex: 1, gap: 2 },
-  action: { marginVertical: -13 },
+  body: { flex: 1 },
+  text: { gap: 2 },
+  actionBeside: { marginVertical: -13 },
+  actionBelow: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
 });

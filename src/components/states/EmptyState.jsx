@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
-  message: { maxWidth: 280 },
+  message: { maxWidth: 326 },
   action: { minWidth: 190, marginTop: spacing.sm },
 });

@@ -100,7 +100,7 @@ test('the confirmation counts the warnings', async () => {
 
   await press('Approve 1');
 
-  expect(await screen.findByText(/^1 has a warning/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 item has a warning/)).toBeOnTheScreen();
 });
 
 test('the confirmation warns of orders that pass a credit limit only together', async () => {

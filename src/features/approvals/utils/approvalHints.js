@@ -77,7 +77,7 @@ function getCollectionHints(collection) {
 
 function getReceiptHint(receiptUrl) {
   return receiptUrl
-    ? createFact('image-outline', 'Receipt attached')
+    ? { ...createFact('image-outline', 'Receipt attached'), isOnDetail: true }
     : createFact('eye-off-outline', 'No receipt');
 }
 

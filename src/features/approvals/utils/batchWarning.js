@@ -25,7 +25,7 @@ export function getBatchWarning(items, balancesByDealerId) {
 
   return [
     warningCount > 0 &&
-      `${warningCount} ${warningCount === 1 ? 'has' : 'have'} a warning.`,
+      `${warningCount} ${warningCount === 1 ? 'item has' : 'items have'} a warning.`,
     dealerNames.length > 0 &&
       `Together, these orders go over the credit limit of ${dealerNames.join(', ')}.`,
     "This can't be undone.",

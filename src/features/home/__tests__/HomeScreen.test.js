@@ -134,6 +134,17 @@ describe('month summary', () => {
     expect(screen.getByText('Approved in March')).toBeOnTheScreen();
   });
 
+  test('rounds the figures to whole rupees', async () => {
+    await renderApp({
+      signedInAs: buildUser(),
+      routes: {
+        'GET /reports/summary': { ...summary, approvedAmount: 393536.9 },
+      },
+    });
+
+    expect(await screen.findByText('₹3,93,537')).toBeOnTheScreen();
+  });
+
   test('describes the bars in text', async () => {
     await renderSummary();
 

@@ -1,31 +1,48 @@
 import { StyleSheet, View } from 'react-native';
-import { Skeleton, SkeletonGroup } from '../../../components';
+import { Card, Skeleton, SkeletonGroup } from '../../../components';
 import { radii, spacing } from '../../../theme';
 
 export function HomeSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={148} radius={radii.summary} />
+    <SkeletonGroup style={styles.group}>
+      <Skeleton height={151} radius={radii.summary} />
+      <CardRowSkeleton count={4}>
+        <View style={styles.action}>
+          <Skeleton width={27} height={27} radius={radii.full} />
+        </View>
+      </CardRowSkeleton>
       <Skeleton width="35%" height={18} />
-      <TileRow />
-      <TileRow />
+      <TileRowSkeleton />
+      <TileRowSkeleton />
     </SkeletonGroup>
   );
 }
 
-function TileRow() {
+function TileRowSkeleton() {
+  return (
+    <CardRowSkeleton count={2}>
+      <Skeleton width="75%" height={14} />
+      <Skeleton width="35%" height={28} />
+    </CardRowSkeleton>
+  );
+}
+
+/** `count` equal cards side by side, each holding `children`. */
+function CardRowSkeleton({ count, children }) {
   return (
     <View style={styles.row}>
-      <Skeleton width="48.5%" height={84} radius={radii.card} />
-      <Skeleton width="48.5%" height={84} radius={radii.card} />
+      {Array.from({ length: count }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          {children}
+        </Card>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    columnGap: spacing.xs,
-  },
+  group: { gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.cardGap },
+  card: { flex: 1, gap: spacing.md },
+  action: { alignItems: 'center' },
 });

@@ -14,7 +14,10 @@ const monthNameFormat = new Intl.DateTimeFormat('en', {
   timeZone: 'UTC',
 });
 
-/** This month's figures. Each opens the list behind it, and the bars open the reports. */
+/**
+ * This month's figures, rounded to whole currency units. Each opens the list
+ * behind it, and the bars open the reports.
+ */
 export function MonthSummary() {
   const navigation = useNavigation();
   const { user } = useSession();
@@ -31,13 +34,14 @@ export function MonthSummary() {
 
   const { from, to } = summary;
   const monthName = monthNameFormat.format(new Date(from));
+  const formatFigure = amount => formatTrimmedMoney(Math.round(amount));
   const collectedLabel = user.role === 'dealer' ? 'Paid' : 'Collected';
   const isPaidInAdvance = summary.outstandingAmount < 0;
 
   const stats = [
     {
       label: collectedLabel,
-      value: formatTrimmedMoney(summary.collectedAmount),
+      value: formatFigure(summary.collectedAmount),
       onPress: () =>
         navigation.navigate('CollectionList', {
           title: `${collectedLabel} in ${monthName}`,
@@ -46,7 +50,7 @@ export function MonthSummary() {
     },
     {
       label: isPaidInAdvance ? 'Paid in advance' : 'Outstanding',
-      value: formatTrimmedMoney(Math.abs(summary.outstandingAmount)),
+      value: formatFigure(Math.abs(summary.outstandingAmount)),
       onPress: () =>
         navigation.navigate(BALANCE_ROUTES[user.role] ?? 'DealerList'),
     },
@@ -64,7 +68,7 @@ export function MonthSummary() {
   return (
     <SummaryCard
       label={`Approved in ${monthName}`}
-      amount={formatTrimmedMoney(summary.approvedAmount)}
+      amount={formatFigure(summary.approvedAmount)}
       aside={
         <MonthBars
           months={summary.months}

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -9,10 +9,14 @@ import {
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { STAGES } from '../utils/stages';
 
+// Below this width, the four tabs fit only with less padding.
+const MIN_PADDED_WIDTH = 375;
+
 /** `counts` maps a stage to its number of orders, and is empty while they load. */
 export function StageTabs({ counts, selectedStage, onSelect }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
 
   return (
     <ScrollView
@@ -20,7 +24,7 @@ export function StageTabs({ counts, selectedStage, onSelect }) {
       accessibilityRole="tablist"
       showsHorizontalScrollIndicator={false}
       style={styles.scroll}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={[styles.tabs, isNarrow && styles.narrowTabs]}
     >
       {Object.keys(STAGES).map(stage => {
         const isSelected = stage === selectedStage;
@@ -32,7 +36,11 @@ export function StageTabs({ counts, selectedStage, onSelect }) {
             accessibilityLabel={`${label} ${counts[stage] ?? ''}`.trim()}
             aria-selected={isSelected}
             onPress={() => onSelect(stage)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
+            style={[
+              styles.tab,
+              isNarrow && styles.narrowTab,
+              isSelected && styles.selectedTab,
+            ]}
           >
             <AppText
               variant="amount"
@@ -71,5 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  narrowTabs: { gap: spacing.xs },
+  narrowTab: { alignItems: 'center', paddingHorizontal: spacing.xs },
   selectedTab: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

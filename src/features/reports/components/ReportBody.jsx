@@ -16,8 +16,7 @@ import { listGroupBys, REPORT_TYPES } from '../utils/reportTypes';
 import { CashToday } from './CashToday';
 import { GroupSection } from './GroupSection';
 import { MonthSection } from './MonthSection';
-
-const SKELETON_HEIGHTS = [151, 220, 280];
+import { SectionSkeleton } from './SectionSkeleton';
 
 /** One report for `range`. `totalQuery` is the `useReport` result for its total. */
 export function ReportBody({ entityType, range, totalQuery }) {
@@ -33,9 +32,9 @@ export function ReportBody({ entityType, range, totalQuery }) {
       <ErrorState error={error} onRetry={refresh} />
     ) : (
       <SkeletonGroup>
-        {SKELETON_HEIGHTS.map(height => (
-          <Skeleton key={height} height={height} radius={radii.card} />
-        ))}
+        <Skeleton height={151} radius={radii.summary} />
+        <SectionSkeleton />
+        <SectionSkeleton />
       </SkeletonGroup>
     );
   }

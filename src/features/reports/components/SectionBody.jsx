@@ -1,8 +1,6 @@
 import { getErrorMessage } from '../../../api/errorMessages';
-import { Banner, Skeleton, SkeletonGroup } from '../../../components';
-import { radii } from '../../../theme';
-
-const SKELETON_HEIGHT = 190;
+import { Banner, SkeletonGroup } from '../../../components';
+import { SectionSkeleton } from './SectionSkeleton';
 
 /** Calls `children` with the report of `query` once it has loaded. */
 export function SectionBody({ query, children }) {
@@ -21,7 +19,7 @@ export function SectionBody({ query, children }) {
   }
   return (
     <SkeletonGroup>
-      <Skeleton height={SKELETON_HEIGHT} radius={radii.card} />
+      <SectionSkeleton />
     </SkeletonGroup>
   );
 }
