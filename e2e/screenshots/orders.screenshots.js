@@ -203,7 +203,9 @@ captureScreen('detail delete question', { as: 'rep' }, async context => {
   await context.app.press(/^Delete/);
 });
 
+/** The read receipt is held, so that the demo data stays as it is. */
 async function openFromNotification({ app }) {
+  await app.holdRequests(/^\/notifications\/.*read/);
   await app.press('Notifications');
   await app.press(/^(Unread, )?Order /);
 }

@@ -8,6 +8,8 @@ import { useIsCompact } from './useIsCompact';
 
 // A value such as ₹99,99,99,999.99 would leave no width for the title, so it moves below it.
 const WINDOW_WIDTH_PER_VALUE_CHARACTER = 30;
+// A long title needs the whole line too.
+const WINDOW_WIDTH_PER_TITLE_CHARACTER = 10;
 
 export function CardRow({
   icon,
@@ -44,7 +46,9 @@ function RowText({ title, subtitle, value, valueCaption }) {
   const isCompact = useIsCompact();
   const { width } = useWindowDimensions();
   const isStacked =
-    isCompact || value?.length * WINDOW_WIDTH_PER_VALUE_CHARACTER >= width;
+    isCompact ||
+    value?.length * WINDOW_WIDTH_PER_VALUE_CHARACTER >= width ||
+    title?.length * WINDOW_WIDTH_PER_TITLE_CHARACTER >= width;
   const lineStyle = !isStacked && styles.line;
   const leftStyle = !isStacked && styles.fill;
   return (

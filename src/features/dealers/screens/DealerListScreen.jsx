@@ -39,8 +39,11 @@ export function DealerListScreen({ navigation }) {
       type="dealer"
       list={list}
       filter={filter}
+      // An admin's three actions leave no room for a subtitle on a small phone.
       subtitle={
-        list.updatedAt && `Updated ${formatRelativeTime(list.updatedAt)}`
+        !isAdmin &&
+        list.updatedAt &&
+        `Updated ${formatRelativeTime(list.updatedAt)}`
       }
       canCreate={isAdmin}
       actions={isAdmin && adminActions}
