@@ -14,13 +14,11 @@ export function SelectField({
   icon = 'chevron-down',
   error,
   hint,
-  isDisabled = false,
   onPress,
   children,
 }) {
   const boxStyle = useInputBoxStyle({
     hasError: Boolean(error),
-    isReadOnly: isDisabled,
   });
   return (
     <Field label={label} error={error} hint={hint}>
@@ -28,7 +26,6 @@ export function SelectField({
         accessibilityLabel={label}
         accessibilityHint={error ?? hint}
         accessibilityValue={{ text: valueText || placeholder }}
-        disabled={isDisabled}
         onPress={() => onPress()}
         style={boxStyle}
       >
@@ -43,7 +40,7 @@ export function SelectField({
             </AppText>
           )}
         </View>
-        {isDisabled ? null : <Icon name={icon} color="textSecondary" />}
+        <Icon name={icon} color="textSecondary" />
       </Touchable>
     </Field>
   );

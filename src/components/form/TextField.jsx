@@ -24,7 +24,6 @@ export function TextField({
   suffix,
   trailing,
   isPassword = false,
-  isReadOnly = false,
   containerStyle,
   style,
   onFocus,
@@ -38,7 +37,6 @@ export function TextField({
   const boxStyle = useInputBoxStyle({
     isFocused,
     hasError: Boolean(error),
-    isReadOnly,
   });
 
   function handleFocus(event) {
@@ -77,7 +75,6 @@ export function TextField({
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error ?? hint}
-          readOnly={isReadOnly}
           secureTextEntry={isPassword && !isPasswordVisible}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

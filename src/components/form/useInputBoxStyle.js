@@ -1,14 +1,9 @@
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 /** The outlined box that text and select fields share. */
-export function useInputBoxStyle({ isFocused, hasError, isReadOnly }) {
+export function useInputBoxStyle({ isFocused, hasError }) {
   const styles = useStyles();
-  return [
-    styles.box,
-    isFocused && styles.focused,
-    hasError && styles.invalid,
-    isReadOnly && styles.readOnly,
-  ];
+  return [styles.box, isFocused && styles.focused, hasError && styles.invalid];
 }
 
 // The second point of outline is a shadow, since a wider border would shift the text.
@@ -31,9 +26,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalid: {
     borderColor: colors.error,
     boxShadow: `inset 0 0 0 1px ${colors.error}`,
-  },
-  readOnly: {
-    borderColor: colors.divider,
-    backgroundColor: colors.surfaceVariant,
   },
 }));

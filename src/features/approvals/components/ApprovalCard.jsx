@@ -20,7 +20,12 @@ const OWN_RECORD_HINT = {
   tone: 'neutral',
 };
 
-/** An inbox row. It is a checkbox when `isSelected` is a boolean. */
+/**
+ * An inbox row. It is a checkbox when `isSelected` is a boolean.
+ *
+ * @param {object} props
+ * @param {import('../utils/pendingItems').ApprovalItem} props.item
+ */
 export function ApprovalCard({ item, isSelected, ...cardProps }) {
   const formatters = useFormatters();
   const { icon, title, subtitle, value } = describeItem(item, formatters);

@@ -5,7 +5,12 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { getApprovalHints } from '../utils/approvalHints';
 
-/** What an admin should know before deciding, on a record's detail. */
+/**
+ * What an admin should know before deciding, on a record's detail.
+ *
+ * @param {object} props
+ * @param {import('../../records/utils/recordTypes').WorkflowRecord} props.record
+ */
 export function ApprovalHints({ entityType, record }) {
   const navigation = useNavigation();
   const hints = getApprovalHints({ entityType, record }, useFormatters());

@@ -14,6 +14,9 @@ import { SwipeButton, SwipePanel } from './SwipeAction';
 /**
  * An inbox row whose swipe only reveals a decision: a tap takes it. `onSwipe`
  * receives the ref of the row's `ReanimatedSwipeable`.
+ *
+ * @param {object} props
+ * @param {import('../utils/pendingItems').ApprovalItem} props.item
  */
 export function SwipeableApproval({ item, onPress, onLongPress, onSwipe }) {
   const navigation = useNavigation();

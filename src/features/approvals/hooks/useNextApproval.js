@@ -8,6 +8,8 @@ import { selectNextItem } from '../utils/pendingItems';
  * Returns a function for the detail of `record` to call after a decision. If the
  * inbox opened the detail, with the route param `inboxFilter`, the next undecided
  * record opens, and after the last the inbox returns.
+ *
+ * @param {import('../../records/utils/recordTypes').WorkflowRecord} record
  */
 export function useNextApproval(record) {
   const navigation = useNavigation();

@@ -112,11 +112,15 @@ const HINT_BUILDERS = {
   expense: getExpenseHints,
 };
 
-/** @returns {Hint[]} Warnings first. */
+/**
+ * @param {import('./pendingItems').ApprovalItem} item
+ * @returns {Hint[]} Warnings first.
+ */
 export function getApprovalHints({ entityType, record }, formatters) {
   return HINT_BUILDERS[entityType](record, formatters).filter(Boolean);
 }
 
+/** @param {import('./pendingItems').ApprovalItem} item */
 export function hasWarning({ record: { approvalHints } }) {
   return (
     approvalHints?.overCreditLimitAmount > 0 ||

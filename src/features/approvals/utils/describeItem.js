@@ -24,7 +24,11 @@ const DESCRIBERS = {
   }),
 };
 
-/** Returns the `CardRow` props that identify an inbox item. */
+/**
+ * Returns the `CardRow` props that identify an inbox item.
+ *
+ * @param {import('./pendingItems').ApprovalItem} item
+ */
 export function describeItem({ entityType, record }, { formatTrimmedMoney }) {
   const { icon, title, detail, amount } = DESCRIBERS[entityType](record);
   return {

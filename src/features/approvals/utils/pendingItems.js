@@ -4,7 +4,7 @@ import { selectRecords } from '../../../store/cache/recordSelectors';
 import { ENTITY_TYPES } from '../../../store/recordTypes';
 import { RECORD_TYPES } from '../../records/utils/recordTypes';
 
-/** @typedef {{id: string, entityType: string, record: object}} ApprovalItem */
+/** @typedef {{id: string, entityType: string, record: import('../../records/utils/recordTypes').WorkflowRecord}} ApprovalItem */
 
 function getSubmissionTime({ record }) {
   return Date.parse(record.submittedAt ?? record.createdAt);
@@ -23,11 +23,16 @@ export const selectPendingItems = createSelector(
     ).sort((a, b) => getSubmissionTime(a) - getSubmissionTime(b)),
 );
 
+/** @param {ApprovalItem} item */
 export function canDecide({ record }) {
   return record.allowedActions.includes('approve');
 }
 
-/** Returns the oldest item from `record` onward that the user may decide. `entityType` limits it to one type. */
+/**
+ * Returns the oldest item from `record` onward that the user may decide. `entityType` limits it to one type.
+ *
+ * @param {import('../../records/utils/recordTypes').WorkflowRecord} record
+ */
 export function selectNextItem(state, record, { entityType }) {
   const submissionTime = getSubmissionTime({ record });
   return selectPendingItems(state).find(

@@ -5,6 +5,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { PAYMENT_MODES } from '../utils/paymentModes';
 import { LinkedOrderRow } from './LinkedOrderRow';
 
+/** @param {{collection: import('../../../api/schema').components['schemas']['Collection']}} props */
 export function PaymentDetails({ collection }) {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();

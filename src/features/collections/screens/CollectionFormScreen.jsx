@@ -46,7 +46,7 @@ function CollectionForm({ record, draft, dealerId, orderId }) {
   return (
     <RecordForm
       recordForm={recordForm}
-      total={
+      footerContent={
         <DuplicateWarning
           control={recordForm.form.control}
           collectionId={record?.id ?? draft.recordId}

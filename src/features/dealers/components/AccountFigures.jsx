@@ -6,7 +6,12 @@ import { AgeingCard } from './AgeingCard';
 import { BalanceSummary } from './BalanceSummary';
 import { ResourcePlaceholder } from './ResourcePlaceholder';
 
-/** The dealer's balance and ageing, or why they are missing. `balances` is the result of `useBalances`. */
+/**
+ * The dealer's balance and ageing, or why they are missing. `balances` is the result of `useBalances`.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} props.dealer
+ */
 export function AccountFigures({ dealer, balances }) {
   const isOnline = useIsOnline();
   const { formatDateTime } = useFormatters();

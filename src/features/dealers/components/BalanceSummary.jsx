@@ -3,6 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { SummaryCard } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 
+/**
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} props.dealer
+ * @param {import('../../../api/schema').components['schemas']['Balance']} props.balance
+ */
 export function BalanceSummary({ dealer, balance }) {
   const navigation = useNavigation();
   const { formatTrimmedMoney } = useFormatters();

@@ -10,7 +10,11 @@ import {
 import { usePermissions } from '../../../hooks/usePermissions';
 import { getPhoneUrl } from '../utils/phoneUrl';
 
-/** The header buttons of a dealer's account, for reps and admins. */
+/**
+ * The header buttons of a dealer's account, for reps and admins.
+ *
+ * @param {{dealer: import('../../../api/schema').components['schemas']['Dealer']}} props
+ */
 export function DealerActions({ dealer }) {
   const navigation = useNavigation();
   const { isAdmin } = usePermissions();

@@ -9,7 +9,11 @@ import { spacing } from '../../../theme';
 import { PLACED_STATUSES } from '../../orders/utils/orderStatuses';
 import { summarizeProducts } from '../../orders/utils/orderText';
 
-/** The dealer's latest order, with a button that repeats it. */
+/**
+ * The dealer's latest order, with a button that repeats it.
+ *
+ * @param {{dealer: import('../../../api/schema').components['schemas']['Dealer']}} props
+ */
 export function LastOrderCard({ dealer }) {
   const navigation = useNavigation();
   const { formatDay } = useFormatters();

@@ -14,7 +14,12 @@ import { PeriodPicker } from '../../reports/components/PeriodPicker';
 import { useShareStatement } from '../hooks/useShareStatement';
 import { StatementRow } from './StatementRow';
 
-/** `statement` is the result of `useStatement`. */
+/**
+ * `statement` is the result of `useStatement`.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} props.dealer
+ */
 export function StatementSection({ dealer, statement }) {
   const { data, error, range } = statement;
   const share = useGuardedPress(useShareStatement(dealer, range));

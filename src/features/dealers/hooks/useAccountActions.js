@@ -3,7 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useRecordType } from '../../records/hooks/useRecordType';
 
-/** Returns the `{label, onPress}` of what the user may start for `dealer`, the main one last. */
+/**
+ * Returns the `{label, onPress}` of what the user may start for `dealer`, the main one last.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} dealer
+ */
 export function useAccountActions(dealer) {
   const navigation = useNavigation();
   const { isAdmin, canCreateCollection, canCreateOrder } = usePermissions();

@@ -13,7 +13,12 @@ import { useServices } from '../../../services/ServicesContext';
 import { useAutosave } from '../../records/hooks/useAutosave';
 import { buildAdjustmentInput } from '../utils/adjustmentForm';
 
-/** `draft` supplies the adjustment's ID, so that a retry after a timeout adds nothing. */
+/**
+ * `draft` supplies the adjustment's ID, so that a retry after a timeout adds nothing.
+ *
+ * @param {object} options
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} options.dealer
+ */
 export function useAdjustmentForm({ dealer, draft }) {
   const closeScreen = useCloseScreen();
   const confirm = useConfirm();

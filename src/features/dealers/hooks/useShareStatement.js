@@ -8,7 +8,11 @@ import { fetchIfChanged } from '../../../store/requestThunks';
 import { useShareDocument } from '../../documents/hooks/useShareDocument';
 import { buildStatementDocument } from '../utils/statementDocument';
 
-/** Returns a function that shares every entry of `range` as a PDF, whatever the screen has loaded. */
+/**
+ * Returns a function that shares every entry of `range` as a PDF, whatever the screen has loaded.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Dealer']} dealer
+ */
 export function useShareStatement(dealer, range) {
   const dispatch = useDispatch();
   const formatters = useFormatters();

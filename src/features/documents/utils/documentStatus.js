@@ -4,6 +4,8 @@ import { RECORD_TYPES } from '../../records/utils/recordTypes';
 /**
  * Returns the `status` of a record's document. Anything short of head office's
  * approval carries a notice, so that it can't be mistaken for an approved one.
+ *
+ * @param {import('../../records/utils/recordTypes').WorkflowRecord} record
  */
 export function getDocumentStatus(entityType, record) {
   const { pendingStatus, approvedStatus } = RECORD_TYPES[entityType];

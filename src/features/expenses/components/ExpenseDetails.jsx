@@ -10,6 +10,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { describeWork } from '../utils/expenseText';
 
+/** @param {{expense: import('../../../api/schema').components['schemas']['Expense']}} props */
 export function ExpenseDetails({ expense }) {
   const { formatDate, formatQuantity } = useFormatters();
   const { spentOn, subcategories, vehicleRegistration, odometerKm } = expense;

@@ -7,7 +7,11 @@ import { useReceiptPicker } from '../hooks/useReceiptPicker';
 import { ReceiptCard } from './ReceiptCard';
 import { UploadedReceipt } from './UploadedReceipt';
 
-/** The form's `receipt`: a new photo, shown in place of the one that `expense` has. */
+/**
+ * The form's `receipt`: a new photo, shown in place of the one that `expense` has.
+ *
+ * @param {{expense: import('../../../api/schema').components['schemas']['Expense']}} props
+ */
 export function ReceiptField({ expense }) {
   const { field } = useController({ name: 'receipt' });
   const { upload } = useReceiptUpload(expense?.id);

@@ -11,7 +11,11 @@ import { useReceiptPicker } from '../hooks/useReceiptPicker';
 import { QueuedReceipt } from './QueuedReceipt';
 import { UploadedReceipt } from './UploadedReceipt';
 
-/** A detail's receipt. The creator can add a first one at any status, and replace a draft's. */
+/**
+ * A detail's receipt. The creator can add a first one at any status, and replace a draft's.
+ *
+ * @param {{expense: import('../../../api/schema').components['schemas']['Expense']}} props
+ */
 export function ReceiptSection({ expense }) {
   const { user } = useSession();
   const receiptUpload = useReceiptUpload(expense.id);

@@ -33,6 +33,7 @@ function parseOdometer(text) {
 /**
  * `vehicle` is the one that the form shows.
  *
+ * @param {import('../../../api/schema').components['schemas']['Vehicle']} vehicle
  * @returns {import('../../../api/schema').components['schemas']['ExpenseInput']}
  */
 export function buildExpenseInput(values, vehicle) {

@@ -1,6 +1,10 @@
 import { getPermissions } from '../../../utils/permissions';
 
-/** Returns the shortcuts that `user` may take, the most used first. */
+/**
+ * Returns the shortcuts that `user` may take, the most used first.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Profile']} user
+ */
 export function getQuickActions(user) {
   const { isAdmin, canCreateOrder, canCreateCollection, canCreateExpense } =
     getPermissions(user);

@@ -13,6 +13,7 @@ import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { getNotificationText } from '../../../utils/notificationText';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
+/** @param {{notification: import('../../../api/schema').components['schemas']['Notification']}} props */
 export function NotificationCard({ notification }) {
   const styles = useStyles();
   const { user } = useSession();

@@ -8,23 +8,10 @@ import {
   buildUser,
 } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
-import {
-  fillField,
-  openOrder,
-  openTab,
-  press,
-} from '../../../../test/userActions';
+import { fillField, openTab, press } from '../../../../test/userActions';
+import { openDetail } from './openDetail';
 
 const TRANSITION = 'POST /orders/:id/transition';
-
-async function openDetail(order, role = 'rep') {
-  const phone = await renderApp({
-    signedInAs: buildUser({ role }),
-    routes: { 'GET /orders': buildPage([order]), 'GET /orders/:id': order },
-  });
-  await openOrder(order.dealerName);
-  return phone;
-}
 
 test('a line shows its quantity, unit price and total', async () => {
   await openDetail(

@@ -1,22 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  buildOrder,
-  buildOrderLine,
-  buildPage,
-  buildUser,
-} from '../../../../test/fixtures';
-import { renderApp } from '../../../../test/renderApp';
-import { openOrder, press } from '../../../../test/userActions';
-
-async function openDetail(order, role = 'rep') {
-  const phone = await renderApp({
-    signedInAs: buildUser({ role }),
-    routes: { 'GET /orders': buildPage([order]), 'GET /orders/:id': order },
-  });
-  await openOrder('9 Mar');
-  return phone;
-}
+import { buildOrder, buildOrderLine } from '../../../../test/fixtures';
+import { press } from '../../../../test/userActions';
+import { openDetail } from './openDetail';
 
 async function shareOrder({ services }) {
   await press('Share as PDF');

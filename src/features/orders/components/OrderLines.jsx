@@ -2,7 +2,11 @@ import { AppText, CardList, CardRow, SectionHeader } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useQuantityFormatter } from '../hooks/useQuantityFormatter';
 
-/** An order's items. A factory manager's lines have no prices. */
+/**
+ * An order's items. A factory manager's lines have no prices.
+ *
+ * @param {{lines: import('../../../api/schema').components['schemas']['OrderLine'][]}} props
+ */
 export function OrderLines({ lines }) {
   const { formatMoney } = useFormatters();
   const formatLineQuantity = useQuantityFormatter();

@@ -19,7 +19,11 @@ import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
 import { useRemainingPages } from '../../records/hooks/useRemainingPages';
 import { getDisplayStatus } from '../../records/utils/recordTypes';
 
-/** The collections linked to `order`. Only confirmed ones count as collected. */
+/**
+ * The collections linked to `order`. Only confirmed ones count as collected.
+ *
+ * @param {{order: import('../../../api/schema').components['schemas']['Order']}} props
+ */
 export function OrderPayments({ order }) {
   const navigation = useNavigation();
   const { formatMoney, formatDay } = useFormatters();

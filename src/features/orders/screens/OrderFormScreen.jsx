@@ -58,7 +58,7 @@ function OrderForm({ title, notice, ...formOptions }) {
       <RecordForm
         recordForm={recordForm}
         title={title}
-        total={<OrderSubtotal control={recordForm.form.control} />}
+        footerContent={<OrderSubtotal control={recordForm.form.control} />}
       >
         <DealerField>
           <CreditSummary />

@@ -17,7 +17,10 @@ function parseQuantity(text) {
   return parseDecimal(text, { maxFractionDigits: 3 });
 }
 
-/** @returns {FormLine} */
+/**
+ * @param {import('../../../api/schema').components['schemas']['Product']} product
+ * @returns {FormLine}
+ */
 export function createLine(product, qty = 1) {
   return {
     productId: product.id,
@@ -65,6 +68,7 @@ export function getLineTotal({ qty, unitPrice }) {
   );
 }
 
+/** @param {FormLine[]} lines */
 export function getSubtotal(lines) {
   return sumAmounts(lines.map(getLineTotal));
 }
@@ -102,6 +106,7 @@ export function validateUnitPrice(text) {
   return value <= MAX_UNIT_PRICE || 'Enter a price of 1,000,000 or less';
 }
 
+/** @param {FormLine[]} lines */
 export function validateLines(lines, values) {
   if (values.shouldSubmit && lines.length === 0) {
     return 'Add at least one product';

@@ -3,7 +3,11 @@ export function getUnitLabel(unit, qty) {
   return unit === 'bag' && qty !== 1 ? 'bags' : unit;
 }
 
-/** Names an order's products in a few words: "Urea and 2 more". */
+/**
+ * Names an order's products in a few words: "Urea and 2 more".
+ *
+ * @param {import('../../../api/schema').components['schemas']['OrderLine'][]} lines
+ */
 export function summarizeProducts(lines) {
   if (lines.length === 0) {
     return 'No items yet';

@@ -10,6 +10,9 @@ function listNames(lines) {
 /**
  * Returns the form lines that repeat `order` at the prices of `activeProducts`,
  * and a notice of what differs from it, or '' if nothing does.
+ *
+ * @param {import('../../../api/schema').components['schemas']['Order']} order
+ * @param {import('../../../api/schema').components['schemas']['Product'][]} activeProducts
  */
 export function repeatOrder(order, activeProducts) {
   const productsById = new Map(

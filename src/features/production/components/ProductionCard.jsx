@@ -16,6 +16,7 @@ import { QuantityRows } from './QuantityRows';
 
 const MAX_ROW_COUNT = 5;
 
+/** @param {{order: import('../../../api/schema').components['schemas']['Order']}} props */
 export function ProductionCard({ order }) {
   const navigation = useNavigation();
   const { formatElapsedTime } = useFormatters();

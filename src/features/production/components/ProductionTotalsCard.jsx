@@ -3,7 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, CardRow } from '../../../components';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
 
-/** Names the largest of `totals`, which is empty until they have loaded. */
+/**
+ * Names the largest of `totals`, which is empty until they have loaded.
+ *
+ * @param {{totals: import('../../../api/schema').components['schemas']['ProductionTotal'][]}} props
+ */
 export function ProductionTotalsCard({ totals }) {
   const navigation = useNavigation();
   const formatLineQuantity = useQuantityFormatter();

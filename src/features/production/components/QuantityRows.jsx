@@ -4,6 +4,10 @@ import { AppText } from '../../../components';
 import { spacing } from '../../../theme';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
 
+/**
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['OrderLine'][]} props.lines
+ */
 export function QuantityRows({ lines, maxRowCount = lines.length }) {
   const formatLineQuantity = useQuantityFormatter();
   const hiddenCount = lines.length - maxRowCount;

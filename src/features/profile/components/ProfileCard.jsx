@@ -8,6 +8,7 @@ import {
 import { radii, spacing } from '../../../theme';
 import { getRoleLabel } from '../../../utils/roles';
 
+/** @param {{user: import('../../../api/schema').components['schemas']['User']}} props */
 export function ProfileCard({ user }) {
   const isCompact = useIsCompact();
   return (

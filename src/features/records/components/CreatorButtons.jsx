@@ -15,7 +15,12 @@ import { SubmitDraftButton } from './SubmitDraftButton';
 
 const EDIT_LABELS = { draft: 'Edit draft', rejected: 'Edit and resubmit' };
 
-/** `submitInput` is the request body that submits `record`, if it is a complete draft. */
+/**
+ * `submitInput` is the request body that submits `record`, if it is a complete draft.
+ *
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function CreatorButtons({ entityType, record, submitInput }) {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();

@@ -20,6 +20,10 @@ function useIsInputDelayed() {
   return isDelayed;
 }
 
+/**
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function DecisionButtons({ entityType, record, onReject, onApproved }) {
   const changeStatus = useStatusChange();
   const isDelayed = useIsInputDelayed();

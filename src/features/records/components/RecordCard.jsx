@@ -10,7 +10,12 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getDisplayStatus, RECORD_TYPES } from '../utils/recordTypes';
 
-/** A list row that opens the record, unless it has `onPress`. A rejection reason replaces `summary`. */
+/**
+ * A list row that opens the record, unless it has `onPress`. A rejection reason replaces `summary`.
+ *
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function RecordCard({
   entityType,
   record,

@@ -10,13 +10,7 @@ import { useRecordType } from '../hooks/useRecordType';
 import { RejectionNotice } from './RecordNotices';
 
 /** The screen around the fields of `recordForm`, a result of `useRecordForm`. */
-export function RecordForm({
-  recordForm,
-  title,
-  submitLabel,
-  total,
-  children,
-}) {
+export function RecordForm({ recordForm, title, footerContent, children }) {
   const { entityType, record, form, hasChanges } = recordForm;
   const { noun, statuses } = useRecordType(entityType);
   const isRejected = record?.status === 'rejected';
@@ -31,7 +25,7 @@ export function RecordForm({
       }
       footer={
         <>
-          {total}
+          {footerContent}
           <ButtonRow>
             {canSaveDraft && (
               <Button
@@ -41,11 +35,7 @@ export function RecordForm({
               />
             )}
             <Button
-              label={
-                isRejected
-                  ? `Resubmit ${noun}`
-                  : (submitLabel ?? `Submit ${noun}`)
-              }
+              label={isRejected ? `Resubmit ${noun}` : `Submit ${noun}`}
               onPress={recordForm.submitRecord}
             />
           </ButtonRow>

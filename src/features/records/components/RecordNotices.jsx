@@ -17,7 +17,12 @@ export function RejectionNotice({ reason }) {
   );
 }
 
-/** Explains why the record is where it is, when its status alone doesn't. */
+/**
+ * Explains why the record is where it is, when its status alone doesn't.
+ *
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function RecordNotice({ entityType, record }) {
   const navigation = useNavigation();
   const { user } = useSession();

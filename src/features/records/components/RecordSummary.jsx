@@ -18,7 +18,12 @@ import {
 // A longer amount doesn't fit beside `aside` on a small phone.
 const MAX_INLINE_AMOUNT_LENGTH = 12;
 
-/** The first card of a detail: who, how much, and how far the record has come. */
+/**
+ * The first card of a detail: who, how much, and how far the record has come.
+ *
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
   const { formatTrimmedMoney } = useFormatters();
   const { statusSequence, pendingStatus, pendingLabel } =

@@ -13,6 +13,10 @@ import { getStatusSteps } from '../utils/statusSteps';
 
 const MARKER_SIZE = 18;
 
+/**
+ * @param {object} props
+ * @param {import('../utils/recordTypes').WorkflowRecord} props.record
+ */
 export function StatusHistory({ entityType, record }) {
   const steps = getStatusSteps(entityType, record);
 

@@ -1,3 +1,6 @@
+/** @typedef {import('../../../api/schema').components['schemas']} Schemas */
+/** @typedef {Schemas['Order'] | Schemas['Collection'] | Schemas['Expense']} WorkflowRecord */
+
 /** What the shared list, detail and form need to know about each `entityType`. */
 export const RECORD_TYPES = {
   order: {
@@ -102,7 +105,11 @@ export function getNextStatus(entityType, status) {
   return index === -1 ? undefined : statusSequence[index + 1];
 }
 
-/** Returns the record's number, or a description while it has none. */
+/**
+ * Returns the record's number, or a description while it has none.
+ *
+ * @param {WorkflowRecord} record
+ */
 export function getRecordName(entityType, record, role) {
   const { label, noun } = getRecordType(entityType, role);
   if (record.number) {
@@ -116,7 +123,11 @@ export function getRecordName(entityType, record, role) {
 
 const SYNC_STATUSES = { waiting: 'waiting_to_sync', failed: 'needs_attention' };
 
-/** Returns the `StatusChip` status, in which an unsent write takes precedence. */
+/**
+ * Returns the `StatusChip` status, in which an unsent write takes precedence.
+ *
+ * @param {WorkflowRecord} record
+ */
 export function getDisplayStatus(record) {
   return SYNC_STATUSES[record.syncState] ?? record.status;
 }

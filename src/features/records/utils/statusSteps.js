@@ -3,6 +3,7 @@ import { RECORD_TYPES } from './recordTypes';
 /**
  * Returns the record's past status events followed by the statuses still ahead.
  *
+ * @param {import('./recordTypes').WorkflowRecord} record
  * @returns {{status: string, state: 'completed'|'current'|'upcoming',
  *   event?: import('../../../api/schema').components['schemas']['StatusEvent']}[]}
  */

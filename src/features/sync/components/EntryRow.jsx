@@ -2,7 +2,12 @@ import { CardRow } from '../../../components';
 import { createFormatters } from '../../../hooks/useFormatters';
 import { describeEntry } from '../utils/entryText';
 
-/** The first row of an entry's card. `user` is its owner, who may be signed out. A deleted draft has no record to open. */
+/**
+ * The first row of an entry's card. `user` is its owner, who may be signed out. A deleted draft has no record to open.
+ *
+ * @param {object} props
+ * @param {import('../../../store/queue/entries').QueueEntry} props.entry
+ */
 export function EntryRow({ entry, user, onPress }) {
   const formatters = createFormatters(user.company);
   const { icon, title, actionLabel, amount } = describeEntry(entry, user.role);

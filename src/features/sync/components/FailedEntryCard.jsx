@@ -8,6 +8,7 @@ import { getFailureText } from '../utils/entryText';
 import { EntryRow } from './EntryRow';
 import { PriceChanges } from './PriceChanges';
 
+/** @param {{entry: import('../../../store/queue/entries').QueueEntry}} props */
 export function FailedEntryCard({ entry }) {
   const { user } = useSession();
   const actions = useEntryActions(entry);

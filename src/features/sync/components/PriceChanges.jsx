@@ -5,7 +5,13 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { applyCurrentPrices, calculateSubtotal } from '../../../utils/money';
 
-/** The old and new prices of an order refused with `price_changed`, and its new total. */
+/**
+ * The old and new prices of an order refused with `price_changed`, and its new total.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['OrderLine'][]} props.lines
+ * @param {import('../../../api/schema').components['schemas']['PriceChange'][]} props.priceChanges
+ */
 export function PriceChanges({ lines, priceChanges }) {
   const currentLines = applyCurrentPrices(lines, priceChanges);
   return (

@@ -9,6 +9,7 @@ import { useEntries, useUploadProgress } from '../hooks/useQueue';
 import { getWaitingText } from '../utils/entryText';
 import { EntryRow } from './EntryRow';
 
+/** @param {{entry: import('../../../store/queue/entries').QueueEntry}} props */
 export function WaitingEntryCard({ entry }) {
   const { user } = useSession();
   const entries = useEntries();

@@ -21,6 +21,7 @@ function showError(error) {
   showErrorToast(getErrorMessage(error));
 }
 
+/** @param {import('../../../store/queue/entries').QueueEntry} entry */
 export function useEntryActions(entry) {
   const dispatch = useDispatch();
   const navigation = useNavigation();

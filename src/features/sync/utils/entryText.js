@@ -18,7 +18,11 @@ function getActionLabel({ kind, entityType, method, preview }, role) {
   return preview.status === 'draft' ? `Draft ${noun}` : `New ${noun}`;
 }
 
-/** Returns `{icon, title, actionLabel, amount}`. `amount` is null where it would mislead. */
+/**
+ * Returns `{icon, title, actionLabel, amount}`. `amount` is null where it would mislead.
+ *
+ * @param {import('../../../store/queue/entries').QueueEntry} entry
+ */
 export function describeEntry(entry, role) {
   const { kind, entityType, method, preview } = entry;
   const isSave = kind === 'record' && method !== 'DELETE';
@@ -45,7 +49,11 @@ export function getFailureText({ error, preview }) {
   return fieldTexts.length > 0 ? fieldTexts.join('\n') : getErrorMessage(error);
 }
 
-/** Says what `entry`, which has not failed, is waiting for. */
+/**
+ * Says what `entry`, which has not failed, is waiting for.
+ *
+ * @param {import('../../../store/queue/entries').QueueEntry} entry
+ */
 export function getWaitingText(entry, entries, isOnline) {
   const dependency = findDependency(entries, entry);
   if (dependency?.kind === 'receipt') {
@@ -66,7 +74,11 @@ export function getWaitingText(entry, entries, isOnline) {
   return entry.status === 'sending' ? 'Sending…' : 'Next in line';
 }
 
-/** Returns the `title` and `message` that confirm discarding `entry`. */
+/**
+ * Returns the `title` and `message` that confirm discarding `entry`.
+ *
+ * @param {import('../../../store/queue/entries').QueueEntry} entry
+ */
 export function getDiscardQuestion(entry, entries, role) {
   const { noun } = getRecordType(entry.entityType, role);
   if (entry.kind === 'receipt') {

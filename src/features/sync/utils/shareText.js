@@ -22,7 +22,11 @@ const detailBuilders = {
   ],
 };
 
-/** Returns everything that the user entered in a queued save, one fact a line. */
+/**
+ * Returns everything that the user entered in a queued save, one fact a line.
+ *
+ * @param {import('../../../store/queue/entries').QueueEntry} entry
+ */
 export function listEntryDetails(entry, formatters) {
   const { kind, method, entityType, preview } = entry;
   return kind === 'record' && method !== 'DELETE'

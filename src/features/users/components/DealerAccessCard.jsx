@@ -1,6 +1,10 @@
 import { CardList, CardRow, DetailRow, Tag } from '../../../components';
 
-/** A dealer user's shop and permissions. */
+/**
+ * A dealer user's shop and permissions.
+ *
+ * @param {{user: import('../../../api/schema').components['schemas']['User']}} props
+ */
 export function DealerAccessCard({ user }) {
   return (
     <CardList>

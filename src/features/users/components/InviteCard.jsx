@@ -29,7 +29,11 @@ export function pickInvite({ inviteCode, email, role }) {
   return { inviteCode, email, role };
 }
 
-/** The server returns a code only when it issues one, so the route param `invite` holds it. */
+/**
+ * The server returns a code only when it issues one, so the route param `invite` holds it.
+ *
+ * @param {{user: import('../../../api/schema').components['schemas']['User']}} props
+ */
 export function InviteCard({ user }) {
   const styles = useStyles();
   const { invite } = useRoute().params;

@@ -14,7 +14,11 @@ function describeDealers(dealers) {
   return otherCount > 0 ? `${names} and ${otherCount} more` : names;
 }
 
-/** A representative's dealers and vehicle. */
+/**
+ * A representative's dealers and vehicle.
+ *
+ * @param {{rep: import('../../../api/schema').components['schemas']['User']}} props
+ */
 export function RepAssignments({ rep }) {
   const navigation = useNavigation();
   const dealers = useDealers().items.filter(dealer => dealer.repId === rep.id);

@@ -4,7 +4,11 @@ import { showErrorToast, useConfirm } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useDealers } from '../../../hooks/useMasterData';
 
-/** The active dealers, those of `rep` first, and a function that assigns or unassigns one. */
+/**
+ * The active dealers, those of `rep` first, and a function that assigns or unassigns one.
+ *
+ * @param {import('../../../api/schema').components['schemas']['User']} rep
+ */
 export function useRepDealers(rep, searchText) {
   const confirm = useConfirm();
   const { mutate } = useApiMutation();

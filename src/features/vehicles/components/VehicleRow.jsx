@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { CardRow } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-/** A user's vehicle, which opens its maintenance history, or a note that they have none. */
+/**
+ * A user's vehicle, which opens its maintenance history, or a note that they have none.
+ *
+ * @param {{vehicle: import('../../../api/schema').components['schemas']['Vehicle']}} props
+ */
 export function VehicleRow({ vehicle }) {
   const navigation = useNavigation();
   const { formatQuantity } = useFormatters();

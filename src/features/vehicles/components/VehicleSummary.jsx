@@ -2,7 +2,11 @@ import { SummaryCard } from '../../../components';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useFormatters } from '../../../hooks/useFormatters';
 
-/** The totals cover the approved expenses that the user may see, and need a connection. */
+/**
+ * The totals cover the approved expenses that the user may see, and need a connection.
+ *
+ * @param {{vehicle: import('../../../api/schema').components['schemas']['Vehicle']}} props
+ */
 export function VehicleSummary({ vehicle }) {
   const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { data: totals } = useApiQuery(

@@ -3,6 +3,7 @@ import { useCompany } from '../../../hooks/useCompany';
 import { usePlayback } from '../hooks/usePlayback';
 import { buildOrderSummary } from '../utils/orderSummary';
 
+/** @param {{order: import('../../../api/schema').components['schemas']['Order']}} props */
 export function PlaySummaryButton({ order }) {
   const { currency } = useCompany();
   const { isPlaying, playText, stopPlayback } = usePlayback();
