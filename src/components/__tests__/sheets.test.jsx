@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { press } from '../../../test/userActions';
@@ -66,6 +66,15 @@ test("Android's back button closes an open sheet and goes no further", async () 
 
   expect(onClose).toHaveBeenCalledTimes(1);
   expect(isHandled).toBe(true);
+});
+
+test("VoiceOver's escape gesture closes an open sheet", async () => {
+  const onClose = jest.fn();
+  await renderComponent(<Sheet isOpen title="Filters" onClose={onClose} />);
+
+  fireEvent(await screen.findByText('Filters'), 'accessibilityEscape');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test('a date sheet disables the dates outside its limits', async () => {

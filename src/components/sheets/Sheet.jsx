@@ -68,6 +68,7 @@ function SheetPanel({ isOpen, onClose, title, footer, children }) {
   return (
     <View
       aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <SheetContext value={{ title, footer, onClose, setFooterHeight }}>
