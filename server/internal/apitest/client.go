@@ -7,10 +7,13 @@ import (
 	"mime/multipart"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 )
+
+const largeBodyBytes = 16 << 10
 
 // Body is a JSON object.
 type Body map[string]any
@@ -31,7 +34,7 @@ type Client struct {
 // NewClient returns a signed-out client of the server at baseURL.
 func NewClient(t testing.TB, baseURL string) *Client {
 	// An idle connection that never carried a request would delay the server's shutdown.
-	httpClient := &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
+	httpClient := &http.Client{Transport: &http.Transport{DisableKeepAlives: true, ExpectContinueTimeout: time.Minute}}
 	return &Client{t: t, baseURL: baseURL, header: http.Header{}, httpClient: httpClient}
 }
 
@@ -123,6 +126,10 @@ func (c *Client) TrySend(method, path string, body any) (*Response, error) {
 	request.Header = c.header.Clone()
 	if body != nil && request.Header.Get("Content-Type") == "" {
 		request.Header.Set("Content-Type", "application/json")
+	}
+	// A server that refuses a large body closes the connection, which would race with writing that body.
+	if request.ContentLength > largeBodyBytes {
+		request.Header.Set("Expect", "100-continue")
 	}
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
