@@ -36,10 +36,6 @@ export function useDealer(id) {
   return useSelector(state => selectItemsById(state, 'dealers').get(id));
 }
 
-export function useProduct(id) {
-  return useSelector(state => selectItemsById(state, 'products').get(id));
-}
-
 export function useVehicle(id) {
   return useSelector(state => selectItemsById(state, 'vehicles').get(id));
 }

@@ -118,7 +118,11 @@ export function signOut() {
 
 /** Fetches the profile. A new role or dealer restarts the session with an empty cache. */
 export function refreshUser() {
-  return async (dispatch, getState, { api, services, runExclusive }) => {
+  return async (
+    dispatch,
+    getState,
+    { api, services, persistor, runExclusive },
+  ) => {
     const token = api.getToken();
     const user = await api.request({ url: '/me' });
     await runExclusive(async () => {
@@ -129,6 +133,8 @@ export function refreshUser() {
         return;
       }
       if (getCacheOwner(user) !== selectCacheOwner(state)) {
+        // Saving removes the sent entries from storage, before the queue is read again.
+        await persistor.save();
         await dispatch(startSession({ token, user }));
         return;
       }
