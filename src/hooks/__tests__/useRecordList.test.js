@@ -12,6 +12,7 @@ const ram = buildOrder({
 });
 const rama = buildOrder({
   id: 'rama',
+  dealerId: 'rama-dealer',
   dealerName: 'रमा एग्रो',
   status: 'approved',
   createdAt: '2026-03-09T18:00:00Z',

@@ -5,8 +5,9 @@ import { toCalendarDate } from '../../utils/dates';
 import { buildSearchText, normalizeSearchText } from '../../utils/search';
 import { recordTypes } from '../recordTypes';
 
-const getSearchText = weakMapMemoize((record, recordType) =>
-  buildSearchText(recordType.getSearchParts(record)),
+// One memoized function per type, since a second key costs a WeakMap per record.
+const getSearchTextReader = weakMapMemoize(({ getSearchParts }) =>
+  weakMapMemoize(record => buildSearchText(getSearchParts(record))),
 );
 
 // A missing date gives undefined, which matches no date range.
@@ -33,7 +34,8 @@ function matchField(fieldName) {
 const predicateFactories = {
   q(text, recordType) {
     const query = normalizeSearchText(text);
-    return record => getSearchText(record, recordType).includes(query);
+    const getSearchText = getSearchTextReader(recordType);
+    return record => getSearchText(record).includes(query);
   },
   status(text) {
     const statuses = text.split(',');
