@@ -67,7 +67,9 @@ test('an empty form names what is missing, and sends nothing', async () => {
 
   await press('Submit collection');
 
-  expect(await screen.findByText('Choose a dealer')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('alert', { name: 'Choose a dealer' }),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Enter the amount')).toBeOnTheScreen();
   expect(screen.getByText('Choose how it was paid')).toBeOnTheScreen();
   expect(api.getRequests('POST /collections')).toEqual([]);

@@ -60,7 +60,9 @@ test('an empty order names the missing dealer and products, and sends nothing', 
 
   await press('Submit order');
 
-  expect(await screen.findByText('Choose a dealer')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('alert', { name: 'Choose a dealer' }),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Add at least one product')).toBeOnTheScreen();
   expect(api.getRequests('POST /orders')).toEqual([]);
 });
