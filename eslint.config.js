@@ -94,6 +94,17 @@ module.exports = defineConfig([
   {
     files: TEST_FILES,
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name="waitFor"] MemberExpression[property.name="toBeNull"][object.arguments.0.callee.property.name=/^queryBy/]',
+          message:
+            'Use .not.toBeOnTheScreen(): each failed toBeNull() spends seconds printing the element.',
+        },
+      ],
+    },
   },
   {
     files: ['**/*.config.js', 'bench/**', 'dev/scripts/**', 'e2e/**'],

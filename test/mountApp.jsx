@@ -19,7 +19,9 @@ export async function mountApp(services) {
       fireEvent.changeText(await screen.findByLabelText('Email'), email);
       fireEvent.changeText(screen.getByLabelText('Password'), password);
       await phone.user.press(screen.getByRole('button', { name: 'Sign in' }));
-      await waitFor(() => expect(screen.queryByLabelText('Email')).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByLabelText('Email')).not.toBeOnTheScreen(),
+      );
     },
 
     async setOnline(isOnline) {

@@ -30,7 +30,9 @@ async function pressButton(phone, name) {
 }
 
 async function expectOnlyGreenValley() {
-  await waitFor(() => expect(screen.queryByText('Sunrise Seeds')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Sunrise Seeds')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Green Valley Agro')).toBeOnTheScreen();
 }
 

@@ -135,7 +135,9 @@ describe('deciding from a detail', () => {
               nextCursor: 'page2',
             },
     });
-    await waitFor(() => expect(screen.queryByText('Dealer 2')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Dealer 2')).not.toBeOnTheScreen(),
+    );
     await press(new RegExp(first.number));
 
     await press('Approve');

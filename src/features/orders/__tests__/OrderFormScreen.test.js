@@ -273,7 +273,9 @@ test('discarded input does not come back', async () => {
 
   await press('Discard changes');
   await press('Discard');
-  await waitFor(() => expect(screen.queryByText('Subtotal')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Subtotal')).not.toBeOnTheScreen(),
+  );
   await openNewOrderForm();
 
   expect(screen.getByLabelText('Subtotal ₹0.00')).toBeOnTheScreen();

@@ -152,7 +152,9 @@ test('finds an order by its spoken number, offline', async () => {
 
   await speak(phone, ['order number 42']);
 
-  await waitFor(() => expect(screen.queryByText('Sunrise Seeds')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Sunrise Seeds')).not.toBeOnTheScreen(),
+  );
   expect(screen.getByText('Green Valley Agro')).toBeOnTheScreen();
 });
 
