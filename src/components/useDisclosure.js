@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-export function useDisclosure() {
-  const [isOpen, setIsOpen] = useState(false);
+export function useDisclosure(isInitiallyOpen = false) {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const open = useCallback(() => setIsOpen(true), []);
   const close = useCallback(() => setIsOpen(false), []);
   return { isOpen, open, close };

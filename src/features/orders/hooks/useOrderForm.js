@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDisclosure } from '../../../components';
@@ -6,11 +7,24 @@ import { applyCurrentPrices } from '../../../utils/money';
 import { useRecordForm } from '../../records/hooks/useRecordForm';
 import { buildOrderInput, getFormValues } from '../utils/orderForm';
 
-/** Returns the order's `recordForm`, and the props of its `PriceChangeSheet`. */
+/**
+ * Returns the order's `recordForm`, and the props of its `PriceChangeSheet`. The
+ * route param `priceChanges` opens the sheet, after a submit from the detail.
+ */
 export function useOrderForm({ record, draft, dealerId, initialLines = [] }) {
   const { user } = useSession();
-  const priceSheet = useDisclosure();
-  const [refusal, setRefusal] = useState(null);
+  const initialPriceChanges = useRoute().params?.priceChanges;
+  const priceSheet = useDisclosure(Boolean(initialPriceChanges));
+  const [refusal, setRefusal] = useState(
+    () =>
+      initialPriceChanges && {
+        input: buildOrderInput({
+          ...(draft.draftValues ?? getFormValues(record)),
+          shouldSubmit: true,
+        }),
+        priceChanges: initialPriceChanges,
+      },
+  );
 
   function showPriceChanges({ code, priceChanges }, input) {
     if (code !== 'price_changed') {

@@ -19,6 +19,11 @@ export function SubmitDraftButton({ entityType, recordId, input }) {
   function showRefusal(error) {
     const [fieldMessage] = Object.values(getFieldErrors(error));
     haptics.notifyWarning();
+    if (error.code === 'price_changed' && navigation.isFocused()) {
+      const { priceChanges } = error;
+      navigation.navigate(formRoute, { id: recordId, priceChanges });
+      return;
+    }
     showErrorToast(fieldMessage ?? getErrorMessage(error));
     if (error.status === BUSINESS_RULE_STATUS && navigation.isFocused()) {
       navigation.navigate(formRoute, { id: recordId });
