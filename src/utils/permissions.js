@@ -18,5 +18,7 @@ export function getPermissions(user) {
     canEditPrice: isAdmin,
     canSeeAmounts: isAdmin || isRep || isDealer,
     canSeeExpenses: isAdmin || isRep,
+    // Only creators and admins are notified.
+    canReceiveNotifications: role !== 'factory',
   };
 }

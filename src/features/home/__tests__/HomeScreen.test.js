@@ -99,6 +99,14 @@ test('offers a dealer only the actions that their permissions allow', async () =
   expect(screen.queryByText('New order')).toBeNull();
 });
 
+test('shows no bell to a factory manager, who is never notified', async () => {
+  await renderHome('factory');
+
+  await screen.findByRole('button', { name: 'Approved: 5' });
+
+  expect(screen.queryByRole('button', { name: 'Notifications' })).toBeNull();
+});
+
 test('shows no amount to a factory manager', async () => {
   await renderHome(
     'factory',

@@ -25,6 +25,7 @@ import { getWorkTiles } from '../utils/workTiles';
 
 export function HomeScreen({ navigation }) {
   const { user } = useSession();
+  const { canReceiveNotifications } = usePermissions();
   const { syncNow, isSyncing } = useSyncNow();
   const [firstName] = user.name.split(' ');
 
@@ -40,7 +41,7 @@ export function HomeScreen({ navigation }) {
           <Avatar name={user.name} />
         </Touchable>
       }
-      actions={<NotificationBell />}
+      actions={canReceiveNotifications && <NotificationBell />}
       banner={<SyncBanner />}
     >
       <ScreenScroll isRefreshing={isSyncing} onRefresh={syncNow}>

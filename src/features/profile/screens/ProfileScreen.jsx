@@ -6,6 +6,7 @@ import {
   ScreenScroll,
   SectionHeader,
 } from '../../../components';
+import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { useServices } from '../../../services/ServicesContext';
 import { DealerAccessCard } from '../../users/components/DealerAccessCard';
@@ -19,6 +20,7 @@ import { ThemeRow } from '../components/ThemeRow';
 
 export function ProfileScreen({ navigation }) {
   const { user } = useSession();
+  const { canReceiveNotifications } = usePermissions();
   const { appVersion } = useServices();
 
   return (
@@ -40,7 +42,7 @@ export function ProfileScreen({ navigation }) {
         <CardList>
           <ThemeRow />
           <SpeechLanguageRow />
-          <DigestSwitch />
+          {canReceiveNotifications ? <DigestSwitch /> : null}
           <CardRow
             icon="lock-closed-outline"
             title="Change password"
