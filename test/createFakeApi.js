@@ -35,6 +35,7 @@ function parseRequest(config) {
     body:
       typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     headers: config.headers,
+    timeout: config.timeout,
     onUploadProgress: config.onUploadProgress,
   };
 }

@@ -4,10 +4,16 @@ import { createStore } from '../src/store/createStore';
 import { saveRecord } from '../src/store/queue/writeThunks';
 import { authenticate } from '../src/store/session/sessionThunks';
 import { selectEntries } from '../src/store/slices/queueSlice';
-import { saveCache, startSync } from '../src/store/sync/lifecycleThunks';
+import {
+  saveCache,
+  startSync,
+  syncNow,
+} from '../src/store/sync/lifecycleThunks';
+import { createDeferred } from './createDeferred';
 import { createFakeApi } from './createFakeApi';
 import { buildDefaultRoutes } from './defaultRoutes';
 import {
+  buildCollection,
   buildDealer,
   buildOrder,
   buildPage,
@@ -17,6 +23,8 @@ import {
 
 export const dealer = buildDealer();
 export const product = buildProduct();
+
+export const MINUTE_MS = 60_000;
 
 export function buildOrderInput(overrides) {
   return {
@@ -54,6 +62,7 @@ export async function startStore({
     'GET /products': buildPage([product]),
     'POST /orders': acceptOrder,
     'PUT /orders/:id': acceptOrder,
+    'POST /collections': ({ body }) => buildCollection(body),
     ...routes,
   });
   const services = createFakeServices({
@@ -94,10 +103,40 @@ export async function startStore({
         }),
       ),
 
+    saveCollection(id, overrides) {
+      const input = {
+        dealerId: dealer.id,
+        amount: 5000,
+        mode: 'cash',
+        collectedOn: '2026-03-09',
+        ...overrides,
+      };
+      return phone.run(saveRecord({ entityType: 'collection', id, input }));
+    },
+
     signIn(profile) {
       api.on('POST /auth/login', { token: profile.email, user: profile });
       api.on('GET /me', profile);
       return phone.run(authenticate('/auth/login', { email: profile.email }));
+    },
+
+    /** Starts a refresh, and returns a function that answers its request to `route`. */
+    async startSlowRefresh(route) {
+      const response = createDeferred();
+      api.on(route, () => response.promise);
+      store.dispatch(syncNow());
+      await advanceTime();
+      return body => {
+        response.resolve(body);
+        return advanceTime();
+      };
+    },
+
+    getSocket: () => services.WebSocket.instances.at(-1),
+
+    emitEvent(event) {
+      phone.getSocket().emitMessage(event);
+      return advanceTime();
     },
 
     setOnline(isOnline) {

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import nodeAxios from 'axios/dist/node/axios.cjs';
 import { WebSocket } from 'ws';
 import { createFakeConnectivity } from '../../dev/fakes/connectivity';
@@ -7,9 +6,6 @@ import { networkError } from '../../test/createFakeApi';
 
 // React Native's XMLHttpRequest is a mock under Jest, so requests use Node's.
 const sendWithNode = nodeAxios.getAdapter('http');
-
-// A refresh sends more requests on one AbortSignal than Node allows without a warning.
-setMaxListeners(100);
 
 function createHttpAdapter(connectivity) {
   return async function sendRequest(config) {

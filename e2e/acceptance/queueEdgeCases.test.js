@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { selectRecords } from '../../src/store/cache/recordSelectors';
 import { saveRecord } from '../../src/store/queue/writeThunks';
@@ -7,6 +6,7 @@ import { authenticate, signOut } from '../../src/store/session/sessionThunks';
 import { selectEntries } from '../../src/store/slices/queueSlice';
 import { getToday } from '../../src/utils/dates';
 import { startCompany } from '../support/company';
+import { RECEIPT_IMAGE } from '../support/paths';
 import { createHeadlessPhone } from './faults/createHeadlessPhone';
 import { drainQueue, listByNumber, submitForm } from './faults/fieldWork';
 import { networkFaults } from './faults/networkFaults';
@@ -116,7 +116,7 @@ test('on a shared phone an entry syncs once, as the rep who queued it', async ()
 });
 
 test('a queued receipt outlives the picker’s file, a restart and a failed upload', async () => {
-  const faults = [networkFaults.droppedResponse, networkFaults.droppedRequest];
+  const faults = [networkFaults.dropResponse, networkFaults.dropRequest];
   await startOffline({
     chooseFault: config => config.url.endsWith('/receipt') && faults.pop(),
   });
@@ -124,7 +124,7 @@ test('a queued receipt outlives the picker’s file, a restart and a failed uplo
   const receipt = fileStorage.createFile({
     name: 'receipt.png',
     type: 'image/png',
-    content: readFileSync(path.join(__dirname, '../support/receipt.png')),
+    content: readFileSync(RECEIPT_IMAGE),
   });
   const input = {
     category: 'food',

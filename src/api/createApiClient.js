@@ -119,9 +119,9 @@ export function createApiClient(
     },
 
     /** Returns `{data, etag}`, or null if `etag` is still current. */
-    async getIfChanged(url, { params, etag } = {}) {
+    async getIfChanged(url, { etag, ...config } = {}) {
       const headers = etag ? { 'If-None-Match': etag } : {};
-      const response = await sendRequest({ url, params, headers });
+      const response = await sendRequest({ ...config, url, headers });
       return response.status === 304
         ? null
         : { data: response.data, etag: response.headers.etag };

@@ -25,6 +25,10 @@ export function createStorageError(cause) {
   );
 }
 
+export function throwStorageError(cause) {
+  throw createStorageError(cause);
+}
+
 /** Returns the fields of `error` as a plain object, for the store and for storage. */
 export function serializeError({ code, status, fieldErrors, priceChanges }) {
   return { code, status, fieldErrors, priceChanges };

@@ -20,6 +20,7 @@ export function useFormDraft(draftKey) {
   const dispatch = useDispatch();
   const userId = useSelector(state => selectUser(state)?.id);
   const [draft, setDraft] = useState(null);
+  const [hasAutosaveFailed, setHasAutosaveFailed] = useState(false);
   const pendingSave = useRef(null);
   const recordId = draft?.recordId;
 
@@ -30,11 +31,13 @@ export function useFormDraft(draftKey) {
     return save;
   }, []);
 
-  // The input is still on screen after a failure, and saving the record reports it.
   const flushDraft = useCallback(() => {
     const save = takePendingSave();
     if (save) {
-      dispatch(save.thunk).catch(() => {});
+      dispatch(save.thunk).then(
+        () => setHasAutosaveFailed(false),
+        () => setHasAutosaveFailed(true),
+      );
     }
   }, [dispatch, takePendingSave]);
 
@@ -69,6 +72,7 @@ export function useFormDraft(draftKey) {
     isRestoring: draft === null,
     recordId,
     draftValues: draft?.values ?? null,
+    hasAutosaveFailed,
     saveDraft,
     clearDraft,
   };

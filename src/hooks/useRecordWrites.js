@@ -12,8 +12,10 @@ export function useRecordWrites(entityType) {
   return {
     isSaving,
     saveRecord: useCallback(
-      (id, input, { receipt } = {}) =>
-        dispatch(saveRecord({ entityType, id, input, receipt })),
+      (id, input, { receipt, canShowRefusal } = {}) =>
+        dispatch(
+          saveRecord({ entityType, id, input, receipt, canShowRefusal }),
+        ),
       [dispatch, entityType],
     ),
     deleteRecord: useCallback(

@@ -7,6 +7,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { UpdateRequiredScreen } from '../features/sync/screens/UpdateRequiredScreen';
 import { useSession } from '../hooks/useSession';
+import { getCacheOwner } from '../store/slices/sessionSlice';
 import { useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -30,8 +31,8 @@ export function RootNavigator() {
   const { user, isUpdateRequired } = useSession();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  // A new user or role starts at Home, with none of the earlier screens on the stack.
-  const navigationKey = user ? `${user.id}:${user.role}` : 'signedOut';
+  // A new user, role or dealer starts at Home, with none of the earlier screens on the stack.
+  const navigationKey = getCacheOwner(user) ?? 'signedOut';
   const Navigator = user ? SignedInNavigator : SignedOutNavigator;
 
   return (

@@ -15,12 +15,19 @@ export function loadFormDraft(userId, draftKey) {
       .getItem(getStorageKey(userId, draftKey))
       .then(JSON.parse)
       .catch(() => null);
+    const newDraft = { recordId: services.createId(), values: null };
+    if (draft?.formatVersion !== FORMAT_VERSION) {
+      return newDraft;
+    }
     // The app can be terminated between saving a record and clearing its draft.
-    const isSaved = ({ recordId }) =>
-      ENTITY_TYPES.some(type => selectRecord(getState(), type, recordId));
-    return draft?.formatVersion === FORMAT_VERSION && !isSaved(draft)
-      ? draft
-      : { recordId: services.createId(), values: null };
+    const isSaved = ENTITY_TYPES.some(entityType =>
+      selectRecord(getState(), entityType, draft.recordId),
+    );
+    if (isSaved) {
+      await dispatch(removeFormDraft(userId, draftKey)).catch(() => {});
+      return newDraft;
+    }
+    return draft;
   };
 }
 

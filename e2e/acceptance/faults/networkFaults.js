@@ -8,27 +8,27 @@ import {
 
 /** Each fault takes a request's axios `config` and the adapter `send` that reaches the server. */
 export const networkFaults = {
-  async droppedRequest() {
+  async dropRequest() {
     throw networkError();
   },
 
-  async droppedResponse(config, send) {
+  async dropResponse(config, send) {
     await send(config);
     throw networkError();
   },
 
-  async duplicate(config, send) {
+  async duplicateRequest(config, send) {
     const copy = { ...config, headers: new AxiosHeaders(config.headers) };
     const [response] = await Promise.all([send(config), send(copy)]);
     return response;
   },
 
-  async captivePortal(config) {
+  async returnCaptivePortal(config) {
     const headers = new AxiosHeaders({ 'content-type': 'text/html' });
     return { config, status: 200, headers, data: '<h1>Accept the terms</h1>' };
   },
 
-  expiredSession(config) {
+  expireSession(config) {
     const refusal = reply(401, { code: 'unauthenticated' });
     return createFakeApi({ 'POST /:path': refusal }).adapter(config);
   },

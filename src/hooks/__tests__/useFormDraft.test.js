@@ -1,5 +1,6 @@
 import { buildUser } from '../../../test/fixtures';
 import { startStore } from '../../../test/startStore';
+import { deleteRecord } from '../../store/queue/writeThunks';
 import { signOut } from '../../store/session/sessionThunks';
 import { useFormDraft } from '../useFormDraft';
 import { renderStoreHook, runEffects } from './renderStoreHook';
@@ -37,6 +38,17 @@ test('the draft of a record that was saved is not restored', async () => {
 
   expect(actual.draftValues).toBeNull();
   expect(actual.recordId).not.toBe(recordId);
+});
+
+test('the draft of a saved record does not return once that record is deleted', async () => {
+  const { phone, recordId } = await startWithDraft();
+  await phone.setOnline(false);
+  await phone.saveOrder(recordId, { shouldSubmit: false });
+  (await openForm(phone)).close();
+
+  await phone.run(deleteRecord('order', recordId));
+
+  expect((await openForm(phone)).draftValues).toBeNull();
 });
 
 test('another user does not see the draft', async () => {

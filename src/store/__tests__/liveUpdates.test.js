@@ -20,17 +20,8 @@ const approvedOrder = {
   version: 2,
 };
 
-function getSocket(phone) {
-  return phone.services.WebSocket.instances.at(-1);
-}
-
-async function emitEvent(phone, event) {
-  getSocket(phone).emitMessage(event);
-  await advanceTime();
-}
-
 function emitChange(phone, entityType, id) {
-  return emitEvent(phone, { type: 'change', entityType, id });
+  return phone.emitEvent({ type: 'change', entityType, id });
 }
 
 async function startConnected(routes) {
@@ -41,15 +32,15 @@ async function startConnected(routes) {
       ...routes,
     },
   });
-  getSocket(phone).emitOpen();
-  await emitEvent(phone, { type: 'ready' });
+  phone.getSocket().emitOpen();
+  await phone.emitEvent({ type: 'ready' });
   return phone;
 }
 
 test('the first message carries the tokens, and the address none', async () => {
   const phone = await startConnected();
 
-  expect(getSocket(phone)).toMatchObject({
+  expect(phone.getSocket()).toMatchObject({
     url: 'wss://api.example.com/ws',
     sentMessages: [{ token: 'asha@example.com', pushToken: 'fake-push-token' }],
   });
@@ -121,22 +112,22 @@ test('a change whose request fails is fetched again', async () => {
 
 test('what changed during a gap is fetched after the reconnect', async () => {
   const phone = await startConnected();
-  getSocket(phone).emitClose();
+  phone.getSocket().emitClose();
   phone.api.on('GET /orders', buildPage([approvedOrder]));
 
   await advanceTime(1000);
-  await emitEvent(phone, { type: 'ready' });
+  await phone.emitEvent({ type: 'ready' });
 
   expect(phone.getOrder(order.id).status).toBe('approved');
 });
 
 test('a silent connection is replaced', async () => {
   const phone = await startConnected();
-  const silentSocket = getSocket(phone);
+  const silentSocket = phone.getSocket();
 
   await advanceTime(80_000);
 
-  expect(getSocket(phone)).not.toBe(silentSocket);
+  expect(phone.getSocket()).not.toBe(silentSocket);
 });
 
 test('reconnecting backs off', async () => {
@@ -145,7 +136,7 @@ test('reconnecting backs off', async () => {
   const initialCount = instances.length;
 
   for (let second = 0; second < 60; second += 1) {
-    getSocket(phone).emitClose();
+    phone.getSocket().emitClose();
     await advanceTime(1000);
   }
 
@@ -156,7 +147,7 @@ test('a user who is disabled is signed out at once', async () => {
   const phone = await startConnected();
   phone.api.on('GET /me', reply(401, { code: 'account_disabled' }));
 
-  getSocket(phone).emitClose(4401);
+  phone.getSocket().emitClose(4401);
   await advanceTime();
 
   expect(phone.select(selectSession).signOutReason).toBe('account_disabled');
@@ -168,7 +159,7 @@ test('signing out closes the connection for good', async () => {
   await phone.run(signOut());
   await advanceTime(60_000);
 
-  expect(getSocket(phone).readyState).toBe(phone.services.WebSocket.CLOSED);
+  expect(phone.getSocket().readyState).toBe(phone.services.WebSocket.CLOSED);
 });
 
 test('a part of the working set that fails is fetched again', async () => {
@@ -192,16 +183,24 @@ test('an approved vehicle expense refreshes an admin’s vehicles', async () => 
   expect(phone.select(selectVehicles)).toEqual([vehicle]);
 });
 
-test('a heartbeat keeps the connection and the time of the last update current', async () => {
+test('a heartbeat keeps the connection open', async () => {
   const phone = await startConnected();
-  const socket = getSocket(phone);
+  const socket = phone.getSocket();
 
   for (let count = 0; count < 5; count += 1) {
     await advanceTime(30_000);
-    await emitEvent(phone, { type: 'heartbeat' });
+    await phone.emitEvent({ type: 'heartbeat' });
   }
 
-  expect(getSocket(phone)).toBe(socket);
+  expect(phone.getSocket()).toBe(socket);
+});
+
+test('a heartbeat advances the time of the last update', async () => {
+  const phone = await startConnected();
+  await advanceTime(30_000);
+
+  await phone.emitEvent({ type: 'heartbeat' });
+
   expect(phone.select(selectUpdateTime, 'order')).toBe(
     new Date().toISOString(),
   );

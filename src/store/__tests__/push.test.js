@@ -1,4 +1,5 @@
 import { createFakePush } from '../../../dev/fakes/push';
+import { createDeferred } from '../../../test/createDeferred';
 import {
   buildNotification,
   buildNotificationPage,
@@ -6,6 +7,8 @@ import {
 import { advanceTime, startStore } from '../../../test/startStore';
 import { showUnreadNotifications } from '../notifications/showUnreadNotifications';
 import { signOut } from '../session/sessionThunks';
+import { appStateChanged } from '../slices/syncSlice';
+import { syncNow } from '../sync/lifecycleThunks';
 
 const notification = buildNotification({
   status: 'rejected',
@@ -16,12 +19,13 @@ function setServerNotifications(phone, items) {
   phone.api.on('GET /notifications', buildNotificationPage(items));
 }
 
-async function receiveNotification(phone, shouldShowBanner) {
+function receiveNotification(phone, shouldShowBanner) {
   setServerNotifications(phone, [notification]);
-  phone.services.WebSocket.instances
-    .at(-1)
-    .emitMessage({ type: 'notification', notification, shouldShowBanner });
-  await advanceTime();
+  return phone.emitEvent({
+    type: 'notification',
+    notification,
+    shouldShowBanner,
+  });
 }
 
 test('signing in saves the push token', async () => {
@@ -86,11 +90,55 @@ describe('the background task', () => {
 
   test('does not repeat a banner that the running app showed', async () => {
     const phone = await startStore();
+    await phone.run(appStateChanged('background'));
     await receiveNotification(phone, true);
 
     await showUnreadNotifications(phone.services);
 
     expect(phone.services.push.shownNotifications).toHaveLength(1);
+  });
+
+  test.each([
+    ['background', 1],
+    ['active', 0],
+  ])(
+    'after a refresh in the %s state shows %i banners',
+    async (appState, expected) => {
+      const phone = await startStore();
+      await phone.run(appStateChanged(appState));
+      setServerNotifications(phone, [notification]);
+      await phone.run(syncNow());
+
+      await showUnreadNotifications(phone.services);
+
+      expect(phone.services.push.shownNotifications).toHaveLength(expected);
+    },
+  );
+
+  test('does not repeat its banner after an offline start of the app', async () => {
+    const phone = await startStore();
+    setServerNotifications(phone, [notification]);
+    await showUnreadNotifications(phone.services);
+    await phone.setOnline(false);
+    await phone.restart();
+
+    await showUnreadNotifications(phone.services);
+
+    expect(phone.services.push.shownNotifications).toHaveLength(1);
+  });
+
+  test('shows nothing if the user signs out during its request', async () => {
+    const phone = await startStore();
+    const response = createDeferred();
+    phone.api.on('GET /notifications', () => response.promise);
+    const task = showUnreadNotifications(phone.services);
+    await advanceTime();
+    await phone.run(signOut());
+
+    response.resolve(buildNotificationPage([notification]));
+    await task;
+
+    expect(phone.services.push.shownNotifications).toEqual([]);
   });
 
   test('sends no request after sign-out', async () => {

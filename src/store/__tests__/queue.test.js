@@ -4,12 +4,11 @@ import {
   acceptOrder,
   advanceTime,
   buildOrderInput,
+  MINUTE_MS,
   startStore,
 } from '../../../test/startStore';
 import { selectDashboard, selectRecords } from '../cache/recordSelectors';
 import { deleteRecord, saveRecord } from '../queue/writeThunks';
-
-const MINUTE_MS = 60_000;
 
 function getSentBodies(phone, route = 'POST /orders') {
   return phone.api.getRequests(route).map(request => request.body);
@@ -131,7 +130,10 @@ test('a queued deletion hides the draft', async () => {
 test.each([
   ['no response', networkError],
   ['429', reply(429, { code: 'too_many_attempts' })],
+  ['408', reply(408, { code: 'unavailable' })],
+  ['502', reply(502, { code: 'unavailable' })],
   ['503', reply(503, { code: 'unavailable' })],
+  ['504', reply(504, { code: 'unavailable' })],
   ['a captive portal', reply(200, {}, { 'x-tillbook-request-id': false })],
 ])('after %s for an hour the same request succeeds', async (name, failure) => {
   const phone = await startStore({ routes: { 'POST /orders': failure } });
@@ -145,6 +147,18 @@ test.each([
     .getRequests('POST /orders')
     .map(request => request.headers['Idempotency-Key']);
   expect(new Set(keys).size).toBe(1);
+  expect(phone.getOrder('a').number).toBe('ORD-2026-00042');
+});
+
+test('an entry refused with 426 is sent after the app is updated', async () => {
+  const phone = await startStore({
+    routes: { 'POST /orders': reply(426, { code: 'update_required' }) },
+  });
+  await phone.saveOrder('a');
+  phone.api.on('POST /orders', acceptOrder);
+
+  await phone.restart();
+
   expect(phone.getOrder('a').number).toBe('ORD-2026-00042');
 });
 
@@ -220,6 +234,27 @@ describe('dashboard counts', () => {
     await phone.saveOrder('a');
 
     expect(getSubmitted(phone)).toMatchObject({ count: 1, amount: 2505 });
+  });
+
+  test('count a submitted draft once', async () => {
+    const draft = buildOrder({ status: 'draft' });
+    const orders = [
+      { status: 'draft', count: 1, amount: 2505 },
+      { status: 'submitted', count: 0, amount: 0 },
+    ];
+    const phone = await startOffline({
+      routes: {
+        'GET /orders': buildPage([draft]),
+        'GET /dashboard': { orders },
+      },
+    });
+
+    await phone.saveOrder(draft.id);
+
+    expect(phone.select(selectDashboard).orders).toEqual([
+      { status: 'draft', count: 0, amount: 0 },
+      { status: 'submitted', count: 1, amount: 2505 },
+    ]);
   });
 
   test('keep a sent order until the dashboard is fetched again', async () => {

@@ -1,8 +1,11 @@
 import { networkError, reply } from '../../../test/createFakeApi';
+import { buildOrder, buildPage } from '../../../test/fixtures';
 import {
   acceptOrder,
   advanceTime,
+  buildOrderInput,
   product,
+  MINUTE_MS,
   startStore,
 } from '../../../test/startStore';
 import {
@@ -10,9 +13,9 @@ import {
   discardEntry,
   retryEntry,
 } from '../queue/recoveryThunks';
-import { deleteRecord } from '../queue/writeThunks';
+import { deleteRecord, saveRecord } from '../queue/writeThunks';
+import { syncNow } from '../sync/lifecycleThunks';
 
-const MINUTE_MS = 60_000;
 const REFUSAL = reply(422, {
   code: 'validation_failed',
   fieldErrors: [{ field: 'lines.0.productId', code: 'inactive' }],
@@ -39,6 +42,15 @@ test('an immediate refusal goes back to the form and leaves the queue', async ()
   expect(phone.getEntries()).toEqual([]);
 });
 
+test('an immediate refusal needs attention if the user has left the form', async () => {
+  const phone = await startStore({ routes: { 'POST /orders': REFUSAL } });
+  const save = { entityType: 'order', id: 'a', input: buildOrderInput() };
+
+  await phone.run(saveRecord({ ...save, canShowRefusal: () => false }));
+
+  expect(phone.getOrder('a').syncState).toBe('failed');
+});
+
 test.each([
   ['a refusal', REFUSAL, 1],
   ['a proxy’s 413', reply(413, '', { 'x-tillbook-request-id': false }), 1],
@@ -53,6 +65,21 @@ test.each([
     syncState: 'failed',
     allowedActions: ['edit', 'delete'],
   });
+});
+
+test('three 500s that are not consecutive need no attention', async () => {
+  const serverError = reply(500, { code: 'internal_error' });
+  const responses = [serverError, serverError, networkError(), serverError];
+  const phone = await startStore({
+    routes: {
+      'POST /orders': request => responses.shift() ?? acceptOrder(request),
+    },
+  });
+  await phone.saveOrder('a');
+
+  await advanceTime(MINUTE_MS);
+
+  expect(phone.getOrder('a').number).toBe('ORD-2026-00042');
 });
 
 test('other entries pass a refused one', async () => {
@@ -167,4 +194,38 @@ test('editing a draft that was deleted elsewhere creates it again', async () => 
   const actual = await phone.saveOrder('a', { note: 'edited' });
 
   expect(actual).toEqual({ isQueued: false });
+});
+
+describe('the refused resubmission of an order that has left the cache', () => {
+  const order = buildOrder({ status: 'rejected' });
+
+  async function startWithRefusedResubmission() {
+    const phone = await startStore({
+      routes: { 'GET /orders': buildPage([order]), 'PUT /orders/:id': REFUSAL },
+    });
+    await phone.setOnline(false);
+    await phone.saveOrder(order.id);
+    await phone.saveCollection('linked', { orderId: order.id });
+    await phone.setOnline(true);
+    phone.api.on('GET /orders', buildPage());
+    await phone.run(syncNow());
+    await phone.setOnline(false);
+    return phone;
+  }
+
+  test('keeps its number when edited', async () => {
+    const phone = await startWithRefusedResubmission();
+
+    await phone.saveOrder(order.id, { note: 'edited' });
+
+    expect(phone.getOrder(order.id).number).toBe(order.number);
+  });
+
+  test('keeps its collections linked when discarded', async () => {
+    const phone = await startWithRefusedResubmission();
+
+    await phone.run(discardEntry(phone.getEntries()[0].id));
+
+    expect(phone.getEntries()).toMatchObject([{ body: { orderId: order.id } }]);
+  });
 });

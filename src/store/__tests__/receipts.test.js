@@ -1,9 +1,11 @@
-import { reply } from '../../../test/createFakeApi';
-import { buildPage } from '../../../test/fixtures';
+import { createDeferred } from '../../../test/createDeferred';
+import { networkError, reply } from '../../../test/createFakeApi';
+import { buildPage, buildUser } from '../../../test/fixtures';
 import { advanceTime, startStore } from '../../../test/startStore';
 import { selectRecord } from '../cache/recordSelectors';
 import { discardEntry } from '../queue/recoveryThunks';
 import { saveRecord } from '../queue/writeThunks';
+import { signOut } from '../session/sessionThunks';
 import { selectUploadProgress } from '../slices/queueSlice';
 
 const UPLOAD_ROUTE = 'POST /expenses/:id/receipt';
@@ -50,6 +52,30 @@ test('a receipt is uploaded after its expense, and its file is then deleted', as
   const expense = phone.select(selectRecord, 'expense', 'a');
   expect(expense.receiptUrl).toBe(RECEIPT_URL);
   expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('a receipt waits while its expense is unanswered', async () => {
+  const phone = await startWithExpenses({ 'POST /expenses': networkError });
+
+  await saveExpense(phone);
+
+  expect(phone.api.getRequests(UPLOAD_ROUTE)).toEqual([]);
+});
+
+test('a receipt is not uploaded with the token of the next user', async () => {
+  const phone = await startWithExpenses();
+  const formData = createDeferred();
+  jest
+    .spyOn(phone.services.fileStorage, 'createFormData')
+    .mockReturnValue(formData.promise);
+  await saveExpense(phone);
+  await phone.run(signOut());
+  await phone.signIn(buildUser({ id: 'ravi', email: 'ravi@example.com' }));
+
+  formData.resolve(new FormData());
+  await advanceTime();
+
+  expect(phone.api.getRequests(UPLOAD_ROUTE)).toEqual([]);
 });
 
 test('a receipt that cannot be uploaded holds up no other entry', async () => {

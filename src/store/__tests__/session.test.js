@@ -4,7 +4,6 @@ import { acceptOrder, advanceTime, startStore } from '../../../test/startStore';
 import { selectRecords } from '../cache/recordSelectors';
 import { authenticate, signOut } from '../session/sessionThunks';
 import { selectSession } from '../slices/sessionSlice';
-import { syncNow } from '../sync/lifecycleThunks';
 
 const asha = buildUser();
 const ravi = buildUser({ id: 'ravi', email: 'ravi@example.com' });
@@ -122,33 +121,27 @@ test.each([
   expect(lockedQueue?.entries.length).toBe(expected);
 });
 
-test('a new role empties the cache', async () => {
-  const phone = await startWithOrder();
-  phone.api.on('GET /me', { ...asha, role: 'factory' });
-  phone.api.on('GET /orders', () => new Promise(() => {}));
+test.each([{ role: 'factory' }, { dealerId: 'another-dealer' }])(
+  'the profile change %j empties the cache',
+  async change => {
+    const phone = await startWithOrder();
+    phone.api.on('GET /me', { ...asha, ...change });
 
-  phone.getStore().dispatch(syncNow());
-  await advanceTime();
+    await phone.startSlowRefresh('GET /orders');
 
-  expect(phone.select(selectSession).user.role).toBe('factory');
-  expect(phone.select(selectRecords, 'order')).toEqual([]);
-});
+    expect(phone.select(selectSession).user).toMatchObject(change);
+    expect(phone.select(selectRecords, 'order')).toEqual([]);
+  },
+);
 
 test('a late response for the previous user is dropped', async () => {
   const phone = await startStore();
-  let respond;
-  phone.api.on(
-    'GET /orders',
-    () => new Promise(resolve => (respond = resolve)),
-  );
-  phone.getStore().dispatch(syncNow());
-  await advanceTime();
+  const respond = await phone.startSlowRefresh('GET /orders');
   await phone.run(signOut());
   phone.api.on('GET /orders', () => new Promise(() => {}));
   await phone.signIn(ravi);
 
-  respond(buildPage([buildOrder()]));
-  await advanceTime();
+  await respond(buildPage([buildOrder()]));
 
   expect(phone.select(selectRecords, 'order')).toEqual([]);
 });

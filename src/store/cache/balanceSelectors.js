@@ -1,35 +1,38 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { sumAmounts } from '../../utils/money';
 import { selectResourcePages } from '../slices/resourcesSlice';
+import { applyCollectionChange } from './pendingAmounts';
 import { selectQueuedChanges } from './recordSelectors';
 
-function addPendingAmount(balances, collection, sign) {
-  const balance = balances.get(collection?.dealerId);
-  if (balance && collection.status === 'pending') {
-    const amounts = [balance.pendingAmount, sign * collection.amount];
-    balances.set(balance.dealerId, {
-      ...balance,
-      pendingAmount: sumAmounts(amounts),
-    });
-  }
-}
-
-/** Returns a Map of the balances by dealer ID, with queued collections counted as pending. */
-export const selectBalances = createSelector(
-  [state => selectResourcePages(state, 'balances'), selectQueuedChanges],
-  (pages, changes) => {
-    const balances = new Map(
+const selectCachedBalances = createSelector(
+  [state => selectResourcePages(state, 'balances')],
+  pages =>
+    new Map(
       pages
         .flatMap(page => page.data.items)
         .map(balance => [balance.dealerId, balance]),
+    ),
+);
+
+/** Returns a Map of the balances by dealer ID, with queued collections counted as pending. */
+export const selectBalances = createSelector(
+  [selectCachedBalances, selectQueuedChanges],
+  (cachedBalances, queuedChanges) => {
+    const changes = queuedChanges.filter(
+      ({ entityType, record }) =>
+        entityType === 'collection' && cachedBalances.has(record?.dealerId),
     );
-    changes
-      .filter(change => change.entityType === 'collection')
-      .forEach(({ previousRecord, record }) => {
-        addPendingAmount(balances, previousRecord, -1);
-        addPendingAmount(balances, record, 1);
-      });
+    if (changes.length === 0) {
+      return cachedBalances;
+    }
+    const balances = new Map(cachedBalances);
+    for (const change of changes) {
+      const { dealerId } = change.record;
+      balances.set(
+        dealerId,
+        applyCollectionChange(balances.get(dealerId), change),
+      );
+    }
     return balances;
   },
 );

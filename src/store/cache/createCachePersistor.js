@@ -6,18 +6,29 @@ import { readSection, removeSection, writeSection } from './cacheStorage';
 
 /**
  * Copies the cache between the store and storage. The server has everything in
- * it, so a section that cannot be read or written is skipped and fetched again.
+ * it, so a section that cannot be read is skipped and fetched again.
  */
 export function createCachePersistor({ storage, createId }, getState) {
   const runExclusive = createMutex();
   // The state last written for each section, which is compared by identity.
   const savedValues = new Map();
+  // A failed write is repeated by the next save, but does not cause one.
+  const failedNames = new Set();
   let saveCallbacks = [];
 
-  function findChangedSections(state) {
-    return cacheSections.filter(
-      ({ name, select }) => select(state) !== savedValues.get(name),
-    );
+  function hasChanged({ name, select }, state) {
+    return select(state) !== savedValues.get(name);
+  }
+
+  async function saveSection({ name, select, serialize }, state, owner) {
+    savedValues.set(name, select(state));
+    const value = serialize(select(state));
+    try {
+      await writeSection(storage, { name, owner, writeId: createId(), value });
+      failedNames.delete(name);
+    } catch {
+      failedNames.add(name);
+    }
   }
 
   async function saveChangedSections() {
@@ -25,12 +36,10 @@ export function createCachePersistor({ storage, createId }, getState) {
     const owner = selectCacheOwner(state);
     const callbacks = saveCallbacks;
     saveCallbacks = [];
-    const sections = owner ? findChangedSections(state) : [];
-    for (const { name, select, serialize } of sections) {
-      savedValues.set(name, select(state));
-      const value = serialize(select(state));
-      const section = { name, owner, writeId: createId(), value };
-      await writeSection(storage, section).catch(() => {});
+    for (const section of owner ? cacheSections : []) {
+      if (hasChanged(section, state) || failedNames.has(section.name)) {
+        await saveSection(section, state, owner);
+      }
     }
     await Promise.allSettled(callbacks.map(callback => callback()));
   }
@@ -50,7 +59,8 @@ export function createCachePersistor({ storage, createId }, getState) {
     load: owner => runExclusive(() => readSections(owner)),
     save: () => runExclusive(saveChangedSections),
     clear: () => runExclusive(() => removeSection(storage)),
-    hasChanges: () => findChangedSections(getState()).length > 0,
+    hasChanges: () =>
+      cacheSections.some(section => hasChanged(section, getState())),
 
     /** Records that storage already holds the current state. */
     markSaved() {

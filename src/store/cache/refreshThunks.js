@@ -1,6 +1,7 @@
 // These thunks never reject: a failure is stored for the screens that show the data.
 import { serializeError } from '../../api/errors';
 import { recordTypes } from '../recordTypes';
+import { refreshUser } from '../session/sessionThunks';
 import {
   recordsReceived,
   selectSequence,
@@ -21,6 +22,8 @@ import { getCreationTime } from './recordOrder';
 import { resources } from './resources';
 
 const WORKING_SET_SIZE = 500;
+// Android's timeout covers the whole download, which on 2G exceeds the default 10 s.
+const WORKING_SET_TIMEOUT_MS = 30_000;
 
 function runRefresh(name, { canRead }, fetchThunk) {
   return (dispatch, getState, { runCoalesced }) =>
@@ -56,28 +59,33 @@ function fetchResource(name) {
       cursor = pages.at(-1).data.nextCursor;
     } while (cursor && !isFirstPageOnly);
 
-    if (pages.some((page, index) => page !== cachedPages[index])) {
+    if (selectResourcePages(getState(), name) !== cachedPages) {
+      // A write changed the cached pages meanwhile, and `pages` may predate it.
+      await dispatch(fetchResource(name));
+    } else if (pages.some((page, index) => page !== cachedPages[index])) {
       dispatch(resourceReceived({ name, pages }));
     }
   };
 }
 
 /**
- * Returns the cached IDs to drop. The newest records say nothing about older
- * ones, which the user may no longer see, so those stay only while on screen.
+ * Returns the cached IDs that are not among the newest `ids`. A missing record
+ * is no longer visible. The response says nothing about an older one, which may
+ * be invisible too, so that is evicted unless a screen shows it.
  */
-function findMissingIds(state, entityType, ids) {
+function findRemovedIds(state, entityType, ids) {
   const { entities } = selectTable(state, entityType);
   const oldestRecord = ids.length === WORKING_SET_SIZE && entities[ids.at(-1)];
   const isOlder = id =>
     oldestRecord &&
-    id in entities &&
     getCreationTime(entities[id]) <= getCreationTime(oldestRecord);
-  const keptIds = new Set([
-    ...ids,
-    ...selectRetainedIds(state).filter(isOlder),
-  ]);
-  return Object.keys(entities).filter(id => !keptIds.has(id));
+  const newestIds = new Set(ids);
+  const retainedIds = new Set(selectRetainedIds(state));
+  const otherIds = Object.keys(entities).filter(id => !newestIds.has(id));
+  return {
+    missingIds: otherIds.filter(id => !isOlder(id)),
+    evictedIds: otherIds.filter(id => isOlder(id) && !retainedIds.has(id)),
+  };
 }
 
 function fetchNewestRecords(entityType) {
@@ -88,6 +96,7 @@ function fetchNewestRecords(entityType) {
     const response = await api.getIfChanged(recordTypes[entityType].path, {
       params: { limit: WORKING_SET_SIZE },
       etag: isComplete ? workingSet.etag : null,
+      timeout: WORKING_SET_TIMEOUT_MS,
     });
 
     let { ids } = workingSet;
@@ -102,8 +111,8 @@ function fetchNewestRecords(entityType) {
         }),
       );
     }
-    const missingIds = findMissingIds(getState(), entityType, ids);
-    dispatch(recordsReceived({ ...request, missingIds }));
+    const removedIds = findRemovedIds(getState(), entityType, ids);
+    dispatch(recordsReceived({ ...request, ...removedIds }));
   };
 }
 
@@ -111,10 +120,22 @@ export function refreshResource(name) {
   return runRefresh(name, resources[name], fetchResource(name));
 }
 
-export function refreshRecords(entityType) {
+function refreshRecords(entityType) {
   return runRefresh(
     entityType,
     recordTypes[entityType],
     fetchNewestRecords(entityType),
   );
+}
+
+export function refreshProfile() {
+  return runRefresh('profile', { canRead: () => true }, refreshUser());
+}
+
+/** Refreshes one part of the working set: 'profile', a resource name or an entity type. */
+export function refreshPart(name) {
+  if (name === 'profile') {
+    return refreshProfile();
+  }
+  return name in resources ? refreshResource(name) : refreshRecords(name);
 }

@@ -5,9 +5,8 @@ import {
 } from '../cache/derivedDataThunks';
 import { selectItemsById } from '../cache/masterDataSelectors';
 import { fetchRecord } from '../cache/recordThunks';
-import { refreshResource } from '../cache/refreshThunks';
+import { refreshProfile, refreshResource } from '../cache/refreshThunks';
 import { recordTypes } from '../recordTypes';
-import { refreshUser } from '../session/sessionThunks';
 import { selectCachedRecord } from '../slices/recordsSlice';
 import { changesReported } from '../slices/syncSlice';
 import { refreshWorkingSet } from '../sync/refreshWorkingSet';
@@ -29,15 +28,16 @@ function applyRecordChanges(entityType, ids) {
 
 function applyDealerChanges(ids) {
   return async (dispatch, getState) => {
-    const getRepIds = () => {
-      const dealers = selectItemsById(getState(), 'dealers');
-      return ids.map(id => dealers.get(id)?.repId).join();
-    };
-    const previousRepIds = getRepIds();
+    const previousDealers = selectItemsById(getState(), 'dealers');
     await dispatch(refreshResource('dealers'));
+    const dealers = selectItemsById(getState(), 'dealers');
     // A dealer's rep decides who sees its records and its balance.
-    const isReassigned = getRepIds() !== previousRepIds;
-    await dispatch(isReassigned ? refreshWorkingSet() : refreshBalances(ids));
+    const isNewOrReassigned = ids.some(
+      id => dealers.get(id)?.repId !== previousDealers.get(id)?.repId,
+    );
+    await dispatch(
+      isNewOrReassigned ? refreshWorkingSet() : refreshBalances(ids),
+    );
   };
 }
 
@@ -51,7 +51,7 @@ function applyChangesOfType(entityType, ids) {
       await dispatch(refreshResource('products'));
     } else if (entityType === 'vehicle') {
       dispatch(refreshResource('vehicles'));
-      await dispatch(refreshUser());
+      await dispatch(refreshProfile());
     }
   };
 }

@@ -1,5 +1,5 @@
+import { refreshProfile } from '../cache/refreshThunks';
 import { receiveNotification } from '../notifications/notificationThunks';
-import { refreshUser } from '../session/sessionThunks';
 import { selectPushToken } from '../slices/sessionSlice';
 import { heartbeatReceived, selectConnectedOwner } from '../slices/syncSlice';
 import { refreshWorkingSet } from '../sync/refreshWorkingSet';
@@ -39,8 +39,8 @@ function openConnection({ dispatch, getState }, { api, services }) {
     onEvent: handleEvent,
     onClose(code) {
       if (code === SESSION_CHANGED_CLOSE_CODE) {
-        // The response tells a sign-out from a new role. The reconnect retries it.
-        dispatch(refreshUser()).catch(() => {});
+        // The response tells a sign-out from a new role.
+        dispatch(refreshProfile());
       }
     },
   });

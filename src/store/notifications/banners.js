@@ -5,6 +5,7 @@ import { readSection, writeSection } from '../cache/cacheStorage';
 import { getCacheOwner } from '../slices/sessionSlice';
 
 const SECTION_NAME = 'knownNotifications';
+const MAX_KNOWN_ID_COUNT = 100;
 
 export function showBanner(push, user, notification) {
   const { id, entityType, entityId } = notification;
@@ -25,11 +26,15 @@ export async function readKnownIds({ storage }, user) {
   return (await readSection(storage, section)) ?? [];
 }
 
-export function writeKnownIds({ storage, createId }, user, notifications) {
-  return writeSection(storage, {
+export async function addKnownIds(services, user, notifications) {
+  const ids = new Set([
+    ...notifications.map(notification => notification.id),
+    ...(await readKnownIds(services, user)),
+  ]);
+  await writeSection(services.storage, {
     name: SECTION_NAME,
     owner: getCacheOwner(user),
-    writeId: createId(),
-    value: notifications.map(notification => notification.id),
+    writeId: services.createId(),
+    value: [...ids].slice(0, MAX_KNOWN_ID_COUNT),
   });
 }

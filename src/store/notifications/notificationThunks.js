@@ -3,7 +3,7 @@ import { sendMutation } from '../requestThunks';
 import { selectResourcePages } from '../slices/resourcesSlice';
 import { selectUser } from '../slices/sessionSlice';
 import { changesReported } from '../slices/syncSlice';
-import { showBanner } from './banners';
+import { addKnownIds, showBanner } from './banners';
 
 /** Returns the cached first page of notifications, or null. */
 export const selectNotificationPage = state =>
@@ -18,12 +18,12 @@ export function refreshNotifications() {
 
 export function receiveNotification({ notification, shouldShowBanner }) {
   return (dispatch, getState, { services }) => {
+    const user = selectUser(getState());
+    // If either step fails, the notification is still in the list.
     if (shouldShowBanner) {
-      // Without its banner, the notification is still in the list.
-      showBanner(services.push, selectUser(getState()), notification).catch(
-        () => {},
-      );
+      showBanner(services.push, user, notification).catch(() => {});
     }
+    addKnownIds(services, user, [notification]).catch(() => {});
     return dispatch(refreshNotifications());
   };
 }

@@ -1,7 +1,7 @@
 import { createApiClient } from '../../api/createApiClient';
 import { resources } from '../cache/resources';
 import { readSession } from '../session/sessionStorage';
-import { readKnownIds, showBanner, writeKnownIds } from './banners';
+import { addKnownIds, readKnownIds, showBanner } from './banners';
 
 const MAX_BANNER_COUNT = 5;
 
@@ -18,6 +18,10 @@ export async function showUnreadNotifications(services) {
   api.setToken(session.token);
   const { path, params } = resources.notifications;
   const { items } = await api.request({ url: path, params });
+  // The user may have opened the app and signed out during the request.
+  if ((await readSession(services))?.token !== session.token) {
+    return;
+  }
 
   const knownIds = await readKnownIds(services, session.user);
   const newItems = items
@@ -26,5 +30,5 @@ export async function showUnreadNotifications(services) {
   for (const notification of newItems.reverse()) {
     await showBanner(services.push, session.user, notification);
   }
-  await writeKnownIds(services, session.user, items);
+  await addKnownIds(services, session.user, items);
 }

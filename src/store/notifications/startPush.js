@@ -4,10 +4,18 @@ import {
   selectSession,
   selectUser,
 } from '../slices/sessionSlice';
-import { selectConnectedOwner } from '../slices/syncSlice';
+import {
+  selectConnectedOwner,
+  selectIsInBackground,
+} from '../slices/syncSlice';
 import { watchState } from '../watchState';
-import { writeKnownIds } from './banners';
+import { addKnownIds } from './banners';
 import { selectNotificationPage } from './notificationThunks';
+
+// The system can resume the app in the background, where a refresh shows the user nothing.
+function selectVisiblePage(state) {
+  return selectIsInBackground(state) ? null : selectNotificationPage(state);
+}
 
 /** Registers this installation for the user's banners at sign-in and on reconnect. Returns a function that stops it. */
 export function startPush(store, { api, services }) {
@@ -29,10 +37,10 @@ export function startPush(store, { api, services }) {
         registerToken().catch(() => {});
       }
     }),
-    watchState(store, selectNotificationPage, page => {
+    watchState(store, selectVisiblePage, page => {
       if (page) {
         const user = selectUser(store.getState());
-        writeKnownIds(services, user, page.items).catch(() => {});
+        addKnownIds(services, user, page.items).catch(() => {});
       }
     }),
     watchState(

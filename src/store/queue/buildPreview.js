@@ -26,15 +26,18 @@ function buildUnsentRecord(recordType, id, user, createdAt) {
 export function buildPreview(state, { entityType, id, input }) {
   const recordType = recordTypes[entityType];
   const user = selectUser(state);
-  const cachedRecord = selectCachedRecord(state, entityType, id);
   const previous = selectRecord(state, entityType, id);
   const now = new Date().toISOString();
+  const record =
+    selectCachedRecord(state, entityType, id) ??
+    previous ??
+    buildUnsentRecord(recordType, id, user, now);
 
   const fields = recordType.buildPreview(input, {
     user,
     previous,
-    unsubmittedStatus:
-      cachedRecord?.status === 'rejected' ? 'rejected' : 'draft',
+    // A record with a number is editable only after a rejection.
+    unsubmittedStatus: record.number ? 'rejected' : 'draft',
     productsById: selectItemsById(state, 'products'),
     getDealerName: dealerId =>
       selectItemsById(state, 'dealers').get(dealerId)?.name ??
@@ -43,9 +46,6 @@ export function buildPreview(state, { entityType, id, input }) {
       '',
     getOrder: orderId => selectRecord(state, 'order', orderId),
   });
-  const record =
-    cachedRecord ??
-    buildUnsentRecord(recordType, id, user, previous?.createdAt ?? now);
   return {
     ...record,
     ...fields,

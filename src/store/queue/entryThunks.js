@@ -1,5 +1,5 @@
 // The steps that change the queue. Their callers hold the queue's lock.
-import { createStorageError } from '../../api/errors';
+import { throwStorageError } from '../../api/errors';
 import { selectCachedRecord } from '../slices/recordsSlice';
 import {
   entriesRemoved,
@@ -8,10 +8,6 @@ import {
 } from '../slices/queueSlice';
 import { reviseEntry } from './entries';
 import { deleteEntries, writeEntries } from './queueStorage';
-
-function throwStorageError(cause) {
-  throw createStorageError(cause);
-}
 
 /** Writes `entries` to storage, and shows them only once that has succeeded. */
 export function storeEntries(entries) {
@@ -61,9 +57,10 @@ function unlinkCollections(orderId) {
 /** Removes `entry`, and whatever else cannot be sent without it. */
 export function dropEntry(entry) {
   return async (dispatch, getState) => {
-    const { kind, entityType, recordId, method } = entry;
-    const cachedRecord = selectCachedRecord(getState(), entityType, recordId);
-    if (entityType === 'order' && !cachedRecord?.number) {
+    const { kind, entityType, recordId, method, preview } = entry;
+    const record =
+      selectCachedRecord(getState(), entityType, recordId) ?? preview;
+    if (entityType === 'order' && !record.number) {
       await dispatch(unlinkCollections(recordId));
     }
     const isNewRecord = kind === 'record' && method === 'POST';

@@ -41,13 +41,9 @@ export function writeEntries(storage, entries) {
   );
 }
 
-function removeEntries(storage, entries) {
-  return storage.multiRemove(entries.map(getEntryKey));
-}
-
-/** Removes `entries` for good, and then the receipt files that they own. */
+/** Deletes `entries` from storage, and then the receipt files that they own. */
 export async function deleteEntries({ storage, fileStorage }, entries) {
-  await removeEntries(storage, entries);
+  await storage.multiRemove(entries.map(getEntryKey));
   await deleteFiles(fileStorage, entries);
 }
 

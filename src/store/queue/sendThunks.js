@@ -1,7 +1,6 @@
 import { isConnectionError, serializeError } from '../../api/errors';
 import { acknowledgeWrite, fetchRecord } from '../cache/recordThunks';
-import { refreshResource } from '../cache/refreshThunks';
-import { refreshUser } from '../session/sessionThunks';
+import { refreshProfile, refreshResource } from '../cache/refreshThunks';
 import { selectEntries, selectEntry } from '../slices/queueSlice';
 import { selectCanReachServer } from '../slices/syncSlice';
 import { findNextEntry, findRecordEntries, reviseEntry } from './entries';
@@ -60,7 +59,7 @@ function refreshAfterRefusal({ entityType, recordId, method }, error) {
     if (error.status === 422) {
       dispatch(refreshResource('products'));
       dispatch(refreshResource('dealers'));
-      dispatch(refreshUser()).catch(() => {});
+      dispatch(refreshProfile());
     } else if (method !== 'POST') {
       dispatch(fetchRecord(entityType, recordId)).catch(() => {});
     }

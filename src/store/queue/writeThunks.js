@@ -1,5 +1,5 @@
 // The one path by which a form changes a record, online or not.
-import { ApiError, createStorageError } from '../../api/errors';
+import { ApiError, throwStorageError } from '../../api/errors';
 import { selectEntries, selectEntry } from '../slices/queueSlice';
 import { selectUser } from '../slices/sessionSlice';
 import { selectCanReachServer } from '../slices/syncSlice';
@@ -29,7 +29,7 @@ function isFirstAttemptOver(state, queuedEntry) {
  * Removes a refused save, whose input is still in the form, and returns the
  * refusal. An entry that holds an earlier save stays, to need attention.
  */
-function takeBackRefusal(queuedEntry, receiptEntry) {
+function removeRefusedSave(queuedEntry, receiptEntry) {
   return async (dispatch, getState) => {
     const entry = selectCurrentEntry(getState(), queuedEntry);
     if (entry?.status !== 'failed') {
@@ -56,7 +56,7 @@ function runEnqueue(enqueueThunk) {
     });
 }
 
-function runWrite(enqueueThunk) {
+function runWrite(enqueueThunk, canShowRefusal = () => true) {
   return async (dispatch, getState, { runExclusive, waitForState }) => {
     const [entry, receiptEntry] = await dispatch(runEnqueue(enqueueThunk));
     if (!entry) {
@@ -67,7 +67,9 @@ function runWrite(enqueueThunk) {
       FIRST_ATTEMPT_TIMEOUT_MS,
     );
     const refusal = await runExclusive(() =>
-      dispatch(takeBackRefusal(entry, receiptEntry)),
+      canShowRefusal()
+        ? dispatch(removeRefusedSave(entry, receiptEntry))
+        : null,
     );
     if (refusal) {
       throw refusal;
@@ -79,38 +81,32 @@ function runWrite(enqueueThunk) {
   };
 }
 
-/** Runs `write` with the queue's own copy of `receipt`, since a picker's file is temporary. */
-async function withReceiptCopy(fileStorage, receipt, write) {
-  const uri = receipt.uri ?? fileStorage.getFileUri(receipt);
-  const file = await fileStorage.saveFile({ ...receipt, uri }).catch(cause => {
-    throw createStorageError(cause);
-  });
-  try {
-    return await write(file);
-  } catch (error) {
-    await deleteFiles(fileStorage, [{ file }]);
-    throw error;
-  }
-}
-
+/** Enqueues with the queue's own copy of `receipt`, since a picker's file is temporary. */
 function enqueueWithReceipt(receipt, createEnqueueThunk) {
-  return (dispatch, getState, { services }) =>
-    withReceiptCopy(services.fileStorage, receipt, file =>
-      dispatch(createEnqueueThunk(file)),
-    );
+  return async (dispatch, getState, { services: { fileStorage } }) => {
+    const file = await fileStorage.saveFile(receipt).catch(throwStorageError);
+    try {
+      return await dispatch(createEnqueueThunk(file));
+    } catch (error) {
+      await deleteFiles(fileStorage, [{ file }]);
+      throw error;
+    }
+  };
 }
 
 /**
  * Saves a record, with an optional `receipt` file. Resolves with `{isQueued}`.
- * Rejects if storage fails, or if the server refuses while the form waits.
+ * Rejects if storage fails, or if the server refuses while the form waits. Once
+ * `canShowRefusal()` is false, a refused save stays queued and needs attention.
  */
-export function saveRecord({ entityType, id, input, receipt }) {
+export function saveRecord({ entityType, id, input, receipt, canShowRefusal }) {
   const createEnqueueThunk = file =>
     enqueueSave({ entityType, id, input, file });
   return runWrite(
     receipt
       ? enqueueWithReceipt(receipt, createEnqueueThunk)
       : createEnqueueThunk(),
+    canShowRefusal,
   );
 }
 

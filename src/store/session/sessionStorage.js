@@ -26,8 +26,8 @@ export async function writeSession(services, { token, user }) {
 
 /** Removing either half ends the stored session, so one may fail. */
 export async function removeSession({ storage, tokenStorage }) {
-  await Promise.allSettled([storage.removeItem(USER_KEY)]);
-  await Promise.allSettled([tokenStorage.deleteToken()]);
+  await storage.removeItem(USER_KEY).catch(() => {});
+  await tokenStorage.deleteToken().catch(() => {});
 }
 
 /** Remembers a user who leaves unsent entries, because a refused sign-in returns no user ID. */

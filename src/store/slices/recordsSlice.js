@@ -61,7 +61,7 @@ const recordsSlice = createSlice({
   reducers: {
     recordsReceived(state, { payload }) {
       const { entityType, startSequence, workingSet } = payload;
-      const { records = [], missingIds = [] } = payload;
+      const { records = [], missingIds = [], evictedIds = [] } = payload;
       const table = original(state).tables[entityType];
       records
         .filter(record => shouldAccept(table, record, startSequence))
@@ -69,6 +69,10 @@ const recordsSlice = createSlice({
       missingIds
         .filter(id => !hasChangedSince(table, id, startSequence))
         .forEach(id => setRecord(state, entityType, id, null));
+      // An eviction is not stamped, so that a request in flight can restore the record.
+      evictedIds
+        .filter(id => !hasChangedSince(table, id, startSequence))
+        .forEach(id => delete state.tables[entityType].entities[id]);
       if (workingSet) {
         state.tables[entityType].workingSet = workingSet;
       }

@@ -3,12 +3,23 @@ import { createSlice, original } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted, writeAcknowledged } from '../actions';
 import { applyRecordChange } from '../cache/dashboardCounts';
+import { applyCollectionChange } from '../cache/pendingAmounts';
 import { RESOURCE_NAMES } from '../cache/resources';
 
 function createResources(cache = {}) {
   return Object.fromEntries(
     RESOURCE_NAMES.map(name => [name, cache[name] ?? []]),
   );
+}
+
+function updateBalance(state, dealerId, getNewBalance) {
+  original(state).balances.forEach(({ data: { items } }, pageIndex) => {
+    const index = items.findIndex(item => item.dealerId === dealerId);
+    if (index !== -1) {
+      state.balances[pageIndex].data.items[index] = getNewBalance(items[index]);
+      state.balances[pageIndex].etag = null;
+    }
+  });
 }
 
 const resourcesSlice = createSlice({
@@ -19,15 +30,7 @@ const resourcesSlice = createSlice({
       state[name] = pages;
     },
     balanceReceived(state, { payload: balance }) {
-      original(state).balances.forEach(({ data }, pageIndex) => {
-        const index = data.items.findIndex(
-          item => item.dealerId === balance.dealerId,
-        );
-        if (index !== -1) {
-          state.balances[pageIndex].data.items[index] = balance;
-          state.balances[pageIndex].etag = null;
-        }
-      });
+      updateBalance(state, balance.dealerId, () => balance);
     },
   },
   extraReducers: builder => {
@@ -36,12 +39,18 @@ const resourcesSlice = createSlice({
         createResources(cache),
       )
       .addCase(sessionEnded, () => createResources())
-      // Keeps the counts right from the acknowledgement until the next refresh.
+      // Keeps the counts and pending amounts right from the acknowledgement until the next refresh.
       .addCase(writeAcknowledged, (state, { payload }) => {
         state.dashboard = state.dashboard.map(({ data }) => ({
           data: applyRecordChange(data, payload),
           etag: null,
         }));
+        const { entityType, entryId, record } = payload;
+        if (entityType === 'collection' && entryId && record) {
+          updateBalance(state, record.dealerId, balance =>
+            applyCollectionChange(balance, payload),
+          );
+        }
       });
   },
 });

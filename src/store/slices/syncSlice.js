@@ -8,16 +8,20 @@ const syncSlice = createSlice({
   name: 'sync',
   initialState: {
     isOnline: true,
+    isInBackground: false,
     refreshCount: 0,
     writeCount: 0,
     changeCounts: {},
-    // Both are keyed by entity type or resource name.
+    // Both are keyed by the name of a part of the working set.
     updateTimes: {},
     errors: {},
   },
   reducers: {
     connectivityChanged(state, { payload: isOnline }) {
       state.isOnline = isOnline;
+    },
+    appStateChanged(state, { payload: appState }) {
+      state.isInBackground = appState === 'background';
     },
     fullRefreshStarted(state) {
       state.refreshCount += 1;
@@ -48,7 +52,12 @@ const syncSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(sessionStarted, (state, { payload: { cache } }) => {
-        state.updateTimes = cache.updateTimes ?? {};
+        // A time without its section would pass an empty list off as current.
+        state.updateTimes = Object.fromEntries(
+          Object.entries(cache.updateTimes ?? {}).filter(
+            ([name]) => cache[name],
+          ),
+        );
         state.errors = {};
       })
       .addCase(sessionEnded, state => {
@@ -63,6 +72,7 @@ const syncSlice = createSlice({
 
 export const {
   connectivityChanged,
+  appStateChanged,
   fullRefreshStarted,
   mutationSucceeded,
   changesReported,
@@ -73,6 +83,7 @@ export const {
 export const syncReducer = syncSlice.reducer;
 
 export const selectIsOnline = state => state.sync.isOnline;
+export const selectIsInBackground = state => state.sync.isInBackground;
 export const selectRefreshCount = state => state.sync.refreshCount;
 export const selectUpdateTime = (state, name) =>
   state.sync.updateTimes[name] ?? null;

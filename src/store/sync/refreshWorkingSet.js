@@ -1,8 +1,9 @@
-import { refreshRecords, refreshResource } from '../cache/refreshThunks';
+import { refreshPart } from '../cache/refreshThunks';
 import { RESOURCE_NAMES } from '../cache/resources';
 import { ENTITY_TYPES } from '../recordTypes';
-import { refreshUser } from '../session/sessionThunks';
 import { fullRefreshStarted, selectCanReachServer } from '../slices/syncSlice';
+
+const PART_NAMES = ['profile', ...RESOURCE_NAMES, ...ENTITY_TYPES];
 
 /** Fetches everything that the user needs offline, and reloads the open screens. Never rejects. */
 export function refreshWorkingSet() {
@@ -11,10 +12,6 @@ export function refreshWorkingSet() {
       return;
     }
     dispatch(fullRefreshStarted());
-    await Promise.allSettled([
-      dispatch(refreshUser()),
-      ...RESOURCE_NAMES.map(name => dispatch(refreshResource(name))),
-      ...ENTITY_TYPES.map(entityType => dispatch(refreshRecords(entityType))),
-    ]);
+    await Promise.all(PART_NAMES.map(name => dispatch(refreshPart(name))));
   };
 }

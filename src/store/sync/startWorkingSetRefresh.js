@@ -1,12 +1,11 @@
 import { isConnectionError } from '../../api/errors';
 import { getBackoffDelay } from '../../utils/concurrency';
-import { refreshRecords, refreshResource } from '../cache/refreshThunks';
-import { resources } from '../cache/resources';
+import { refreshPart } from '../cache/refreshThunks';
 import { selectConnectedOwner } from '../slices/syncSlice';
 import { watchState } from '../watchState';
 import { refreshWorkingSet } from './refreshWorkingSet';
 
-/** Returns the entity types and resources whose last refresh failed for a temporary reason. */
+/** Returns the parts of the working set whose last refresh failed for a temporary reason. */
 function selectRetryableNames(state) {
   return Object.entries(state.sync.errors)
     .filter(([, error]) => isConnectionError(error) || error.status >= 500)
@@ -28,8 +27,7 @@ export function startWorkingSetRefresh(store) {
     retryTimer = setTimeout(() => {
       scheduleRetry(failureCount + 1);
       for (const name of selectRetryableNames(store.getState())) {
-        const refresh = name in resources ? refreshResource : refreshRecords;
-        store.dispatch(refresh(name));
+        store.dispatch(refreshPart(name));
       }
     }, getBackoffDelay(failureCount));
   }

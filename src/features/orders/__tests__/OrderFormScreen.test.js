@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createDeferred } from '../../../../test/createDeferred';
 import { reply } from '../../../../test/createFakeApi';
 import {
   buildDealer,
@@ -266,6 +267,30 @@ test('the form stays, with its input, when the phone cannot store the order', as
     await screen.findByText(/Couldn't save on this phone/),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Subtotal ₹250.50')).toBeOnTheScreen();
+});
+
+test('the form says so when its input cannot be autosaved', async () => {
+  const { services } = await openForm();
+  jest
+    .spyOn(services.storage, 'setItem')
+    .mockRejectedValue(new Error('database or disk is full'));
+
+  await chooseDealer(dealer.name);
+
+  expect(await screen.findByText('Not saved on this phone')).toBeOnTheScreen();
+});
+
+test('an order refused after the user has left the form needs attention', async () => {
+  const response = createDeferred();
+  await openFormWithZinc({
+    routes: { 'POST /orders': () => response.promise },
+  });
+  await press('Submit order');
+  await press('Back');
+
+  response.resolve(reply(422, { code: 'validation_failed' }));
+
+  expect(await screen.findByText('Needs attention')).toBeOnTheScreen();
 });
 
 test('discarded input does not come back', async () => {

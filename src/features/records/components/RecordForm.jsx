@@ -11,15 +11,19 @@ import { RejectionNotice } from './RecordNotices';
 
 /** The screen around the fields of `recordForm`, a result of `useRecordForm`. */
 export function RecordForm({ recordForm, title, footerContent, children }) {
-  const { entityType, record, form, hasChanges } = recordForm;
+  const { entityType, record, form, hasChanges, hasAutosaveFailed } =
+    recordForm;
   const { noun, statuses } = useRecordType(entityType);
   const isRejected = record?.status === 'rejected';
   const canSaveDraft = statuses.includes('draft') && !record?.number;
+  const autosaveText = hasAutosaveFailed
+    ? 'Not saved on this phone'
+    : 'Saved on this phone';
 
   return (
     <Screen
       title={title ?? `${record ? 'Edit' : 'New'} ${noun}`}
-      subtitle={hasChanges ? 'Saved on this phone' : record?.number}
+      subtitle={hasChanges ? autosaveText : record?.number}
       actions={
         hasChanges && <DiscardButton onDiscard={recordForm.discardChanges} />
       }

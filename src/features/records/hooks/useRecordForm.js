@@ -58,6 +58,7 @@ export function useRecordForm({
     try {
       ({ isQueued } = await saveRecord(id, input, {
         receipt: values.receipt,
+        canShowRefusal: navigation.isFocused,
       }));
     } catch (error) {
       showRefusal(error, input);
@@ -100,6 +101,7 @@ export function useRecordForm({
     record,
     form,
     hasChanges,
+    hasAutosaveFailed: draft.hasAutosaveFailed,
     submitRecord: () => validateAndSave(true),
     saveAsDraft: () => validateAndSave(false),
     discardChanges: () => closeForm(form.getValues()),
