@@ -11,11 +11,11 @@ export function reply(status, body, headers = {}) {
   return new Reply(status, body, headers);
 }
 
-export function networkError() {
+export function createNetworkError() {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK);
 }
 
-export function timeoutError() {
+export function createTimeoutError() {
   return new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
 }
 

@@ -2,7 +2,7 @@ import nodeAxios from 'axios/dist/node/axios.cjs';
 import { WebSocket } from 'ws';
 import { createFakeConnectivity } from '../../dev/fakes/connectivity';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { networkError } from '../../test/createFakeApi';
+import { createNetworkError } from '../../test/createFakeApi';
 
 // React Native's XMLHttpRequest is a mock under Jest, so requests use Node's.
 const sendWithNode = nodeAxios.getAdapter('http');
@@ -10,7 +10,7 @@ const sendWithNode = nodeAxios.getAdapter('http');
 function createHttpAdapter(connectivity) {
   return async function sendRequest(config) {
     if (!connectivity.isOnline()) {
-      throw Object.assign(networkError(), { config });
+      throw Object.assign(createNetworkError(), { config });
     }
     return sendWithNode({ ...config, proxy: false });
   };

@@ -2,19 +2,19 @@ import { AxiosHeaders } from 'axios';
 
 import {
   createFakeApi,
-  networkError,
+  createNetworkError,
   reply,
 } from '../../../test/createFakeApi';
 
 /** Each fault takes a request's axios `config` and the adapter `send` that reaches the server. */
 export const networkFaults = {
   async dropRequest() {
-    throw networkError();
+    throw createNetworkError();
   },
 
   async dropResponse(config, send) {
     await send(config);
-    throw networkError();
+    throw createNetworkError();
   },
 
   async duplicateRequest(config, send) {

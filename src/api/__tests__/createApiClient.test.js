@@ -1,8 +1,8 @@
 import {
   createFakeApi,
-  networkError,
+  createNetworkError,
   reply,
-  timeoutError,
+  createTimeoutError,
 } from '../../../test/createFakeApi';
 import { createApiClient } from '../createApiClient';
 import { getErrorMessage, getFieldErrors } from '../errorMessages';
@@ -54,8 +54,8 @@ test('empty parameters are omitted and arrays joined', async () => {
 });
 
 test.each([
-  ['no response', networkError(), 'unreachable'],
-  ['a timeout', timeoutError(), 'timeout'],
+  ['no response', createNetworkError(), 'unreachable'],
+  ['a timeout', createTimeoutError(), 'timeout'],
   ['a captive portal’s JSON', reply(200, {}, FOREIGN_HEADERS), 'unreachable'],
   ['a captive portal’s 204', reply(204, '', FOREIGN_HEADERS), 'unreachable'],
   ['a body that is not JSON', reply(200, '{"items": ['), 'unreachable'],

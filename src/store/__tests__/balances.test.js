@@ -1,4 +1,4 @@
-import { networkError } from '../../../test/createFakeApi';
+import { createNetworkError } from '../../../test/createFakeApi';
 import {
   buildBalance,
   buildCollection,
@@ -48,9 +48,9 @@ test('a queued collection that the server already has is counted once', async ()
 
 test('a sent collection stays pending until the balance is fetched again', async () => {
   const phone = await startWithBalance({
-    'GET /dealers/:id/balance': networkError,
+    'GET /dealers/:id/balance': createNetworkError,
   });
-  phone.api.on('GET /balances', networkError);
+  phone.api.on('GET /balances', createNetworkError);
 
   await phone.saveCollection('a', { amount: 5000 });
 

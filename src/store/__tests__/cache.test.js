@@ -1,5 +1,5 @@
 import { createDeferred } from '../../../test/createDeferred';
-import { networkError, reply } from '../../../test/createFakeApi';
+import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildOrder, buildPage, buildUser } from '../../../test/fixtures';
 import { advanceTime, MINUTE_MS, startStore } from '../../../test/startStore';
 import { selectRecords } from '../cache/recordSelectors';
@@ -73,7 +73,7 @@ test('a list still receives an older record that a refresh evicted meanwhile', a
 
 test('a profile request that fails is repeated', async () => {
   const phone = await startStore();
-  phone.api.on('GET /me', networkError);
+  phone.api.on('GET /me', createNetworkError);
   await phone.run(syncNow());
   phone.api.on('GET /me', buildUser({ vehicleId: 'vehicle' }));
 

@@ -1,4 +1,4 @@
-import { networkError, reply } from '../../../test/createFakeApi';
+import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildOrder, buildPage, buildUser } from '../../../test/fixtures';
 import {
   advanceTime,
@@ -101,7 +101,7 @@ test('a burst of 150 changes takes one list request', async () => {
 });
 
 test('a change whose request fails is fetched again', async () => {
-  const phone = await startConnected({ 'GET /orders/:id': networkError });
+  const phone = await startConnected({ 'GET /orders/:id': createNetworkError });
   await emitChange(phone, 'order', order.id);
   phone.api.on('GET /orders/:id', approvedOrder);
 
@@ -163,7 +163,9 @@ test('signing out closes the connection for good', async () => {
 });
 
 test('a part of the working set that fails is fetched again', async () => {
-  const phone = await startStore({ routes: { 'GET /products': networkError } });
+  const phone = await startStore({
+    routes: { 'GET /products': createNetworkError },
+  });
   phone.api.on('GET /products', buildPage([product]));
 
   await advanceTime(2000);

@@ -1,4 +1,4 @@
-import { networkError, reply } from '../../../test/createFakeApi';
+import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildOrder, buildPage } from '../../../test/fixtures';
 import {
   acceptOrder,
@@ -93,7 +93,9 @@ test('a newer save replaces an unsent one', async () => {
 });
 
 test('a newer save follows an attempted one, even after a restart', async () => {
-  const phone = await startStore({ routes: { 'POST /orders': networkError } });
+  const phone = await startStore({
+    routes: { 'POST /orders': createNetworkError },
+  });
   await phone.saveOrder('a', { shouldSubmit: false, note: 'first' });
   await phone.setOnline(false);
   await phone.restart();
@@ -128,7 +130,7 @@ test('a queued deletion hides the draft', async () => {
 });
 
 test.each([
-  ['no response', networkError],
+  ['no response', createNetworkError],
   ['429', reply(429, { code: 'too_many_attempts' })],
   ['408', reply(408, { code: 'unavailable' })],
   ['502', reply(502, { code: 'unavailable' })],
@@ -163,7 +165,9 @@ test('an entry refused with 426 is sent after the app is updated', async () => {
 });
 
 test('retries back off', async () => {
-  const phone = await startStore({ routes: { 'POST /orders': networkError } });
+  const phone = await startStore({
+    routes: { 'POST /orders': createNetworkError },
+  });
   await phone.saveOrder('a');
 
   await advanceTime(MINUTE_MS);
@@ -172,7 +176,9 @@ test('retries back off', async () => {
 });
 
 test('a reconnect ends the backoff at once', async () => {
-  const phone = await startStore({ routes: { 'POST /orders': networkError } });
+  const phone = await startStore({
+    routes: { 'POST /orders': createNetworkError },
+  });
   await phone.saveOrder('a');
   await advanceTime(MINUTE_MS);
   await phone.setOnline(false);
@@ -259,7 +265,7 @@ describe('dashboard counts', () => {
 
   test('keep a sent order until the dashboard is fetched again', async () => {
     const phone = await startStore();
-    phone.api.on('GET /dashboard', networkError);
+    phone.api.on('GET /dashboard', createNetworkError);
 
     await phone.saveOrder('a');
 

@@ -1,4 +1,4 @@
-import { networkError, reply } from '../../../test/createFakeApi';
+import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildOrder, buildPage } from '../../../test/fixtures';
 import {
   acceptOrder,
@@ -69,7 +69,12 @@ test.each([
 
 test('three 500s that are not consecutive need no attention', async () => {
   const serverError = reply(500, { code: 'internal_error' });
-  const responses = [serverError, serverError, networkError(), serverError];
+  const responses = [
+    serverError,
+    serverError,
+    createNetworkError(),
+    serverError,
+  ];
   const phone = await startStore({
     routes: {
       'POST /orders': request => responses.shift() ?? acceptOrder(request),
@@ -123,7 +128,9 @@ test('a discarded entry does not return after a restart', async () => {
 });
 
 test('an entry that the server may have cannot be discarded', async () => {
-  const phone = await startStore({ routes: { 'POST /orders': networkError } });
+  const phone = await startStore({
+    routes: { 'POST /orders': createNetworkError },
+  });
   await phone.saveOrder('a');
 
   const discard = phone.run(discardEntry(phone.getEntries()[0].id));
@@ -148,7 +155,9 @@ test('accepting changed prices submits at those prices', async () => {
 });
 
 test('a newer save creates the record when the first one is refused', async () => {
-  const phone = await startStore({ routes: { 'POST /orders': networkError } });
+  const phone = await startStore({
+    routes: { 'POST /orders': createNetworkError },
+  });
   await phone.saveOrder('a', { shouldSubmit: false, note: 'first' });
   await phone.setOnline(false);
   await phone.saveOrder('a', { note: 'second' });

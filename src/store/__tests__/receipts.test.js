@@ -1,5 +1,5 @@
 import { createDeferred } from '../../../test/createDeferred';
-import { networkError, reply } from '../../../test/createFakeApi';
+import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildPage, buildUser } from '../../../test/fixtures';
 import { advanceTime, startStore } from '../../../test/startStore';
 import { selectRecord } from '../cache/recordSelectors';
@@ -55,7 +55,9 @@ test('a receipt is uploaded after its expense, and its file is then deleted', as
 });
 
 test('a receipt waits while its expense is unanswered', async () => {
-  const phone = await startWithExpenses({ 'POST /expenses': networkError });
+  const phone = await startWithExpenses({
+    'POST /expenses': createNetworkError,
+  });
 
   await saveExpense(phone);
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { timeoutError } from '../../../../test/createFakeApi';
+import { createTimeoutError } from '../../../../test/createFakeApi';
 import { buildBalance, buildPage } from '../../../../test/fixtures';
 import { press } from '../../../../test/userActions';
 import {
@@ -133,7 +133,7 @@ test('a record that changed meanwhile fails alone', async () => {
 });
 
 test('a timeout ends the batch, and keeps the selection for another try', async () => {
-  const { api } = await selectBoth({ [TRANSITION]: timeoutError });
+  const { api } = await selectBoth({ [TRANSITION]: createTimeoutError });
 
   await approveBoth();
   await screen.findByText('0 of 2 approved');

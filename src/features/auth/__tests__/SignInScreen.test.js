@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { reply, timeoutError } from '../../../../test/createFakeApi';
+import { reply, createTimeoutError } from '../../../../test/createFakeApi';
 import { buildUser } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 
@@ -54,7 +54,7 @@ test.each([
 
 test('signs in on a retry after a timeout, with the input kept', async () => {
   const { api, user } = await renderApp({
-    routes: { 'POST /auth/login': timeoutError() },
+    routes: { 'POST /auth/login': createTimeoutError() },
   });
   await submitCredentials(user);
   await screen.findByText(/taking too long/);

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { reply, timeoutError } from '../../../../test/createFakeApi';
+import { reply, createTimeoutError } from '../../../../test/createFakeApi';
 import {
   buildBalance,
   buildDealer,
@@ -96,7 +96,7 @@ test('the form previews the resulting balance', async () => {
 
 test('a retry after a timeout and a restart carries the same ID', async () => {
   const phone = await openFilledForm('Credit note', {
-    [ADJUSTMENT_ROUTE]: timeoutError(),
+    [ADJUSTMENT_ROUTE]: createTimeoutError(),
   });
   await submitAdjustment();
   await screen.findByText(/^The server is taking too long/);

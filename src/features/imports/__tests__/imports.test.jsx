@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { reply, timeoutError } from '../../../../test/createFakeApi';
+import { reply, createTimeoutError } from '../../../../test/createFakeApi';
 import { buildUser } from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 import { openTab, press } from '../../../../test/userActions';
@@ -114,7 +114,7 @@ test('a row that went bad after the preview is shown, not reported as imported',
 test('a confirmation that times out can be repeated', async () => {
   const { api } = await chooseFile(PRICE_CHANGES);
   await screen.findByText('Urea');
-  api.on(ROUTE, timeoutError());
+  api.on(ROUTE, createTimeoutError());
   await press('Import 2 products');
   await screen.findByText(/taking too long/);
   api.on(ROUTE, NO_CHANGES);
