@@ -16,6 +16,15 @@ function getOutputPath({ titlePath: [file], title }, directoryName) {
   return path.join(ROOT_DIRECTORY, 'screenshots', directoryName, fileName);
 }
 
+function waitForPaint(page) {
+  return page.evaluate(
+    () =>
+      new Promise(resolve => {
+        requestAnimationFrame(() => requestAnimationFrame(resolve));
+      }),
+  );
+}
+
 /** Captures until two frames are equal, so that loading and motion have ended. */
 async function saveStableFrame(page, outputPath) {
   let previousFrame;
@@ -46,6 +55,8 @@ export function captureScreen(title, { as }, arrange) {
 
     for (const viewport of VIEWPORTS) {
       await page.setViewportSize(viewport);
+      // react-native-web misses a scheme change that arrives during the resize's render.
+      await waitForPaint(page);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         const directoryName = `${colorScheme}-${viewport.width}`;

@@ -38,6 +38,8 @@ async function fillOrder({ page, app }) {
   await page.getByLabel('Quantity of Zinc sulphate').fill('10');
   await page.getByLabel('Quantity of Neem oil').fill('3');
   await page.getByLabel('Quantity of Neem oil').blur();
+  await page.getByText('Items (2)').hover();
+  await page.mouse.wheel(0, -1000);
 }
 
 captureListStates({

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { fonts, spacing } from '../theme';
+import { fonts, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconSquare } from './IconSquare';
@@ -10,6 +10,7 @@ import { useIsCompact } from './useIsCompact';
 const WINDOW_WIDTH_PER_VALUE_CHARACTER = 30;
 // A long title needs the whole line too.
 const WINDOW_WIDTH_PER_TITLE_CHARACTER = 10;
+const LEADING_WIDTH = sizes.iconSquare + spacing.md;
 
 export function CardRow({
   icon,
@@ -33,7 +34,7 @@ export function CardRow({
       {...pressProps}
     >
       {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
-      <RowText {...textProps} />
+      <RowText {...textProps} hasLeading={Boolean(icon ?? leading)} />
       {trailing}
       {hasChevron ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -42,9 +43,9 @@ export function CardRow({
   );
 }
 
-function RowText({ title, subtitle, value, valueCaption }) {
+function RowText({ title, subtitle, value, valueCaption, hasLeading }) {
   const isCompact = useIsCompact();
-  const { width } = useWindowDimensions();
+  const width = useWindowDimensions().width + (hasLeading ? 0 : LEADING_WIDTH);
   const isStacked =
     isCompact ||
     value?.length * WINDOW_WIDTH_PER_VALUE_CHARACTER >= width ||

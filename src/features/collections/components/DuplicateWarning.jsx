@@ -43,7 +43,7 @@ function DuplicateBanner({ input }) {
   return (
     <Banner
       icon="copy-outline"
-      message={`Duplicate? ${MATCH_TEXTS[match]} as ${name}`}
+      message={`Duplicate? ${MATCH_TEXTS[match]}\nas ${name}`}
       actionLabel="View"
       onAction={() =>
         navigation.navigate('CollectionDetail', { id: collection.id })

@@ -41,6 +41,7 @@ export function LastOrderCard({ dealer }) {
           label="Repeat"
           accessibilityLabel="Repeat last order"
           variant="tonal"
+          style={styles.repeatButton}
           onPress={() =>
             navigation.navigate('OrderForm', { repeatOrderId: order.id })
           }
@@ -53,4 +54,5 @@ export function LastOrderCard({ dealer }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   order: { flex: 1 },
+  repeatButton: { paddingHorizontal: spacing.md },
 });

@@ -52,7 +52,7 @@ export function DealerListScreen({ navigation }) {
       emptyMessage={
         isAdmin
           ? 'Add them one by one, or import them all from a spreadsheet.'
-          : 'Dealers will appear here once an admin adds them.'
+          : 'They appear here once an admin adds them.'
       }
       renderItem={row => (
         <DealerCard dealer={row.dealer} balance={row.balance} />

@@ -52,8 +52,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: CHART_HEIGHT,
     flexDirection: 'row',
     alignItems: 'flex-end',
+    justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  bar: { flex: 1, borderRadius: 3, backgroundColor: colors.onHeaderMuted },
+  bar: {
+    flex: 1,
+    maxWidth: 12,
+    borderRadius: 3,
+    backgroundColor: colors.onHeaderMuted,
+  },
   currentBar: { backgroundColor: colors.onHeaderAmount },
 }));

@@ -38,7 +38,7 @@ export function MasterDataList({
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="Try other words, or clear the search and filter."
+      message="Try other words, or fewer filters."
       actionLabel={`Show all ${noun}s`}
       onAction={filter.clearFilter}
     />

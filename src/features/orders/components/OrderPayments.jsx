@@ -53,9 +53,7 @@ export function OrderPayments({ order }) {
       ) : (
         <CardList>
           {collections.length === 0 ? (
-            <AppText color="textSecondary">
-              No payment is linked to this order yet.
-            </AppText>
+            <AppText color="textSecondary">No payment is linked yet.</AppText>
           ) : (
             <CollectedAmount order={order} collections={collections} />
           )}

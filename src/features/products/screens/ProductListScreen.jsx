@@ -1,4 +1,4 @@
-import { Card, CardRow, IconButton } from '../../../components';
+import { Card, CardRow, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProducts } from '../../../hooks/useMasterData';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
@@ -16,8 +16,8 @@ export function ProductListScreen({ navigation }) {
       list={filterByActivity(products, active)}
       filter={filter}
       actions={
-        <IconButton
-          icon="cloud-upload-outline"
+        <TextButton
+          label="Import"
           accessibilityLabel="Import products"
           onPress={() =>
             navigation.navigate('Import', { resource: 'products' })

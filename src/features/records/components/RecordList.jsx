@@ -41,7 +41,7 @@ export function RecordList({
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="Try other words, or clear the search and filters."
+      message="Try other words, or fewer filters."
       actionLabel={`Show all ${pluralNoun}`}
       onAction={listFilters.clearFilters}
     />
