@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
 const TRANSFORMED_PACKAGES = [
@@ -42,6 +43,10 @@ const nativeProject = {
 };
 
 module.exports = {
+  // Each acceptance worker runs a server, and PostgreSQL's connections are limited.
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker keeps the memory of every test file that it has run.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...nativeProject,

@@ -3,7 +3,7 @@ import which from 'which';
 import { EXPO_ENVIRONMENT } from '../../dev/scripts/expoEnvironment';
 import { ROOT_DIRECTORY } from './paths';
 
-const PREVIEW_PORT = 8091;
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? 8091;
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
