@@ -33,7 +33,7 @@ func TestDigestJobMailsUnreadNotificationsTogether(t *testing.T) {
 	s.App.Jobs.Trigger(jobs.MailDigests)
 
 	text := s.WaitForMails(s.Rep.Email, 1)[0].Text
-	assert.Contains(t, text, "10 Mar, 12:00 pm: "+s.Superadmin.Name+" approved order ORD-2026-00001 (Green Valley Agro)")
+	assert.Contains(t, text, "10 Mar, 12:00: "+s.Superadmin.Name+" approved order ORD-2026-00001 (Green Valley Agro)")
 	assert.Contains(t, text, `rejected order ORD-2026-00002 (Green Valley Agro): "`+apitest.RejectionReason+`"`)
 }
 

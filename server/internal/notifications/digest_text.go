@@ -30,7 +30,7 @@ func formatDigest(principal auth.Principal, notifications []api.Notification) st
 			text.WriteString("- Earlier updates are in the app.\n")
 			break
 		}
-		localTime := notification.CreatedAt.In(principal.Company.Location).Format("2 Jan, 3:04 pm")
+		localTime := notification.CreatedAt.In(principal.Company.Location).Format("2 Jan, 15:04")
 		fmt.Fprintf(&text, "- %s: %s\n", localTime, describeNotification(notification))
 	}
 	text.WriteString("\nOpen the app to see them. You can turn this mail off in your profile.\n")

@@ -39,6 +39,18 @@ func TestSubmissionNotifiesEveryAdminAndNobodyElse(t *testing.T) {
 	assert.Equal(t, 2, s.CountRows("notifications"))
 }
 
+func TestDecisionMarksItsSubmissionAsReadForEveryAdmin(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	s.CreateOrder(s.Rep, api.OrderStatusSubmitted)
+
+	s.CreateOrder(s.Rep, api.OrderStatusApproved)
+	s.CreateOrder(s.Rep, api.OrderStatusRejected)
+
+	assert.Equal(t, 1, listNotifications(s.Admin).UnreadCount)
+	assert.Equal(t, 1, listNotifications(s.Superadmin).UnreadCount)
+}
+
 func TestAdminIsNotNotifiedOfTheirOwnSubmission(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)

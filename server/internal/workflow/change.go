@@ -22,6 +22,8 @@ type Change struct {
 	Action api.Action
 	// Note is the reason of a rejection, or the note on a stage change.
 	Note string
+	// SubmittedAt is the time of the record's latest submission, and is nil if it has had none.
+	SubmittedAt *time.Time
 }
 
 // Observer is told of the writes to records.

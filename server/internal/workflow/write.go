@@ -143,6 +143,7 @@ func (w *Write) describeChange() Change {
 	}
 	if w.Record != nil {
 		change.RecordID, change.After = w.Record.ID, &w.Record.Subject
+		change.SubmittedAt = w.Record.SubmittedAt
 	}
 	if w.transition != nil {
 		change.Action = w.transition.Action

@@ -1,8 +1,8 @@
 // Refreshes the cached figures that the server computes from records.
 import { recordTypes } from '../recordTypes';
 import { refreshUser } from '../session/sessionThunks';
-import { balanceReceived } from '../slices/resourcesSlice';
-import { selectUser } from '../slices/sessionSlice';
+import { balanceReceived, selectResourcePages } from '../slices/resourcesSlice';
+import { selectPermissions, selectUser } from '../slices/sessionSlice';
 import { selectBalances } from './balanceSelectors';
 import { refreshResource } from './refreshThunks';
 
@@ -51,6 +51,16 @@ function refreshOdometers(records) {
   };
 }
 
+// A decision marks the admins' notifications of that submission as read.
+function refreshUnreadCount() {
+  return (dispatch, getState) => {
+    const [page] = selectResourcePages(getState(), 'notifications');
+    if (selectPermissions(getState()).isAdmin && page?.data.unreadCount > 0) {
+      dispatch(refreshResource('notifications'));
+    }
+  };
+}
+
 /** Refreshes whatever a change to `records` can affect. A null stands for one that is gone. */
 export function refreshDerivedData(entityType, records) {
   return dispatch => {
@@ -61,5 +71,6 @@ export function refreshDerivedData(entityType, records) {
     dispatch(refreshResource('dashboard'));
     dispatch(refreshBalances(dealerIds));
     dispatch(refreshOdometers(knownRecords));
+    dispatch(refreshUnreadCount());
   };
 }
