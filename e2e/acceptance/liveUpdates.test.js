@@ -53,6 +53,38 @@ test('a collection recorded on one phone appears on the admin’s without a refr
   expect(card).toHaveAccessibleName(/₹5,000, Pending/);
 });
 
+test('another admin’s decision clears the unread notification of a submission', async () => {
+  const company = await startCompany();
+  const rep = await company.createUser({ role: 'rep' });
+  const admin = await company.createUser({ role: 'admin' });
+  const order = await company.createOrder(rep);
+  await launchConnected(company.server, admin);
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+
+  await company.superadmin.api.post(`/orders/${order.id}/transition`, {
+    to: 'approved',
+  });
+
+  expect(
+    await screen.findByRole('button', { name: 'Notifications' }),
+  ).toBeOnTheScreen();
+});
+
+test('a dealer’s new name reaches the orders of an open list', async () => {
+  const company = await startCompany();
+  const rep = await company.createUser({ role: 'rep' });
+  const { dealerId, dealerName } = await company.createOrder(rep);
+  await launchConnected(company.server, rep);
+  await openTab('Orders');
+  await screen.findByText(dealerName);
+
+  await company.superadmin.api.patch(`/dealers/${dealerId}`, {
+    name: 'Sunrise Seeds',
+  });
+
+  expect(await screen.findByText('Sunrise Seeds')).toBeOnTheScreen();
+});
+
 describe('when an admin rejects an order', () => {
   async function rejectOpenOrder() {
     const company = await startCompany();

@@ -31,12 +31,14 @@ function applyDealerChanges(ids) {
     const previousDealers = selectItemsById(getState(), 'dealers');
     await dispatch(refreshResource('dealers'));
     const dealers = selectItemsById(getState(), 'dealers');
-    // A dealer's rep decides who sees its records and its balance.
-    const isNewOrReassigned = ids.some(
-      id => dealers.get(id)?.repId !== previousDealers.get(id)?.repId,
-    );
+    const hasChanged = field =>
+      ids.some(
+        id => dealers.get(id)?.[field] !== previousDealers.get(id)?.[field],
+      );
+    // A dealer's rep decides who sees its records and its balance, and each record carries its name.
+    const areRecordsStale = hasChanged('repId') || hasChanged('name');
     await dispatch(
-      isNewOrReassigned ? refreshWorkingSet() : refreshBalances(ids),
+      areRecordsStale ? refreshWorkingSet() : refreshBalances(ids),
     );
   };
 }
