@@ -48,7 +48,7 @@ func TestMigrateNeedsOnlyTheDatabase(t *testing.T) {
 func TestRecoveryCodeLetsASuperadminSetAPassword(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	client := server.Anonymous().WithURL(startInstance(t, server.Variables).URL)
+	client := server.NewAnonymousClient().WithURL(startInstance(t, server.Variables).URL)
 
 	output, err := newCommand(t, []apitest.Variables{server.Variables}, "recovery-code", server.Superadmin.Email).Output()
 

@@ -50,6 +50,18 @@ func TestDatabaseOutageIs503UntilItEnds(t *testing.T) {
 	})
 }
 
+func TestOpenDatabaseConnectionThatStopsAnsweringIs503(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	proxy, proxyVariables := startDatabaseProxy(t, server)
+	admin := server.Superadmin.WithURL(startInstance(t, server.Variables, proxyVariables).URL)
+	admin.Get("/orders").RequireStatus(http.StatusOK)
+
+	proxy.Freeze()
+
+	admin.Get("/orders").RequireError(http.StatusServiceUnavailable, "unavailable")
+}
+
 func TestCuttingDatabaseConnectionsDuringSubmitsLosesAndDoublesNothing(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
@@ -169,7 +181,7 @@ func TestCodeCanBeRedeemedWhileItsMailHangs(t *testing.T) {
 	user := inviteRep(server.Superadmin)
 	apitest.WaitUntil(t, "the job claims the code", func() bool { return server.CountRows("access_codes", "mail_due_at > created_at") == 1 })
 
-	response := server.Anonymous().Post("/auth/password", apitest.Body{"email": user.Email, "code": user.InviteCode, "password": apitest.Password})
+	response := server.NewAnonymousClient().Post("/auth/password", apitest.Body{"email": user.Email, "code": user.InviteCode, "password": apitest.Password})
 
 	response.RequireStatus(http.StatusOK)
 }

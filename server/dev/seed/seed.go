@@ -13,6 +13,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/collections"
 	"tillbook/server/internal/config"
 	"tillbook/server/internal/expenses"
@@ -82,12 +83,12 @@ func Run(ctx context.Context, db *gorm.DB, options Options) error {
 // pickWorkingTime returns a time from 09:00 to 17:00 on the day that is age days ago.
 func (s *seeder) pickWorkingTime(age int) time.Time {
 	location := s.admin.Company.Location
-	date := workflow.GetCalendarDate(s.now, location).AddDate(0, 0, -age)
-	return workflow.GetStartOfDay(date, location).Add(9*time.Hour + time.Duration(s.random.IntN(8*60))*time.Minute).UTC()
+	date := calendar.GetDate(s.now, location).AddDate(0, 0, -age)
+	return calendar.GetStartOfDay(date, location).Add(9*time.Hour + time.Duration(s.random.IntN(8*60))*time.Minute).UTC()
 }
 
 func (s *seeder) getDate(instant time.Time) api.Date {
-	return api.Date{Time: workflow.GetCalendarDate(instant, s.admin.Company.Location)}
+	return api.Date{Time: calendar.GetDate(instant, s.admin.Company.Location)}
 }
 
 func pickItem[T any](s *seeder, items []T) T {

@@ -60,8 +60,8 @@ func (c *Client) WithURL(baseURL string) *Client {
 	return &clone
 }
 
-// In returns a copy of the client that reports its failures to the subtest t.
-func (c *Client) In(t testing.TB) *Client {
+// WithTest returns a copy of the client that reports its failures to the subtest t.
+func (c *Client) WithTest(t testing.TB) *Client {
 	clone := *c
 	clone.t = t
 	return &clone

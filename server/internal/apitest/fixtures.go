@@ -2,7 +2,6 @@ package apitest
 
 import (
 	"encoding/json"
-	"maps"
 	"net/http"
 	"time"
 
@@ -23,8 +22,8 @@ type DealerFlags struct {
 	CanCollect bool
 }
 
-// Anonymous returns a client that is signed out.
-func (s *Server) Anonymous() *Client {
+// NewAnonymousClient returns a client that is signed out.
+func (s *Server) NewAnonymousClient() *Client {
 	return NewClient(s.t, s.URL)
 }
 
@@ -42,7 +41,7 @@ func (s *Server) CreateDealerUser(dealerID uuid.UUID, flags DealerFlags) *Client
 
 func (s *Server) insertUser(role api.Role, dealerID *uuid.UUID, flags DealerFlags) *Client {
 	s.t.Helper()
-	client := s.Anonymous()
+	client := s.NewAnonymousClient()
 	client.ID = uuid.New()
 	suffix := client.ID.String()[:8]
 	client.Name, client.Email = string(role)+" "+suffix, string(role)+"-"+suffix+"@example.com"
@@ -64,10 +63,7 @@ func (s *Server) insertUser(role api.Role, dealerID *uuid.UUID, flags DealerFlag
 // CreateDealer creates a dealer, with any further fields of the request in overrides.
 func (s *Server) CreateDealer(name string, overrides ...Body) api.Dealer {
 	s.t.Helper()
-	body := Body{"name": name, "region": "Nashik"}
-	for _, override := range overrides {
-		maps.Copy(body, override)
-	}
+	body := mergeBodies(Body{"name": name, "region": "Nashik"}, overrides)
 	return Decode[api.Dealer](s.Superadmin.Post("/dealers", body), http.StatusCreated)
 }
 

@@ -56,6 +56,13 @@ func (p *Proxy) Cut() { p.setState(proxyRefusing) }
 // Hang closes the open connections and never answers new ones, like a server that is frozen.
 func (p *Proxy) Hang() { p.setState(proxyHanging) }
 
+// Freeze keeps the open connections but drops their data, like a network that loses every packet.
+func (p *Proxy) Freeze() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	p.state = proxyHanging
+}
+
 // Restore forwards new connections again.
 func (p *Proxy) Restore() { p.setState(proxyForwarding) }
 
@@ -85,11 +92,27 @@ func (p *Proxy) forward(client net.Conn) {
 		_ = client.Close()
 		return
 	}
-	go copyAndClose(server, client)
-	go copyAndClose(client, server)
+	go p.copyAndClose(server, client)
+	go p.copyAndClose(client, server)
 }
 
-func copyAndClose(destination, source net.Conn) {
-	_, _ = io.Copy(destination, source)
+func (p *Proxy) copyAndClose(destination, source net.Conn) {
+	_, _ = io.Copy(proxyWriter{proxy: p, destination: destination}, source)
 	_ = destination.Close()
+}
+
+// proxyWriter drops what is written while its proxy isn't forwarding.
+type proxyWriter struct {
+	proxy       *Proxy
+	destination io.Writer
+}
+
+func (w proxyWriter) Write(data []byte) (int, error) {
+	w.proxy.mutex.Lock()
+	isForwarding := w.proxy.state == proxyForwarding
+	w.proxy.mutex.Unlock()
+	if !isForwarding {
+		return len(data), nil
+	}
+	return w.destination.Write(data)
 }

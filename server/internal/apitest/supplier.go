@@ -4,18 +4,11 @@ import (
 	"encoding/json"
 	"maps"
 	"net/http"
-	"os"
 	"testing"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/stretchr/testify/require"
-
 	"tillbook/server/api"
 )
-
-// RejectionReason is the reason that MoveRecord gives.
-const RejectionReason = "Quantity looks too high"
 
 // Supplier is a server with a user in each role, two dealers and two products.
 type Supplier struct {
@@ -109,35 +102,6 @@ func (s *Supplier) CreateExpense(creator *Client, status api.ExpenseStatus, over
 func (s *Supplier) GetToday() string {
 	const utcOffset = 5*time.Hour + 30*time.Minute
 	return s.Clock.Now().UTC().Add(utcOffset).Format(time.DateOnly)
-}
-
-// MoveRecord requests a transition of the record id in the list at path, such as "/orders".
-func MoveRecord(client *Client, path string, id uuid.UUID, status string, overrides ...Body) *Response {
-	body := Body{"to": status}
-	if status == "rejected" {
-		body["reason"] = RejectionReason
-	}
-	return client.Post(path+"/"+id.String()+"/transition", mergeBodies(body, overrides))
-}
-
-// ListIDs returns the IDs on the page at url.
-func ListIDs(client *Client, url string) []uuid.UUID {
-	type page struct{ Items []struct{ ID uuid.UUID } }
-	ids := []uuid.UUID{}
-	for _, item := range Decode[page](client.Get(url), http.StatusOK).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
-}
-
-// ReadVectors reads a file of api/vectors, for a test in a package directly under internal.
-func ReadVectors[T any](t *testing.T, fileName string) T {
-	t.Helper()
-	document, err := os.ReadFile("../../api/vectors/" + fileName)
-	require.NoError(t, err)
-	var vectors T
-	require.NoError(t, json.Unmarshal(document, &vectors))
-	return vectors
 }
 
 // mergeBodies applies overrides to body. A nil value removes its field.

@@ -22,11 +22,11 @@ func inviteRep(server *apitest.Server) api.User {
 }
 
 func redeemCode(server *apitest.Server, email, code string) *apitest.Response {
-	return server.Anonymous().Post("/auth/password", apitest.Body{"email": email, "code": code, "password": newPassword})
+	return server.NewAnonymousClient().Post("/auth/password", apitest.Body{"email": email, "code": code, "password": newPassword})
 }
 
 func requestReset(server *apitest.Server, email string) {
-	server.Anonymous().Post("/auth/password-reset", apitest.Body{"email": email}).RequireStatus(http.StatusAccepted)
+	server.NewAnonymousClient().Post("/auth/password-reset", apitest.Body{"email": email}).RequireStatus(http.StatusAccepted)
 }
 
 func requestResetCode(server *apitest.Server, email string) string {
@@ -42,8 +42,8 @@ func TestInviteCodeSetsThePasswordAndSignsIn(t *testing.T) {
 	session := apitest.Decode[api.Session](redeemCode(server, user.Email, *user.InviteCode), http.StatusOK)
 
 	assert.True(t, session.User.HasPassword)
-	server.Anonymous().WithToken(session.Token).Get("/me").RequireStatus(http.StatusOK)
-	logIn(server.Anonymous(), user.Email, newPassword).RequireStatus(http.StatusOK)
+	server.NewAnonymousClient().WithToken(session.Token).Get("/me").RequireStatus(http.StatusOK)
+	logIn(server.NewAnonymousClient(), user.Email, newPassword).RequireStatus(http.StatusOK)
 }
 
 func TestInviteCodeIsMailed(t *testing.T) {

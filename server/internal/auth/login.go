@@ -11,7 +11,9 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
+	"tillbook/server/internal/optional"
 )
 
 const (
@@ -68,7 +70,26 @@ func (s *Service) LogIn(ctx context.Context, request api.LoginRequest, ipAddress
 	case !user.Active:
 		return SignIn{}, errAccountDisabled
 	}
-	return s.CreateSession(ctx, user.ID)
+
+	var signIn SignIn
+	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := lockCheckedPassword(tx, user, errInvalidCredentials); err != nil {
+			return err
+		}
+		signIn, err = s.createSession(ctx, tx, user.ID)
+		return err
+	})
+	return signIn, err
+}
+
+// lockCheckedPassword keeps the password of user from changing until tx ends. It returns refusal if
+// the password was replaced during checkPassword, so that the old one has no effect after a reset.
+func lockCheckedPassword(tx *gorm.DB, user credentials, refusal error) error {
+	current, err := findCredentials(database.LockRows(tx), "id = ?", user.ID)
+	if err == nil && optional.IsChanged(user.PasswordHash, current.PasswordHash) {
+		return refusal
+	}
+	return err
 }
 
 // checkPassword reports whether password is the user's, within the rate limits.
@@ -77,7 +98,7 @@ func (s *Service) checkPassword(ctx context.Context, user credentials, password,
 	if err != nil {
 		return false, err
 	}
-	input.Apply(&hash, user.PasswordHash)
+	optional.Apply(&hash, user.PasswordHash)
 	// bcrypt compares only the first maxPasswordBytes.
 	isCorrect := bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= maxPasswordBytes
 
@@ -92,8 +113,8 @@ func (s *Service) checkPassword(ctx context.Context, user credentials, password,
 }
 
 func (s *Service) enforceFailureLimits(tx *gorm.DB, email, ipAddress string) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", email).Error; err != nil {
-		return fmt.Errorf("lock sign-in failures: %w", err)
+	if err := database.AcquireLock(tx, "sign-in "+email); err != nil {
+		return err
 	}
 	var emailCount, ipAddressCount int
 	err := tx.Raw("SELECT count(*), count(*) FILTER (WHERE ip_address = ?) FROM login_failures WHERE email = ? AND created_at > ?",

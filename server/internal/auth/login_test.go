@@ -38,7 +38,7 @@ func startServerBehindProxy(t *testing.T) *apitest.Server {
 }
 
 func getClientAt(server *apitest.Server, hostNumber int) *apitest.Client {
-	return server.Anonymous().WithHeader("X-Forwarded-For", fmt.Sprintf("192.0.2.%d", hostNumber))
+	return server.NewAnonymousClient().WithHeader("X-Forwarded-For", fmt.Sprintf("192.0.2.%d", hostNumber))
 }
 
 func TestLoginIgnoresCaseAndSpacesInTheEmail(t *testing.T) {
@@ -46,7 +46,7 @@ func TestLoginIgnoresCaseAndSpacesInTheEmail(t *testing.T) {
 	server := apitest.StartServer(t)
 	rep := server.CreateUser(api.RoleRep)
 
-	response := logIn(server.Anonymous(), " "+strings.ToUpper(rep.Email)+" ", apitest.Password)
+	response := logIn(server.NewAnonymousClient(), " "+strings.ToUpper(rep.Email)+" ", apitest.Password)
 
 	assert.Equal(t, rep.ID, apitest.Decode[api.Session](response, http.StatusOK).User.ID)
 }
@@ -55,8 +55,8 @@ func TestLoginAnswersTheSameForAWrongPasswordAndAnUnknownEmail(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	wrongPassword := logIn(server.Anonymous(), server.Superadmin.Email, "wrong password")
-	unknownEmail := logIn(server.Anonymous(), "nobody@example.com", apitest.Password)
+	wrongPassword := logIn(server.NewAnonymousClient(), server.Superadmin.Email, "wrong password")
+	unknownEmail := logIn(server.NewAnonymousClient(), "nobody@example.com", apitest.Password)
 
 	wrongPassword.RequireError(http.StatusUnauthorized, "invalid_credentials")
 	assert.Equal(t, wrongPassword.Body, unknownEmail.Body)
@@ -77,7 +77,7 @@ func TestLoginRefusesAUserWhoHasNoPasswordYet(t *testing.T) {
 	server := apitest.StartServer(t)
 	user := inviteRep(server)
 
-	logIn(server.Anonymous(), user.Email, "").RequireError(http.StatusUnauthorized, "invalid_credentials")
+	logIn(server.NewAnonymousClient(), user.Email, "").RequireError(http.StatusUnauthorized, "invalid_credentials")
 }
 
 func TestLoginRefusesALongerPasswordWithTheSameFirst72Bytes(t *testing.T) {

@@ -20,6 +20,8 @@ const (
 	maxPasswordBytes  = 72
 )
 
+var errIncorrectPassword = apperror.InvalidField("currentPassword", apperror.FieldIncorrect, "currentPassword is incorrect")
+
 // HashPassword returns the bcrypt hash to store for password.
 func HashPassword(password string, cost int) (string, error) {
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), cost)
@@ -62,10 +64,13 @@ func (s *Service) ChangePassword(ctx context.Context, principal Principal, reque
 		return err
 	}
 	if !isCorrect {
-		return apperror.InvalidField("currentPassword", apperror.FieldIncorrect, "currentPassword is incorrect")
+		return errIncorrectPassword
 	}
 
 	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := lockCheckedPassword(tx, user, errIncorrectPassword); err != nil {
+			return err
+		}
 		return replacePassword(tx, user, passwordHash, principal.SessionID)
 	})
 	if err != nil {

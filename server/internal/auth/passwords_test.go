@@ -66,7 +66,7 @@ func TestPasswordIs8CharactersTo72Bytes(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
-			response := changePassword(user.In(t), apitest.Password, testCase.password)
+			response := changePassword(user.WithTest(t), apitest.Password, testCase.password)
 
 			assert.Equal(t, testCase.expectedCode, response.RequireFieldError(http.StatusUnprocessableEntity, "newPassword").Code)
 		})

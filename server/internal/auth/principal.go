@@ -9,7 +9,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
-	"tillbook/server/internal/input"
+	"tillbook/server/internal/optional"
 )
 
 // Principal is the signed-in user, as stored when the request began.
@@ -43,7 +43,7 @@ func (p Principal) IsAdmin() bool {
 
 // HasSameAccess reports whether p and other may see and do the same.
 func (p Principal) HasSameAccess(other Principal) bool {
-	return p.Role == other.Role && !input.IsChanged(p.DealerID, other.DealerID) &&
+	return p.Role == other.Role && !optional.IsChanged(p.DealerID, other.DealerID) &&
 		p.CanOrder == other.CanOrder && p.CanCollect == other.CanCollect
 }
 

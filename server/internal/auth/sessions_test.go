@@ -106,7 +106,7 @@ func TestAlteredTokensAreRefused(t *testing.T) {
 	}
 	for name, token := range tokens {
 		t.Run(name, func(t *testing.T) {
-			user.In(t).WithToken(token).Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
+			user.WithTest(t).WithToken(token).Get("/me").RequireError(http.StatusUnauthorized, "unauthenticated")
 		})
 	}
 }

@@ -12,6 +12,7 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
+	"tillbook/server/internal/optional"
 )
 
 var errAlreadySetUp = apperror.Conflict("already_exists", "setup has already been run")
@@ -40,6 +41,9 @@ func (s *Service) RunSetup(ctx context.Context, request api.SetupRequest) (SignI
 	email := input.CleanEmail(&fieldErrors, "email", request.Email)
 	validatePassword(&fieldErrors, "password", request.Password)
 	company := parseCompany(&fieldErrors, request)
+	if err := validateTimeZone(s.db.WithContext(ctx), &fieldErrors, company.TimeZone); err != nil {
+		return SignIn{}, err
+	}
 	if err := fieldErrors.Err(); err != nil {
 		return SignIn{}, err
 	}
@@ -70,17 +74,26 @@ func (s *Service) RunSetup(ctx context.Context, request api.SetupRequest) (SignI
 
 func parseCompany(fieldErrors *apperror.FieldErrors, request api.SetupRequest) api.Company {
 	company := api.Company{Name: "My company", Currency: "INR", TimeZone: "Asia/Kolkata"}
-	input.Apply(&company.Name, request.CompanyName)
-	input.Apply(&company.Currency, request.Currency)
-	input.Apply(&company.TimeZone, request.TimeZone)
+	optional.Apply(&company.Name, request.CompanyName)
+	optional.Apply(&company.Currency, request.Currency)
+	optional.Apply(&company.TimeZone, request.TimeZone)
 
 	company.Name = input.CleanRequiredText(fieldErrors, "companyName", company.Name)
 	if _, err := currency.ParseISO(company.Currency); err != nil {
 		fieldErrors.Add("currency", apperror.FieldInvalid, "currency must be an ISO 4217 code")
 	}
-	// time.LoadLocation also accepts "" and "Local", which name no zone that the app or PostgreSQL knows.
-	if _, err := loadLocation(company.TimeZone); err != nil || company.TimeZone == "" || company.TimeZone == "Local" {
-		fieldErrors.Add("timeZone", apperror.FieldInvalid, "timeZone must be an IANA time zone name")
-	}
 	return company
+}
+
+// validateTimeZone asks PostgreSQL too, because it dates ledger entries and may lack a name that Go
+// knows. Some distributions omit the older names that phones report, such as Asia/Calcutta.
+func validateTimeZone(db *gorm.DB, fieldErrors *apperror.FieldErrors, name string) error {
+	var isKnownToDatabase bool
+	if err := db.Raw("SELECT EXISTS (SELECT FROM pg_timezone_names WHERE name = ?)", name).Row().Scan(&isKnownToDatabase); err != nil {
+		return fmt.Errorf("look up time zone %q: %w", name, err)
+	}
+	if _, err := loadLocation(name); err != nil || !isKnownToDatabase {
+		fieldErrors.Add("timeZone", apperror.FieldInvalid, "timeZone must be an IANA time zone name that PostgreSQL knows")
+	}
+	return nil
 }

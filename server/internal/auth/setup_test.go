@@ -17,7 +17,7 @@ func buildSetupRequest() apitest.Body {
 
 func TestSetupIsRequiredUntilItHasRun(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartEmptyServer(t).Anonymous()
+	client := apitest.StartEmptyServer(t).NewAnonymousClient()
 	before := apitest.Decode[api.SetupStatus](client.Get("/auth/setup"), http.StatusOK)
 
 	client.Post("/auth/setup", buildSetupRequest()).RequireStatus(http.StatusCreated)
@@ -29,7 +29,7 @@ func TestSetupIsRequiredUntilItHasRun(t *testing.T) {
 
 func TestSetupSignsInASuperadmin(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartEmptyServer(t).Anonymous()
+	client := apitest.StartEmptyServer(t).NewAnonymousClient()
 
 	session := apitest.Decode[api.Session](client.Post("/auth/setup", buildSetupRequest()), http.StatusCreated)
 
@@ -40,7 +40,7 @@ func TestSetupSignsInASuperadmin(t *testing.T) {
 
 func TestSetupDefaultsToIndia(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartEmptyServer(t).Anonymous()
+	client := apitest.StartEmptyServer(t).NewAnonymousClient()
 
 	session := apitest.Decode[api.Session](client.Post("/auth/setup", buildSetupRequest()), http.StatusCreated)
 
@@ -53,14 +53,14 @@ func TestSetupStoresTheCompany(t *testing.T) {
 	request := buildSetupRequest()
 	request["companyName"], request["currency"], request["timeZone"] = "Shamba Inputs", "KES", "Africa/Nairobi"
 
-	session := apitest.Decode[api.Session](apitest.StartEmptyServer(t).Anonymous().Post("/auth/setup", request), http.StatusCreated)
+	session := apitest.Decode[api.Session](apitest.StartEmptyServer(t).NewAnonymousClient().Post("/auth/setup", request), http.StatusCreated)
 
 	assert.Equal(t, api.Company{Name: "Shamba Inputs", Currency: "KES", TimeZone: "Africa/Nairobi"}, session.User.Company)
 }
 
 func TestSetupRefusesInvalidFields(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartEmptyServer(t).Anonymous()
+	client := apitest.StartEmptyServer(t).NewAnonymousClient()
 	testCases := []struct{ field, value string }{
 		{"name", "   "},
 		{"email", "asha"},
@@ -70,6 +70,8 @@ func TestSetupRefusesInvalidFields(t *testing.T) {
 		{"currency", "ZZZ"},
 		{"timeZone", "Mars/Olympus"},
 		{"timeZone", "Local"},
+		// Go reads this name as a file path and accepts it. PostgreSQL doesn't.
+		{"timeZone", "Asia//Kolkata"},
 		{"timeZone", ""},
 	}
 	for _, testCase := range testCases {
@@ -77,7 +79,7 @@ func TestSetupRefusesInvalidFields(t *testing.T) {
 			request := buildSetupRequest()
 			request[testCase.field] = testCase.value
 
-			client.In(t).Post("/auth/setup", request).RequireFieldError(http.StatusUnprocessableEntity, testCase.field)
+			client.WithTest(t).Post("/auth/setup", request).RequireFieldError(http.StatusUnprocessableEntity, testCase.field)
 		})
 	}
 }
@@ -86,7 +88,7 @@ func TestSetupIsRefusedOnceAUserExists(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 
-	server.Anonymous().Post("/auth/setup", buildSetupRequest()).RequireError(http.StatusConflict, "already_exists")
+	server.NewAnonymousClient().Post("/auth/setup", buildSetupRequest()).RequireError(http.StatusConflict, "already_exists")
 }
 
 func TestConcurrentSetupsCreateOneSuperadmin(t *testing.T) {
@@ -96,7 +98,7 @@ func TestConcurrentSetupsCreateOneSuperadmin(t *testing.T) {
 	statusCounts := apitest.CountConcurrentStatuses(20, func(index int) *apitest.Response {
 		request := buildSetupRequest()
 		request["email"] = fmt.Sprintf("owner%d@example.com", index)
-		return server.Anonymous().Post("/auth/setup", request)
+		return server.NewAnonymousClient().Post("/auth/setup", request)
 	})
 
 	assert.Equal(t, map[int]int{http.StatusCreated: 1, http.StatusConflict: 19}, statusCounts)

@@ -10,7 +10,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
-	"tillbook/server/internal/workflow"
+	"tillbook/server/internal/calendar"
 )
 
 const ageingBucketDays = 30
@@ -75,7 +75,7 @@ func (s *Service) loadAccounts(db *gorm.DB, principal auth.Principal, dealerQuer
 		ORDER BY `+sortOrder,
 		dealerQuery.Select("id, name, search_name, region, phone, rep_id, credit_limit, outstanding_amount"),
 		getBucketStart(1).Format(time.DateOnly), getBucketStart(2).Format(time.DateOnly), getBucketStart(3).Format(time.DateOnly),
-		workflow.GetStartOfDay(getBucketStart(3), principal.Company.Location),
+		calendar.GetStartOfDay(getBucketStart(3), principal.Company.Location),
 	).Scan(&accounts).Error
 	if err != nil {
 		return nil, fmt.Errorf("load balances: %w", err)

@@ -13,6 +13,7 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/money"
@@ -68,9 +69,7 @@ func (a *Adjustment) clean(today time.Time) error {
 	default:
 		money.AmountLimit.Check(&fieldErrors, "amount", a.Amount.Abs())
 	}
-	if a.EffectiveOn.After(today) {
-		fieldErrors.Add("effectiveOn", apperror.FieldTooLarge, "effectiveOn must not be in the future")
-	}
+	calendar.CheckNotInFuture(&fieldErrors, "effectiveOn", a.EffectiveOn, today)
 	a.Reason = input.CleanRequiredText(&fieldErrors, "reason", a.Reason)
 	return fieldErrors.Err()
 }

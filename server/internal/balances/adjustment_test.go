@@ -43,6 +43,15 @@ func TestAdjustmentIDWithOtherContentIsAConflict(t *testing.T) {
 	postAdjustment(s.Admin, s.Dealer, body).RequireError(http.StatusConflict, "already_exists")
 }
 
+func TestAdjustmentIDOfAnotherDealerIsAConflict(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	body := buildAdjustment("500", s.GetToday())
+	postAdjustment(s.Admin, s.Dealer, body).RequireStatus(http.StatusCreated)
+
+	postAdjustment(s.Admin, s.OtherDealer, body).RequireError(http.StatusConflict, "already_exists")
+}
+
 func TestOnlyAdminsAdjustABalance(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
@@ -64,12 +73,12 @@ func TestAdjustmentRules(t *testing.T) {
 		"positive credit note":     {apitest.Body{"kind": "credit_note"}, "amount", "invalid"},
 		"three decimal places":     {apitest.Body{"amount": json.Number("-1.005")}, "amount", "too_many_decimals"},
 		"above the limit":          {apitest.Body{"amount": json.Number("1000000000000")}, "amount", "too_large"},
-		"future date":              {apitest.Body{"effectiveOn": "2026-03-11"}, "effectiveOn", "too_large"},
+		"future date":              {apitest.Body{"effectiveOn": "2026-03-11"}, "effectiveOn", "date_in_future"},
 		"blank reason":             {apitest.Body{"reason": "  "}, "reason", "required"},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			response := postAdjustment(s.Admin.In(t), s.Dealer, buildAdjustment("1", s.GetToday(), testCase.overrides))
+			response := postAdjustment(s.Admin.WithTest(t), s.Dealer, buildAdjustment("1", s.GetToday(), testCase.overrides))
 
 			assert.Equal(t, testCase.expectedCode, response.RequireFieldError(http.StatusUnprocessableEntity, testCase.expectedField).Code)
 		})

@@ -140,16 +140,16 @@ func TestBalanceList(t *testing.T) {
 		query    string
 		expected []uuid.UUID
 	}{
-		"is sorted by name":            {s.Admin, "", []uuid.UUID{dealerInAdvance.ID, s.Dealer.ID, s.OtherDealer.ID}},
-		"is sorted by outstanding":     {s.Admin, "sort=outstanding", []uuid.UUID{s.OtherDealer.ID, s.Dealer.ID, dealerInAdvance.ID}},
-		"is searched by name":          {s.Admin, "q=VALLEY", []uuid.UUID{s.Dealer.ID}},
-		"is searched by region":        {s.Admin, "q=latur", []uuid.UUID{dealerInAdvance.ID}},
-		"has a rep's own dealers":      {s.Rep, "", []uuid.UUID{s.Dealer.ID}},
-		"has a dealer user's own shop": {s.OtherDealerUser, "", []uuid.UUID{s.OtherDealer.ID}},
+		"is sorted by name":              {s.Admin, "", []uuid.UUID{dealerInAdvance.ID, s.Dealer.ID, s.OtherDealer.ID}},
+		"is sorted by outstanding":       {s.Admin, "sort=outstanding", []uuid.UUID{s.OtherDealer.ID, s.Dealer.ID, dealerInAdvance.ID}},
+		"is searched by name":            {s.Admin, "q=VALLEY", []uuid.UUID{s.Dealer.ID}},
+		"is searched by region":          {s.Admin, "q=latur", []uuid.UUID{dealerInAdvance.ID}},
+		"has a rep's own dealers":        {s.Rep, "", []uuid.UUID{s.Dealer.ID}},
+		"has a dealer user's own dealer": {s.OtherDealerUser, "", []uuid.UUID{s.OtherDealer.ID}},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, testCase.expected, listDealerIDs(testCase.client.In(t), testCase.query))
+			assert.Equal(t, testCase.expected, listDealerIDs(testCase.client.WithTest(t), testCase.query))
 		})
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/workflow"
 )
@@ -31,6 +32,14 @@ type Filter struct {
 	IsSortedByOutstanding bool
 }
 
+// BuildFilter converts the parameters q and sort of the balance list and of its export.
+func BuildFilter[S ~string](q *string, sort *S) Filter {
+	return Filter{
+		SearchQuery:           optional.GetValue(q),
+		IsSortedByOutstanding: api.ListBalancesParamsSort(optional.GetValue(sort)) == api.ListBalancesParamsSortOutstanding,
+	}
+}
+
 // List returns one page of the balances that principal may read.
 func (s *Service) List(ctx context.Context, principal auth.Principal, params api.ListBalancesParams) (api.BalancePage, error) {
 	if !workflow.CanSeeAmounts(principal) {
@@ -40,10 +49,7 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 	if err != nil {
 		return api.BalancePage{}, err
 	}
-	filter := Filter{
-		SearchQuery:           workflow.GetValue(params.Q),
-		IsSortedByOutstanding: workflow.GetValue(params.Sort) == api.ListBalancesParamsSortOutstanding,
-	}
+	filter := BuildFilter(params.Q, params.Sort)
 
 	db := s.db.WithContext(ctx)
 	pageSize := database.GetPageSize(params.Limit)

@@ -14,8 +14,8 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/database"
-	"tillbook/server/internal/workflow"
 )
 
 // Service reads balances and statements, and writes adjustments.
@@ -73,5 +73,5 @@ func requireVisible(query *gorm.DB, dealerID uuid.UUID) error {
 }
 
 func (s *Service) getToday(principal auth.Principal) time.Time {
-	return workflow.GetCalendarDate(s.now(), principal.Company.Location)
+	return calendar.GetDate(s.now(), principal.Company.Location)
 }

@@ -21,37 +21,26 @@ func getPath(collection api.Collection) string {
 func TestRoleStatusActionTable(t *testing.T) {
 	t.Parallel()
 	const hidden = apitest.Hidden
-	statuses := []api.CollectionStatus{"pending", "confirmed", "rejected"}
-	// Each cell lists the requests that succeed, in the order of statuses. OtherRep collects from Dealer.
-	table := map[string][3]string{
-		"creator":      {"", "", "edit pending"},
-		"dealer's rep": {"", "", ""},
-		"dealer":       {"", "", ""},
-		"other rep":    {hidden, hidden, hidden},
-		"other dealer": {hidden, hidden, hidden},
-		"admin":        {"confirmed rejected", "", ""},
-		"superadmin":   {"confirmed rejected", "", ""},
-		"factory":      {hidden, hidden, hidden},
-	}
 
-	for user, cells := range table {
-		t.Run(user, func(t *testing.T) {
-			t.Parallel()
-			s := apitest.StartSupplier(t)
-			client := s.GetTableUser(user)
-			for index, status := range statuses {
-				apitest.AccessCase{
-					Client:       client,
-					Path:         "/collections",
-					CreateRecord: func() api.ID { return s.CreateCollection(s.OtherRep, status).ID },
-					UpdateBody:   s.BuildCollection(),
-					Requests:     []string{"edit", "pending", "confirmed", "rejected"},
-					Row:          cells[:],
-					Expected:     cells[index],
-				}.Check(t, string(status))
-			}
-		})
-	}
+	apitest.AccessTable{
+		Path:     "/collections",
+		Statuses: []string{"pending", "confirmed", "rejected"},
+		Requests: []string{"edit", "pending", "confirmed", "rejected"},
+		Rows: map[string][]string{
+			"creator":      {"", "", "edit pending"},
+			"dealer's rep": {"", "", ""},
+			"dealer":       {"", "", ""},
+			"other rep":    {hidden, hidden, hidden},
+			"other dealer": {hidden, hidden, hidden},
+			"admin":        {"confirmed rejected", "", ""},
+			"superadmin":   {"confirmed rejected", "", ""},
+			"factory":      {hidden, hidden, hidden},
+		},
+		CreateRecord: func(s *apitest.Supplier, status string) api.ID {
+			return s.CreateCollection(s.OtherRep, api.CollectionStatus(status)).ID
+		},
+		BuildUpdateBody: func(s *apitest.Supplier) body { return s.BuildCollection() },
+	}.Run(t)
 }
 
 func TestSavedCollectionIsPendingWithItsOwnNumberSeries(t *testing.T) {

@@ -8,8 +8,10 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/money"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/orders"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/workflow"
@@ -27,9 +29,9 @@ func buildCollection(write *workflow.Write, request api.CollectionInput) (*colle
 		}
 	}
 	money.AmountLimit.CheckPositive(&fieldErrors, "amount", request.Amount)
-	write.CheckNotInFuture(&fieldErrors, "collectedOn", request.CollectedOn.Time)
+	calendar.CheckNotInFuture(&fieldErrors, "collectedOn", request.CollectedOn.Time, write.GetToday())
 
-	reference := input.CleanText(workflow.GetValue(request.Reference))
+	reference := input.CleanText(optional.GetValue(request.Reference))
 	if reference == "" && (request.Mode == api.PaymentModeCheque || request.Mode == api.PaymentModeBankTransfer) {
 		fieldErrors.Add("reference", apperror.FieldRequired, fmt.Sprintf("reference is required for mode %s", request.Mode))
 	}

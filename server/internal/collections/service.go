@@ -5,6 +5,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/workflow"
 )
 
@@ -27,7 +28,7 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 // BuildFilter converts the parameters of the collection list.
 func BuildFilter(params api.ListCollectionsParams) workflow.Filter {
 	filter := workflow.Filter{
-		SearchQuery: workflow.GetValue(params.Q),
+		SearchQuery: optional.GetValue(params.Q),
 		Statuses:    workflow.ConvertStatuses(params.Status),
 		From:        params.From,
 		To:          params.To,

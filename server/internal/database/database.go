@@ -86,7 +86,7 @@ func GetCurrentTime() time.Time {
 }
 
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
-	RegisterUUIDEncoding(connection.TypeMap())
+	registerUUIDEncoding(connection.TypeMap())
 	// Scanning in UTC keeps responses, and so their ETags, independent of the host's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",

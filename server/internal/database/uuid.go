@@ -5,9 +5,9 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-// RegisterUUIDEncoding lets pgx send a uuid.UUID parameter as its 16 bytes. Without it, pgx formats
+// registerUUIDEncoding lets pgx send a uuid.UUID parameter as its 16 bytes. Without it, pgx formats
 // each one as text and parses it back, which takes a tenth of the server's time on a write.
-func RegisterUUIDEncoding(types *pgtype.Map) {
+func registerUUIDEncoding(types *pgtype.Map) {
 	tryWrapUUID := func(value any) (pgtype.WrappedEncodePlanNextSetter, any, bool) {
 		converted, ok := convertUUID(value)
 		if !ok {

@@ -11,6 +11,7 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 )
 
 var dealerList = database.NameList[api.Dealer]{
@@ -62,7 +63,7 @@ func IsVisible(principal auth.Principal, id uuid.UUID) bool {
 
 // CanSeeCredit reports whether principal may see the credit limit and balance of a visible dealer.
 func CanSeeCredit(principal auth.Principal, dealer api.Dealer) bool {
-	return principal.Role != api.RoleRep || (dealer.RepID != nil && *dealer.RepID == principal.UserID)
+	return principal.Role != api.RoleRep || optional.HasValue(dealer.RepID, principal.UserID)
 }
 
 func hideCredit(principal auth.Principal, dealer *api.Dealer) {

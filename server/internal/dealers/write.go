@@ -14,6 +14,7 @@ import (
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/logging"
 	"tillbook/server/internal/money"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 )
 
@@ -26,7 +27,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		ID: uuid.New(), Name: request.Name, Region: request.Region,
 		RepID: request.RepID, CreditLimit: request.CreditLimit, Active: true,
 	}
-	input.Apply(&dealer.Phone, request.Phone)
+	optional.Apply(&dealer.Phone, request.Phone)
 
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if err := cleanDealer(tx, api.Dealer{}, &dealer); err != nil {
@@ -56,12 +57,12 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 			return err
 		}
 		after = before
-		input.Apply(&after.Name, request.Name)
-		input.Apply(&after.Region, request.Region)
-		input.Apply(&after.Phone, request.Phone)
-		input.Apply(&after.Active, request.Active)
-		input.ApplyClearable(&after.RepID, request.RepID)
-		input.ApplyClearable(&after.CreditLimit, request.CreditLimit)
+		optional.Apply(&after.Name, request.Name)
+		optional.Apply(&after.Region, request.Region)
+		optional.Apply(&after.Phone, request.Phone)
+		optional.Apply(&after.Active, request.Active)
+		optional.ApplyClearable(&after.RepID, request.RepID)
+		optional.ApplyClearable(&after.CreditLimit, request.CreditLimit)
 		if err := cleanDealer(tx, before, &after); err != nil {
 			return err
 		}
@@ -90,7 +91,7 @@ func cleanDealer(tx *gorm.DB, before api.Dealer, after *api.Dealer) error {
 	if after.CreditLimit != nil {
 		money.AmountLimit.Check(&fieldErrors, "creditLimit", *after.CreditLimit)
 	}
-	if input.IsChanged(before.RepID, after.RepID) {
+	if optional.IsChanged(before.RepID, after.RepID) {
 		reps := tx.Table("users").Where("role = ?", api.RoleRep)
 		if err := database.ValidateReference(reps, &fieldErrors, "repId", after.RepID); err != nil {
 			return err

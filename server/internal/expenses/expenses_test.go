@@ -31,35 +31,24 @@ func requireOutcome(t *testing.T, response *apitest.Response, field, errorCode s
 func TestRoleStatusActionTable(t *testing.T) {
 	t.Parallel()
 	const hidden = apitest.Hidden
-	statuses := []api.ExpenseStatus{"draft", "submitted", "approved", "rejected"}
-	// Each cell lists the requests that succeed, in the order of statuses.
-	table := map[string][4]string{
-		"creator":    {"edit delete submitted", "", "", ""},
-		"other rep":  {hidden, hidden, hidden, hidden},
-		"dealer":     {hidden, hidden, hidden, hidden},
-		"factory":    {hidden, hidden, hidden, hidden},
-		"admin":      {"", "approved rejected", "", ""},
-		"superadmin": {"", "approved rejected", "", ""},
-	}
 
-	for user, cells := range table {
-		t.Run(user, func(t *testing.T) {
-			t.Parallel()
-			s := apitest.StartSupplier(t)
-			client := s.GetTableUser(user)
-			for index, status := range statuses {
-				apitest.AccessCase{
-					Client:       client,
-					Path:         "/expenses",
-					CreateRecord: func() api.ID { return s.CreateExpense(s.OtherRep, status).ID },
-					UpdateBody:   s.BuildExpense(),
-					Requests:     []string{"edit", "delete", "submitted", "approved", "rejected"},
-					Row:          cells[:],
-					Expected:     cells[index],
-				}.Check(t, string(status))
-			}
-		})
-	}
+	apitest.AccessTable{
+		Path:     "/expenses",
+		Statuses: []string{"draft", "submitted", "approved", "rejected"},
+		Requests: []string{"edit", "delete", "submitted", "approved", "rejected"},
+		Rows: map[string][]string{
+			"creator":    {"edit delete submitted", "", "", ""},
+			"other rep":  {hidden, hidden, hidden, hidden},
+			"dealer":     {hidden, hidden, hidden, hidden},
+			"factory":    {hidden, hidden, hidden, hidden},
+			"admin":      {"", "approved rejected", "", ""},
+			"superadmin": {"", "approved rejected", "", ""},
+		},
+		CreateRecord: func(s *apitest.Supplier, status string) api.ID {
+			return s.CreateExpense(s.OtherRep, api.ExpenseStatus(status)).ID
+		},
+		BuildUpdateBody: func(s *apitest.Supplier) body { return s.BuildExpense() },
+	}.Run(t)
 }
 
 func TestOnlyRepsCreateExpenses(t *testing.T) {

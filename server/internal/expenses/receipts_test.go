@@ -91,7 +91,7 @@ func TestReceiptIsVisibleToItsCreatorAndAdmins(t *testing.T) {
 	receiptURL := attachReceipt(s.Rep, s.CreateExpense(s.Rep, "submitted"), jpegImage)
 
 	s.Admin.Get(receiptURL).RequireStatus(200)
-	s.Anonymous().Get(receiptURL).RequireStatus(401)
+	s.NewAnonymousClient().Get(receiptURL).RequireStatus(401)
 	for _, client := range []*apitest.Client{s.OtherRep, s.DealerUser, s.Factory} {
 		client.Get(receiptURL).RequireError(404, "not_found")
 	}

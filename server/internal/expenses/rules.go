@@ -6,7 +6,9 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/money"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/workflow"
 )
@@ -15,7 +17,7 @@ const maxAgeDays = 90
 
 // buildExpense leaves out the vehicle fields of any category but vehicle maintenance.
 func buildExpense(input api.ExpenseInput) *expense {
-	description := strings.TrimSpace(workflow.GetValue(input.Description))
+	description := strings.TrimSpace(optional.GetValue(input.Description))
 	row := &expense{
 		Category:              input.Category,
 		Subcategories:         []api.ExpenseSubcategory{},
@@ -27,7 +29,7 @@ func buildExpense(input api.ExpenseInput) *expense {
 		row.SpentOn = &input.SpentOn.Time
 	}
 	if input.Category == api.ExpenseCategoryVehicleMaintenance {
-		row.Subcategories = append(row.Subcategories, workflow.GetValue(input.Subcategories)...)
+		row.Subcategories = append(row.Subcategories, optional.GetValue(input.Subcategories)...)
 		row.VehicleID, row.OdometerKm = input.VehicleID, input.OdometerKm
 	}
 	return row
@@ -71,7 +73,7 @@ func checkSubmission(write *workflow.Write, fieldErrors *apperror.FieldErrors, r
 	case row.SpentOn.Before(oldestDate):
 		fieldErrors.Add("spentOn", "date_too_old", fmt.Sprintf("spentOn must be at most %d days old", maxAgeDays))
 	default:
-		write.CheckNotInFuture(fieldErrors, "spentOn", *row.SpentOn)
+		calendar.CheckNotInFuture(fieldErrors, "spentOn", *row.SpentOn, write.GetToday())
 	}
 
 	if row.Category != api.ExpenseCategoryVehicleMaintenance {

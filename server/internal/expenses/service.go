@@ -7,6 +7,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/storage"
 	"tillbook/server/internal/workflow"
@@ -46,7 +47,7 @@ func BuildFilter(params api.ListExpensesParams) workflow.Filter {
 	}
 	workflow.RequireEqual(&filter, "expenses.category", params.Category)
 	workflow.RequireEqual(&filter, "expenses.vehicle_id", params.VehicleID)
-	if query := search.Normalize(workflow.GetValue(params.Q)); query != "" {
+	if query := search.Normalize(optional.GetValue(params.Q)); query != "" {
 		filter.Conditions = append(filter.Conditions, gorm.Expr(`(
 			strpos(expenses.description_search_text, ?) > 0
 			OR expenses.created_by IN (SELECT id FROM users WHERE strpos(lower(normalize(users.name, NFKC)), ?) > 0)

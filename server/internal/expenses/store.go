@@ -10,6 +10,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/workflow"
 )
 
@@ -31,7 +32,7 @@ type expense struct {
 type store struct{}
 
 func (store) GetOptions(input api.ExpenseInput) workflow.SaveOptions {
-	return workflow.SaveOptions{ID: input.ID, ShouldSubmit: workflow.GetValue(input.ShouldSubmit)}
+	return workflow.SaveOptions{ID: input.ID, ShouldSubmit: optional.GetValue(input.ShouldSubmit)}
 }
 
 func (store) Save(write *workflow.Write, input api.ExpenseInput) error {

@@ -4,8 +4,8 @@ import (
 	"strings"
 	"time"
 
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/spreadsheet"
-	"tillbook/server/internal/workflow"
 )
 
 func buildTextColumn(title string, width float64) spreadsheet.Column {
@@ -44,5 +44,5 @@ func getDate(instant *time.Time, location *time.Location) *time.Time {
 	if instant == nil {
 		return nil
 	}
-	return new(workflow.GetCalendarDate(*instant, location))
+	return new(calendar.GetDate(*instant, location))
 }

@@ -7,9 +7,9 @@ import (
 	"github.com/shopspring/decimal"
 
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/reports"
 	"tillbook/server/internal/spreadsheet"
-	"tillbook/server/internal/workflow"
 )
 
 var expenseColumns = []spreadsheet.Column{
@@ -39,7 +39,7 @@ func (s *Service) ExportExpenses(ctx context.Context, selection reports.Selectio
 		err = database.ScanRows(query, targets, func() {
 			writer.AddRow(spentOn, formatEnumValue(status), creator, formatEnumValue(category), formatEnumValue(subcategories),
 				vehicle, odometerKm, description, receipt, amount)
-			sum.count, sum.amount = sum.count+1, sum.amount.Add(workflow.GetValue(amount))
+			sum.count, sum.amount = sum.count+1, sum.amount.Add(optional.GetValue(amount))
 		})
 		return sum, err
 	}

@@ -15,10 +15,11 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apitest"
+	"tillbook/server/internal/exports"
 )
 
 func downloadWorkbook(t *testing.T, client *apitest.Client, path string) *excelize.File {
-	response := client.In(t).Get("/exports/" + path)
+	response := client.WithTest(t).Get("/exports/" + path)
 	response.RequireStatus(http.StatusOK)
 	workbook, err := excelize.OpenReader(bytes.NewReader(response.Body))
 	require.NoError(t, err)
@@ -165,4 +166,12 @@ func TestAnExportIsNamedAfterItsContentAndDate(t *testing.T) {
 	response := server.Superadmin.Get("/exports/expenses")
 
 	assert.Equal(t, "attachment; filename=expenses-2026-03-10.xlsx", response.Header.Get("Content-Disposition"))
+}
+
+func TestAnExportHasAtMost500000Rows(t *testing.T) {
+	t.Parallel()
+	db := apitest.StartServer(t).DB
+
+	assert.NoError(t, exports.CheckRowCount(db, db.Table("generate_series(1, ?) AS numbers", 500_000)))
+	assert.ErrorContains(t, exports.CheckRowCount(db, db.Table("generate_series(1, ?) AS numbers", 500_001)), "too_many_rows")
 }

@@ -7,9 +7,9 @@ import (
 	"github.com/shopspring/decimal"
 
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/reports"
 	"tillbook/server/internal/spreadsheet"
-	"tillbook/server/internal/workflow"
 )
 
 var orderColumns = []spreadsheet.Column{
@@ -40,7 +40,7 @@ func (s *Service) ExportOrders(ctx context.Context, selection reports.Selection)
 		err = database.ScanRows(query, targets, func() {
 			writer.AddRow(number, getDate(&createdAt, location), getDate(approvedAt, location), formatEnumValue(status),
 				dealer, region, creator, product, qty, unit, unitPrice, lineTotal, note)
-			sum.amount = sum.amount.Add(workflow.GetValue(lineTotal))
+			sum.amount = sum.amount.Add(optional.GetValue(lineTotal))
 			if id != previousID {
 				sum.count, previousID = sum.count+1, id
 			}

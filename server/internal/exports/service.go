@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/shopspring/decimal"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/apperror"
@@ -27,12 +28,12 @@ type Service struct {
 	now      func() time.Time
 	balances *balances.Service
 	// slots bounds the database connections that exports hold.
-	slots chan struct{}
+	slots *semaphore.Weighted
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB, now func() time.Time, balanceService *balances.Service) *Service {
-	return &Service{db: db, now: now, balances: balanceService, slots: make(chan struct{}, maxConcurrentExports)}
+	return &Service{db: db, now: now, balances: balanceService, slots: semaphore.NewWeighted(maxConcurrentExports)}
 }
 
 // total is the sum of the rows of an export.
@@ -59,12 +60,10 @@ func (s *Service) buildWorkbook(ctx context.Context, principal auth.Principal, c
 	if err := principal.RequireAdmin(); err != nil {
 		return spreadsheet.File{}, err
 	}
-	select {
-	case s.slots <- struct{}{}:
-		defer func() { <-s.slots }()
-	case <-ctx.Done():
-		return spreadsheet.File{}, ctx.Err()
+	if err := s.slots.Acquire(ctx, 1); err != nil {
+		return spreadsheet.File{}, err
 	}
+	defer s.slots.Release(1)
 
 	now := s.now().In(principal.Company.Location)
 	fileName := strings.ToLower(content.title) + "-" + now.Format(time.DateOnly) + ".xlsx"

@@ -8,7 +8,6 @@ import (
 	"tillbook/server/internal/balances"
 	"tillbook/server/internal/reports"
 	"tillbook/server/internal/spreadsheet"
-	"tillbook/server/internal/workflow"
 )
 
 type workbookResponse = WorkbookApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse
@@ -39,10 +38,7 @@ func (h *handlers) ExportExpenses(ctx context.Context, request ExportExpensesReq
 }
 
 func (h *handlers) ExportBalances(ctx context.Context, request ExportBalancesRequestObject) (ExportBalancesResponseObject, error) {
-	file, err := h.Exports.ExportBalances(ctx, getPrincipal(ctx), balances.Filter{
-		SearchQuery:           workflow.GetValue(request.Params.Q),
-		IsSortedByOutstanding: workflow.GetValue(request.Params.Sort) == api.ExportBalancesParamsSortOutstanding,
-	})
+	file, err := h.Exports.ExportBalances(ctx, getPrincipal(ctx), balances.BuildFilter(request.Params.Q, request.Params.Sort))
 	return ExportBalances200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{buildWorkbookResponse(file)}, err
 }
 

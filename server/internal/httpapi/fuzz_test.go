@@ -20,7 +20,7 @@ func FuzzOrderBody(f *testing.F) {
 		dealer.ID, product.ID))
 
 	f.Fuzz(func(t *testing.T, body string) {
-		assert.Less(t, server.Superadmin.In(t).Post("/orders", []byte(body)).Status, http.StatusInternalServerError)
+		assert.Less(t, server.Superadmin.WithTest(t).Post("/orders", []byte(body)).Status, http.StatusInternalServerError)
 	})
 }
 
@@ -31,7 +31,7 @@ func FuzzOrderListParameter(f *testing.F) {
 	f.Fuzz(func(t *testing.T, parameter string) {
 		name, value, _ := strings.Cut(parameter, "=")
 
-		response := server.Superadmin.In(t).Get("/orders?" + url.Values{name: {value}}.Encode())
+		response := server.Superadmin.WithTest(t).Get("/orders?" + url.Values{name: {value}}.Encode())
 
 		assert.Less(t, response.Status, http.StatusInternalServerError)
 	})

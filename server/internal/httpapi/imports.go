@@ -5,7 +5,7 @@ import (
 	"mime/multipart"
 
 	"tillbook/server/internal/imports"
-	"tillbook/server/internal/workflow"
+	"tillbook/server/internal/optional"
 )
 
 func (h *handlers) ImportDealers(ctx context.Context, request ImportDealersRequestObject) (ImportDealersResponseObject, error) {
@@ -31,6 +31,6 @@ func (h *handlers) GetProductTemplate(ctx context.Context, _ GetProductTemplateR
 func buildImportRequest(body *multipart.Reader, dryRun *bool) imports.Request {
 	return imports.Request{
 		ReadContent: func() ([]byte, error) { return readUploadedFile(body) },
-		IsDryRun:    workflow.GetValue(dryRun),
+		IsDryRun:    optional.GetValue(dryRun),
 	}
 }

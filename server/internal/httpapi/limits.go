@@ -6,9 +6,6 @@ import (
 	"time"
 
 	"github.com/labstack/echo/v4"
-	"golang.org/x/mod/semver"
-
-	"tillbook/server/internal/apperror"
 )
 
 const (
@@ -20,8 +17,6 @@ const (
 	// requestTimeout is below the app's 10 s, so that the app receives the 503.
 	requestTimeout  = 9 * time.Second
 	transferTimeout = 5 * time.Minute
-
-	headerAppVersion = "X-App-Version"
 )
 
 // applyLimits bounds the size and the duration of a request. Uploads and downloads get more of each.
@@ -49,23 +44,5 @@ func applyLimits(next echo.HandlerFunc) echo.HandlerFunc {
 		request.Body = http.MaxBytesReader(c.Response(), request.Body, maxBytes)
 		c.SetRequest(request)
 		return next(c)
-	}
-}
-
-// requireAppVersion refuses an app older than minVersion. A client that sends no version is not the app.
-func requireAppVersion(minVersion string) echo.MiddlewareFunc {
-	errUpdateRequired := &apperror.Error{
-		Kind:    apperror.KindUpgradeRequired,
-		Code:    "update_required",
-		Message: headerAppVersion + " must be at least " + minVersion,
-	}
-	return func(next echo.HandlerFunc) echo.HandlerFunc {
-		return func(c echo.Context) error {
-			version := c.Request().Header.Get(headerAppVersion)
-			if minVersion != "" && version != "" && semver.Compare("v"+version, "v"+minVersion) < 0 {
-				return errUpdateRequired
-			}
-			return next(c)
-		}
 	}
 }

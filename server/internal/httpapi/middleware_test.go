@@ -47,7 +47,7 @@ func TestLargeResponseIsCompressed(t *testing.T) {
 
 func TestUnknownRouteIsAnAPIError(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartServer(t).Anonymous()
+	client := apitest.StartServer(t).NewAnonymousClient()
 
 	client.Get("/unknown").RequireError(http.StatusNotFound, "not_found")
 	client.Delete("/me").RequireError(http.StatusNotFound, "not_found")
@@ -58,7 +58,7 @@ func TestRequestIDIsInTheResponseAndTheLog(t *testing.T) {
 	server := apitest.StartServer(t)
 
 	for _, path := range []string{"/healthz", "/me", "/unknown"} {
-		requestID := server.Anonymous().Get(path).Header.Get("X-Tillbook-Request-Id")
+		requestID := server.NewAnonymousClient().Get(path).Header.Get("X-Tillbook-Request-Id")
 
 		assert.NotEmpty(t, requestID, path)
 		assert.Contains(t, server.GetLog(), `"request_id":"`+requestID+`"`, path)
@@ -72,8 +72,8 @@ func TestLogHoldsNoPasswordCodeOrToken(t *testing.T) {
 	user := apitest.Decode[api.User](server.Superadmin.Post("/users", apitest.Body{"name": "Ravi", "email": email, "role": "rep"}), http.StatusCreated)
 	server.WaitForMails(email, 1)
 
-	response := server.Anonymous().Post("/auth/password", apitest.Body{"email": email, "code": user.InviteCode, "password": apitest.Password})
-	server.Anonymous().Post("/auth/login", apitest.Body{"email": 1, "password": apitest.Password}).RequireStatus(http.StatusBadRequest)
+	response := server.NewAnonymousClient().Post("/auth/password", apitest.Body{"email": email, "code": user.InviteCode, "password": apitest.Password})
+	server.NewAnonymousClient().Post("/auth/login", apitest.Body{"email": 1, "password": apitest.Password}).RequireStatus(http.StatusBadRequest)
 
 	session := apitest.Decode[api.Session](response, http.StatusOK)
 	for _, secret := range []string{apitest.Password, *user.InviteCode, session.Token, server.Superadmin.Token} {
@@ -104,7 +104,7 @@ func TestOnlyAnAllowedOriginGetsCORSHeaders(t *testing.T) {
 	const origin = "http://localhost:8081"
 	openServer, defaultServer := apitest.StartServer(t, apitest.Variables{"ALLOWED_ORIGINS": origin}), apitest.StartServer(t)
 	sendPreflight := func(server *apitest.Server) string {
-		client := server.Anonymous().WithHeader("Origin", origin).WithHeader("Access-Control-Request-Method", "PATCH")
+		client := server.NewAnonymousClient().WithHeader("Origin", origin).WithHeader("Access-Control-Request-Method", "PATCH")
 		return client.Send(http.MethodOptions, "/me", nil).Header.Get("Access-Control-Allow-Origin")
 	}
 

@@ -1,14 +1,6 @@
 package httpapi
 
-import (
-	"context"
-
-	"tillbook/server/internal/workflow"
-)
-
-func getCaller(ctx context.Context, idempotencyKey *string) workflow.Caller {
-	return workflow.Caller{Principal: getPrincipal(ctx), IdempotencyKey: idempotencyKey}
-}
+import "context"
 
 func (h *handlers) ListOrders(ctx context.Context, request ListOrdersRequestObject) (ListOrdersResponseObject, error) {
 	page, err := h.Orders.List(ctx, getPrincipal(ctx), request.Params)

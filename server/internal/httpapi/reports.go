@@ -4,8 +4,8 @@ import (
 	"context"
 
 	"tillbook/server/api"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/reports"
-	"tillbook/server/internal/workflow"
 )
 
 func (h *handlers) GetSummary(ctx context.Context, _ GetSummaryRequestObject) (GetSummaryResponseObject, error) {
@@ -42,5 +42,5 @@ func (h *handlers) GetExpenseReport(ctx context.Context, request GetExpenseRepor
 }
 
 func buildGrouping[G ~string](groupBy *G, limit *int, cursor *string) reports.Grouping {
-	return reports.Grouping{GroupBy: string(workflow.GetValue(groupBy)), Limit: limit, Cursor: cursor}
+	return reports.Grouping{GroupBy: string(optional.GetValue(groupBy)), Limit: limit, Cursor: cursor}
 }

@@ -34,7 +34,7 @@ func startFixture(t *testing.T) fixture {
 
 // listCallers returns the clients in the order of statuses.
 func (f fixture) listCallers() []*apitest.Client {
-	return []*apitest.Client{f.Anonymous(), f.Rep, f.DealerUser, f.Factory, f.Admin, f.Superadmin}
+	return []*apitest.Client{f.NewAnonymousClient(), f.Rep, f.DealerUser, f.Factory, f.Admin, f.Superadmin}
 }
 
 func (f fixture) inviteRep() api.User {

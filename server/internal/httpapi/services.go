@@ -44,6 +44,7 @@ type Services struct {
 
 // handlers implements StrictServerInterface, with one file per resource.
 type handlers struct {
-	StrictServerInterface
 	Services
 }
+
+var _ StrictServerInterface = (*handlers)(nil)

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
-	"fmt"
 	"io"
 	"net/http"
 	"net/url"
@@ -13,7 +12,6 @@ import (
 	"strings"
 	"unicode/utf8"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/labstack/echo/v4"
 
@@ -24,16 +22,6 @@ const headerIdempotencyKey = "Idempotency-Key"
 
 // boundedNumber keeps a number such as 1e-999999999 away from decimal arithmetic, which would expand it.
 var boundedNumber = regexp.MustCompile(`^-?[0-9.]{1,40}([eE][-+]?[0-9]{1,2})?$`)
-
-var fieldCodesByKeyword = map[string]string{
-	"required":  apperror.FieldRequired,
-	"minLength": apperror.FieldTooShort,
-	"minItems":  apperror.FieldTooShort,
-	"maxLength": apperror.FieldTooLong,
-	"maxItems":  apperror.FieldTooLong,
-	"minimum":   apperror.FieldTooSmall,
-	"maximum":   apperror.FieldTooLarge,
-}
 
 // validateRequest checks a request against the contract, and refuses values that PostgreSQL can't store.
 func validateRequest(next echo.HandlerFunc) echo.HandlerFunc {
@@ -136,28 +124,4 @@ func validateJSONValue(path []string, value any) error {
 		}
 	}
 	return nil
-}
-
-// describeViolation names the field of a validator error. It avoids err.Error(), which repeats the input.
-func describeViolation(err error) error {
-	field, code, message := "body", apperror.FieldInvalid, "the Content-Type must be application/json"
-	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
-		field, message = requestError.Parameter.Name, "the parameter is missing or has the wrong type"
-	}
-	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		message = schemaError.Reason
-		path := schemaError.JSONPointer()
-		// The validator reports an unknown property at its parent, and names it only in the reason.
-		var unknownProperty string
-		if _, err := fmt.Sscanf(message, "property %q is unsupported", &unknownProperty); err == nil {
-			path = append(path, unknownProperty)
-		}
-		if field == "body" && len(path) > 0 {
-			field = strings.Join(path, ".")
-		}
-		if keywordCode, ok := fieldCodesByKeyword[schemaError.SchemaField]; ok {
-			code = keywordCode
-		}
-	}
-	return apperror.MalformedField(field, code, fmt.Sprintf("%s: %.200s", field, message))
 }

@@ -32,7 +32,7 @@ func TestInvalidBodyIs400AndNamesTheField(t *testing.T) {
 	}
 	for _, testCase := range testCases {
 		t.Run(testCase.name, func(t *testing.T) {
-			response := admin.In(t).Post("/dealers", []byte(testCase.body))
+			response := admin.WithTest(t).Post("/dealers", []byte(testCase.body))
 
 			assert.Equal(t, testCase.expectedCode, response.RequireFieldError(http.StatusBadRequest, testCase.expectedField).Code)
 			assert.Less(t, len(response.Body), 1000)
@@ -59,7 +59,7 @@ func TestInvalidParameterIs400AndNamesIt(t *testing.T) {
 	}
 	for path, expectedField := range expectedFieldsByPath {
 		t.Run(path, func(t *testing.T) {
-			admin.In(t).Get(path).RequireFieldError(http.StatusBadRequest, expectedField)
+			admin.WithTest(t).Get(path).RequireFieldError(http.StatusBadRequest, expectedField)
 		})
 	}
 }
@@ -67,5 +67,5 @@ func TestInvalidParameterIs400AndNamesIt(t *testing.T) {
 func TestAuthenticationPrecedesValidation(t *testing.T) {
 	t.Parallel()
 
-	apitest.StartServer(t).Anonymous().Post("/dealers", []byte("{")).RequireError(http.StatusUnauthorized, "unauthenticated")
+	apitest.StartServer(t).NewAnonymousClient().Post("/dealers", []byte("{")).RequireError(http.StatusUnauthorized, "unauthenticated")
 }

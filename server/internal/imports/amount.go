@@ -69,12 +69,18 @@ func (p amountParser) readAmount(row *sourceRow, column *column, rule amountRule
 		row.addCellError(column, formattedText, "isn’t an amount. Format the cell as a number, and check its value.")
 		return nil
 	}
-	// Accounting software can put the side in the number format, and store the amount without a sign.
-	if side := ledgerSidePattern.FindString(formattedText); rule.isBalance && !strings.HasPrefix(text, "-") {
+	// Accounting software can show the side through the number format, and store either side as negative.
+	if side := ledgerSidePattern.FindString(formattedText); rule.isBalance && side != "" {
+		if !strings.Contains(formattedText, "-") {
+			text = strings.TrimPrefix(text, "-")
+		}
 		text += side
 	}
 
 	amount, problem := p.parse(text, rule)
+	if problem == "" && rule.isBalance && row.hasCreditMarkCell && amount.IsPositive() && !ledgerSidePattern.MatchString(text) {
+		problem = "may be an advance, since this row has “Cr” in another column. Write an advance with a minus sign, and remove that column."
+	}
 	if problem != "" {
 		row.addCellError(column, text, problem)
 		return nil

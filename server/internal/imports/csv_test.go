@@ -33,7 +33,7 @@ func TestCSVAsPeopleSaveItGivesTheCleanResult(t *testing.T) {
 	}
 	for variation, content := range filesByVariation {
 		t.Run(variation, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "products", []byte(content))
+			result := previewFile(server.Superadmin.WithTest(t), "products", []byte(content))
 
 			assert.Equal(t, []string{"Urea / bag unitPrice=1250.5", "जैविक खाद / kg unitPrice=18"}, describeRows(result))
 		})
@@ -86,7 +86,7 @@ func TestUnusableFilesNameTheirCause(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "products", []byte(testCase.content))
+			result := previewFile(server.Superadmin.WithTest(t), "products", []byte(testCase.content))
 
 			requireOneError(t, result, testCase.expectedRow, testCase.expectedText)
 		})

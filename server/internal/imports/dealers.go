@@ -13,12 +13,13 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/balances"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/logging"
 	"tillbook/server/internal/money"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
-	"tillbook/server/internal/workflow"
 )
 
 // dealer is the columns of dealers that an import writes.
@@ -106,7 +107,7 @@ func (d *dealerImporter) planRow(row *sourceRow) rowPlan {
 		after.CreditLimit = creditLimit
 	}
 	if rep := d.readRep(row, before); rep != nil {
-		plan.compareField(api.ImportFieldChangeFieldRep, d.usersByID[workflow.GetValue(before.RepID)].Email, rep.Email)
+		plan.compareField(api.ImportFieldChangeFieldRep, d.usersByID[optional.GetValue(before.RepID)].Email, rep.Email)
 		after.RepID = &rep.ID
 	}
 	d.planOpeningBalance(row, &plan, before.ID)
@@ -125,7 +126,7 @@ func (d *dealerImporter) readRep(row *sourceRow, stored dealer) *user {
 	case text == "":
 	case !isKnown:
 		row.addCellError(repEmailColumn, text, "isn’t the email of any user. Correct it, or add the rep under Users first.")
-	case !input.IsChanged(stored.RepID, &rep.ID):
+	case !optional.IsChanged(stored.RepID, &rep.ID):
 	case rep.Role != api.RoleRep:
 		row.addCellError(repEmailColumn, text, "belongs to "+rep.Name+", who isn’t a sales representative.")
 	case !rep.Active:
@@ -145,7 +146,7 @@ func (d *dealerImporter) planOpeningBalance(row *sourceRow, plan *rowPlan, deale
 	}
 	adjustment := balances.Adjustment{
 		ID: uuid.New(), DealerID: dealerID, Kind: api.AdjustmentKindOpeningBalance, Amount: amount.Sub(stored.Amount),
-		EffectiveOn: workflow.GetCalendarDate(d.now, d.principal.Company.Location), Reason: "Imported from a spreadsheet",
+		EffectiveOn: calendar.GetDate(d.now, d.principal.Company.Location), Reason: "Imported from a spreadsheet",
 		CreatedBy: d.principal.UserID, CreatedAt: d.now,
 	}
 	previousAmount := ""

@@ -167,7 +167,7 @@ func TestBadDealerRowsNameTheirCause(t *testing.T) {
 	}
 	for line, expectedText := range expectedTextByLine {
 		t.Run(expectedText, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "dealers", joinLines(dealerHeader, "Om Traders,Pune,,,,", line))
+			result := previewFile(server.Superadmin.WithTest(t), "dealers", joinLines(dealerHeader, "Om Traders,Pune,,,,", line))
 
 			requireOneError(t, result, 3, expectedText)
 		})
@@ -182,9 +182,17 @@ func TestOpeningBalanceSigns(t *testing.T) {
 	}
 	for text, expected := range expectedByText {
 		t.Run(text, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "dealers", joinLines("Name,Region,Opening balance", "A,Pune,"+text))
+			result := previewFile(server.Superadmin.WithTest(t), "dealers", joinLines("Name,Region,Opening balance", "A,Pune,"+text))
 
 			assert.Equal(t, []string{"A / Pune openingBalance=" + expected}, describeRows(result))
 		})
 	}
+}
+
+func TestACreditMarkInAColumnOfItsOwnIsNotIgnored(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	content := joinLines("Name,Region,Opening balance,Dr/Cr", "A,Pune,500,Dr", "B,Pune,0,Cr", "C,Pune,500,Cr")
+
+	requireOneError(t, previewFile(server.Superadmin, "dealers", content), 4, "“Cr” in another column")
 }

@@ -41,7 +41,7 @@ func TestAmountsAsPeopleTypeThem(t *testing.T) {
 	}
 	for text, expected := range expectedByText {
 		t.Run(text, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "products", joinLines(productHeader, `Urea,bag,"`+text+`"`))
+			result := previewFile(server.Superadmin.WithTest(t), "products", joinLines(productHeader, `Urea,bag,"`+text+`"`))
 
 			assert.Equal(t, []string{"Urea / bag unitPrice=" + expected}, describeRows(result))
 		})
@@ -59,7 +59,7 @@ func TestAmbiguousAmountsNameTheirCause(t *testing.T) {
 	}
 	for text, expected := range expectedByText {
 		t.Run(text, func(t *testing.T) {
-			result := previewFile(server.Superadmin.In(t), "products", joinLines(productHeader, `Urea,bag,"`+text+`"`))
+			result := previewFile(server.Superadmin.WithTest(t), "products", joinLines(productHeader, `Urea,bag,"`+text+`"`))
 
 			requireOneError(t, result, 2, expected)
 		})

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"time"
 
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tillbook/server/api"
@@ -24,12 +25,12 @@ type Service struct {
 	now        func() time.Time
 	onImported func()
 	// slot admits one import at a time, which bounds the memory that unpacked workbooks take.
-	slot chan struct{}
+	slot *semaphore.Weighted
 }
 
 // NewService returns a Service that calls onImported after it commits a file that changed something.
 func NewService(db *gorm.DB, now func() time.Time, onImported func()) *Service {
-	return &Service{db: db, now: now, onImported: onImported, slot: make(chan struct{}, 1)}
+	return &Service{db: db, now: now, onImported: onImported, slot: semaphore.NewWeighted(1)}
 }
 
 // Request is an uploaded file.
@@ -53,15 +54,15 @@ type importer interface {
 // ImportDealers applies every row of a dealer file, or none.
 func (s *Service) ImportDealers(ctx context.Context, principal auth.Principal, request Request) (api.ImportResult, error) {
 	dealers := &dealerImporter{principal: principal, amounts: newAmountParser(principal.Company.Currency), now: s.now()}
-	return s.run(ctx, principal, request, dealerLayout, dealers)
+	return s.importFile(ctx, principal, request, dealerLayout, dealers)
 }
 
 // ImportProducts applies every row of a price list, or none.
 func (s *Service) ImportProducts(ctx context.Context, principal auth.Principal, request Request) (api.ImportResult, error) {
-	return s.run(ctx, principal, request, productLayout, &productImporter{principal: principal, amounts: newAmountParser(principal.Company.Currency)})
+	return s.importFile(ctx, principal, request, productLayout, &productImporter{principal: principal, amounts: newAmountParser(principal.Company.Currency)})
 }
 
-func (s *Service) run(ctx context.Context, principal auth.Principal, request Request, layout layout, target importer) (api.ImportResult, error) {
+func (s *Service) importFile(ctx context.Context, principal auth.Principal, request Request, layout layout, target importer) (api.ImportResult, error) {
 	result := newResult()
 	if err := principal.RequireAdmin(); err != nil {
 		return result, err
@@ -70,12 +71,10 @@ func (s *Service) run(ctx context.Context, principal auth.Principal, request Req
 	if err != nil {
 		return result, err
 	}
-	select {
-	case s.slot <- struct{}{}:
-		defer func() { <-s.slot }()
-	case <-ctx.Done():
-		return result, ctx.Err()
+	if err := s.slot.Acquire(ctx, 1); err != nil {
+		return result, err
 	}
+	defer s.slot.Release(1)
 
 	table, err := readTable(content, layout)
 	if refusal, ok := errors.AsType[*fileError](err); ok {
@@ -85,20 +84,25 @@ func (s *Service) run(ctx context.Context, principal auth.Principal, request Req
 	if err != nil {
 		return result, err
 	}
+	return s.applyTable(ctx, table, layout, target, request.IsDryRun)
+}
 
+// applyTable plans the rows of table, and saves them unless isDryRun is set or a row has an error.
+func (s *Service) applyTable(ctx context.Context, table table, layout layout, target importer, isDryRun bool) (api.ImportResult, error) {
+	var result api.ImportResult
 	var shouldSave bool
-	err = s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if !request.IsDryRun {
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if !isDryRun {
 			// Row locks don't cover the rows that an import on another server instance is about to create.
-			if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext(?))", "import "+layout.table).Error; err != nil {
-				return fmt.Errorf("lock the import: %w", err)
+			if err := database.AcquireLock(tx, "import "+layout.table); err != nil {
+				return err
 			}
 		}
-		if err := target.loadStored(tx, !request.IsDryRun); err != nil {
+		if err := target.loadStored(tx, !isDryRun); err != nil {
 			return err
 		}
 		result = planRows(table, target)
-		if shouldSave = !request.IsDryRun && len(result.Errors) == 0 && result.CreatedCount+result.UpdatedCount > 0; shouldSave {
+		if shouldSave = !isDryRun && len(result.Errors) == 0 && result.CreatedCount+result.UpdatedCount > 0; shouldSave {
 			return target.save(tx)
 		}
 		return nil
@@ -112,7 +116,7 @@ func (s *Service) run(ctx context.Context, principal auth.Principal, request Req
 	case shouldSave:
 		target.logChanges(ctx)
 		s.onImported()
-	case !request.IsDryRun && len(result.Errors) > 0:
+	case !isDryRun && len(result.Errors) > 0:
 		rowErrors := result.Errors
 		result = newResult()
 		result.Errors = rowErrors

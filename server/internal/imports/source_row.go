@@ -23,6 +23,7 @@ var (
 	// Joiners (U+200C, U+200D) stay, since they shape Devanagari.
 	invisibleCharacterRemover = strings.NewReplacer("\u200B", "", "\u200E", "", "\u200F", "", "\u202A", "", "\u202C", "", "\u202D", "", "\u2060", "", "\uFEFF", "", "\u00AD", "")
 	formulaErrorPattern       = regexp.MustCompile(`^#(N/A|REF!|VALUE!|NAME\?|DIV/0!|NUM!|NULL!|ERROR!|#+)$`)
+	creditMarkPattern         = regexp.MustCompile(`(?i)^\s*cr\.?\s*$`)
 	// splitAmountPattern matches two cells that were one amount, such as 1,250.50.
 	splitAmountPattern = regexp.MustCompile(`^\D{0,4}\d{1,3},\d{2,3}(\.\d+)?$`)
 )
@@ -32,6 +33,8 @@ type sourceRow struct {
 	number   int
 	cells    []columnCell
 	messages []string
+	// hasCreditMarkCell is set if a cell holds only "Cr", the side of an amount in another cell.
+	hasCreditMarkCell bool
 }
 
 type columnCell struct {
@@ -43,6 +46,7 @@ type columnCell struct {
 
 func newSourceRow(row spreadsheet.Row, header header, separator rune) *sourceRow {
 	source := &sourceRow{number: row.Number, cells: make([]columnCell, 0, len(header.indexesByColumn))}
+	source.hasCreditMarkCell = slices.ContainsFunc(row.Cells, creditMarkPattern.MatchString)
 	for column := range header.indexesByColumn {
 		source.cells = append(source.cells, columnCell{column: column, text: header.getCell(row, column)})
 	}

@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"regexp"
 	"slices"
-	"strings"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
@@ -79,28 +78,10 @@ func parseTable(content []byte, layout layout) (table, error) {
 	if len(result.rows) == 0 {
 		return table{}, newFileError(header.row.Number, "There are no rows below these headings.")
 	}
-	return result, addFormattedText(result.rows, sheet, header)
-}
-
-// addFormattedText reads a workbook a second time, once its rows are known to be within the limit.
-func addFormattedText(rows []*sourceRow, sheet spreadsheet.Sheet, header header) error {
-	if sheet.FormattedRows == nil {
-		return nil
+	if sheet.Name == "" {
+		return result, nil
 	}
-	rowsByNumber := indexBy(rows, func(row *sourceRow) int { return row.number })
-	for formattedRow, err := range sheet.FormattedRows {
-		if err != nil {
-			return err
-		}
-		if row, isDataRow := rowsByNumber[formattedRow.Number]; isDataRow {
-			for index, cell := range row.cells {
-				if text := header.getCell(formattedRow, cell.column); text != cell.text {
-					row.cells[index].formattedText = strings.TrimSpace(text)
-				}
-			}
-		}
-	}
-	return nil
+	return result, completeWorkbookRows(result.rows, sheet, header)
 }
 
 // isDataRow is false for an empty row, a repeated header and a row of totals.

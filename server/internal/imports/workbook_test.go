@@ -49,12 +49,54 @@ func TestACreditMarkInTheNumberFormatMakesAnAdvance(t *testing.T) {
 	assert.Equal(t, []string{"A / Pune openingBalance=-500"}, describeRows(previewFile(server.Superadmin, "dealers", content)))
 }
 
+func TestADebitMarkInTheNumberFormatOverridesTheStoredSign(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	rows := [][]any{{"Name", "Region", "Opening balance"}, {"A", "Pune", -500}}
+	content := buildWorkbook(t, rows, setNumberFormat("C2", `0.00" Cr";0.00" Dr"`))
+
+	assert.Equal(t, []string{"A / Pune openingBalance=500"}, describeRows(previewFile(server.Superadmin, "dealers", content)))
+}
+
 func TestAPhoneNumberKeepsTheZeroThatItsFormatShows(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	content := buildWorkbook(t, [][]any{{"Name", "Region", "Phone"}, {"A", "Pune", 5550120002}}, setNumberFormat("C2", "00000000000"))
 
 	assert.Equal(t, []string{"A / Pune phone=05550120002"}, describeRows(previewFile(server.Superadmin, "dealers", content)))
+}
+
+func mergeCells(firstCell, lastCell string) func(*excelize.File) error {
+	return func(workbook *excelize.File) error { return workbook.MergeCell("Sheet1", firstCell, lastCell) }
+}
+
+func TestMergedTextAppliesToEachOfItsRows(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	rows := [][]any{{"Name", "Region", "Rep email"}, {"A", "Pune", "asha@example.com"}, {"B"}, {"C", "Nashik"}}
+	content := buildWorkbook(t, rows, mergeCells("B2", "B3"), mergeCells("C2", "C3"))
+
+	actual := describeRows(previewFile(server.Superadmin, "dealers", content))
+
+	assert.Equal(t, []string{"A / Pune rep=asha@example.com", "B / Pune rep=asha@example.com", "C / Nashik"}, actual)
+}
+
+func TestAMergedAmountIsAmbiguous(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	rows := [][]any{{"Name", "Region", "Opening balance"}, {"A", "Pune", 500}, {"B", "Pune"}}
+	content := buildWorkbook(t, rows, mergeCells("C2", "C3"))
+
+	requireOneError(t, previewFile(server.Superadmin, "dealers", content), 3, "Opening balance is merged with row 2")
+}
+
+func TestMergedHeadingsAreNotCopiedToTheRows(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	rows := [][]any{{"Prices"}, productTitles, {}, {"Urea", "bag", 5}}
+	content := buildWorkbook(t, rows, mergeCells("A1", "C1"), mergeCells("A2", "A3"), mergeCells("C2", "C3"))
+
+	assert.Equal(t, []string{"Urea / bag unitPrice=5"}, describeRows(previewFile(server.Superadmin, "products", content)))
 }
 
 func addSheet(name string, rows ...[]any) func(*excelize.File) error {
@@ -103,7 +145,7 @@ func TestAFilledTemplateImports(t *testing.T) {
 	}
 	for resource, testCase := range cases {
 		t.Run(resource, func(t *testing.T) {
-			client := server.Superadmin.In(t)
+			client := server.Superadmin.WithTest(t)
 			workbook, err := excelize.OpenReader(bytes.NewReader(client.Get("/imports/" + resource + "/template").Body))
 			require.NoError(t, err)
 			require.NoError(t, workbook.SetSheetRow(workbook.GetSheetName(0), "A2", &testCase.row))

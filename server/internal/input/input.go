@@ -1,11 +1,10 @@
-// Package input cleans the names and emails that users type, and applies the fields of a PATCH.
+// Package input cleans the names and emails that users type.
 package input
 
 import (
 	"net/mail"
 	"strings"
 
-	"github.com/oapi-codegen/nullable"
 	"golang.org/x/text/unicode/norm"
 
 	"tillbook/server/internal/apperror"
@@ -37,29 +36,4 @@ func CleanEmail(fieldErrors *apperror.FieldErrors, field, email string) string {
 		fieldErrors.Add(field, apperror.FieldInvalid, field+" must be an address such as name@example.com")
 	}
 	return normalized
-}
-
-// Apply overwrites target with an optional field, if the request has it.
-func Apply[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
-}
-
-// ApplyClearable is Apply for a field that null clears.
-func ApplyClearable[T any](target **T, value nullable.Nullable[T]) {
-	switch {
-	case value.IsNull():
-		*target = nil
-	case value.IsSpecified():
-		*target = new(value.MustGet())
-	}
-}
-
-// IsChanged reports whether two optional values differ.
-func IsChanged[T comparable](before, after *T) bool {
-	if before == nil || after == nil {
-		return before != after
-	}
-	return *before != *after
 }

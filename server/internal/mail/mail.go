@@ -56,7 +56,7 @@ func NewSender(cfg config.SMTP) (*Sender, error) {
 	return &Sender{host: cfg.Host, from: cfg.From, options: options}, nil
 }
 
-// Send returns an error only if a retry may succeed. A recipient that is refused for good is logged instead.
+// Send returns an error only if a retry may succeed. A recipient that is refused permanently is logged instead.
 func (s *Sender) Send(ctx context.Context, message Message) error {
 	outgoing := gomail.NewMsg()
 	if err := errors.Join(outgoing.From(s.from), outgoing.To(message.Recipient)); err != nil {

@@ -15,7 +15,7 @@ import (
 	"tillbook/server/internal/mail"
 )
 
-// mailDigests runs the job in place, so that a test can assert that no mail was sent.
+// mailDigests runs the job synchronously, so that a test can assert that no mail was sent.
 func mailDigests(t *testing.T, s *apitest.Supplier) {
 	t.Helper()
 	sender, err := mail.NewSender(s.Config.SMTP)

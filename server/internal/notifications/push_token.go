@@ -7,13 +7,15 @@ import (
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 )
 
 // SetPushToken makes pushToken the caller's, and removes it from any other user.
 func (s *Service) SetPushToken(ctx context.Context, principal auth.Principal, pushToken string) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock serializes two users who register one token at once.
-		if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('push tokens'))").Error; err != nil {
+		if err := database.AcquireLock(tx, "push tokens"); err != nil {
 			return err
 		}
 		if err := tx.Exec("UPDATE users SET push_token = NULL WHERE push_token = ? AND id <> ?", pushToken, principal.UserID).Error; err != nil {
@@ -36,5 +38,5 @@ func (s *Service) HasPushToken(ctx context.Context, principal auth.Principal, pu
 	if err := s.db.WithContext(ctx).Raw("SELECT push_token FROM users WHERE id = ?", principal.UserID).Row().Scan(&storedToken); err != nil {
 		return false, fmt.Errorf("read push token: %w", err)
 	}
-	return storedToken != nil && *storedToken == *pushToken, nil
+	return optional.HasValue(storedToken, *pushToken), nil
 }

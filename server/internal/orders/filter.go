@@ -6,13 +6,15 @@ import (
 	"gorm.io/gorm"
 
 	"tillbook/server/api"
+	"tillbook/server/internal/calendar"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/workflow"
 )
 
 // BuildFilter converts the parameters of the order list. Its dates are in location.
 func BuildFilter(params api.ListOrdersParams, location *time.Location) workflow.Filter {
 	filter := workflow.Filter{
-		SearchQuery: workflow.GetValue(params.Q),
+		SearchQuery: optional.GetValue(params.Q),
 		Statuses:    workflow.ConvertStatuses(params.Status),
 		From:        params.From,
 		To:          params.To,
@@ -26,10 +28,10 @@ func BuildFilter(params api.ListOrdersParams, location *time.Location) workflow.
 		addCondition("orders.status <> 'rejected'")
 	}
 	if params.ApprovedFrom != nil {
-		addCondition("orders.decided_at >= ?", workflow.GetStartOfDay(params.ApprovedFrom.Time, location))
+		addCondition("orders.decided_at >= ?", calendar.GetStartOfDay(params.ApprovedFrom.Time, location))
 	}
 	if params.ApprovedTo != nil {
-		addCondition("orders.decided_at < ?", workflow.GetStartOfDay(params.ApprovedTo.AddDate(0, 0, 1), location))
+		addCondition("orders.decided_at < ?", calendar.GetStartOfDay(params.ApprovedTo.AddDate(0, 0, 1), location))
 	}
 	if params.ProductID != nil {
 		addCondition("EXISTS (SELECT FROM order_lines lines WHERE lines.order_id = orders.id AND lines.product_id = ?)", params.ProductID)

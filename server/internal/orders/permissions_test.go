@@ -1,7 +1,6 @@
 package orders_test
 
 import (
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,43 +9,30 @@ import (
 	"tillbook/server/internal/apitest"
 )
 
-var allStatuses = []api.OrderStatus{"draft", "submitted", "rejected", "approved", "in_production", "ready", "dispatched", "delivered"}
-
 // OtherRep creates each order for Dealer, so the creator and the dealer's rep are two users.
 func TestRoleStatusActionTable(t *testing.T) {
 	t.Parallel()
 	const hidden = apitest.Hidden
-	advance := []string{"in_production", "ready", "dispatched", "delivered"}
-	// Each cell lists the requests that succeed, in the order of allStatuses.
-	table := map[string][8]string{
-		"creator":      {"edit delete submitted", "", "edit submitted", "", "", "", "", ""},
-		"dealer's rep": {hidden, "", "", "", "", "", "", ""},
-		"dealer":       {hidden, "", "", "", "", "", "", ""},
-		"other rep":    {hidden, hidden, hidden, hidden, hidden, hidden, hidden, hidden},
-		"other dealer": {hidden, hidden, hidden, hidden, hidden, hidden, hidden, hidden},
-		"admin":        {"", "approved rejected", "", "", "", "", "", ""},
-		"superadmin":   {"", "approved rejected", "", "in_production", "ready", "dispatched", "delivered", ""},
-		"factory":      {hidden, hidden, hidden, "in_production", "ready", "dispatched", "delivered", ""},
-	}
 
-	for user, cells := range table {
-		t.Run(user, func(t *testing.T) {
-			t.Parallel()
-			s := apitest.StartSupplier(t)
-			client := s.GetTableUser(user)
-			for index, status := range allStatuses {
-				apitest.AccessCase{
-					Client:       client,
-					Path:         "/orders",
-					CreateRecord: func() api.ID { return s.CreateOrder(s.OtherRep, status).ID },
-					UpdateBody:   s.BuildOrder(body{"shouldSubmit": false}),
-					Requests:     slices.Concat([]string{"edit", "delete", "submitted", "approved", "rejected"}, advance),
-					Row:          cells[:],
-					Expected:     cells[index],
-				}.Check(t, string(status))
-			}
-		})
-	}
+	apitest.AccessTable{
+		Path:     "/orders",
+		Statuses: []string{"draft", "submitted", "rejected", "approved", "in_production", "ready", "dispatched", "delivered"},
+		Requests: []string{"edit", "delete", "submitted", "approved", "rejected", "in_production", "ready", "dispatched", "delivered"},
+		Rows: map[string][]string{
+			"creator":      {"edit delete submitted", "", "edit submitted", "", "", "", "", ""},
+			"dealer's rep": {hidden, "", "", "", "", "", "", ""},
+			"dealer":       {hidden, "", "", "", "", "", "", ""},
+			"other rep":    {hidden, hidden, hidden, hidden, hidden, hidden, hidden, hidden},
+			"other dealer": {hidden, hidden, hidden, hidden, hidden, hidden, hidden, hidden},
+			"admin":        {"", "approved rejected", "", "", "", "", "", ""},
+			"superadmin":   {"", "approved rejected", "", "in_production", "ready", "dispatched", "delivered", ""},
+			"factory":      {hidden, hidden, hidden, "in_production", "ready", "dispatched", "delivered", ""},
+		},
+		CreateRecord: func(s *apitest.Supplier, status string) api.ID {
+			return s.CreateOrder(s.OtherRep, api.OrderStatus(status)).ID
+		},
+		BuildUpdateBody: func(s *apitest.Supplier) body { return s.BuildOrder(body{"shouldSubmit": false}) },
+	}.Run(t)
 }
 
 func TestAdminCannotDecideTheirOwnOrder(t *testing.T) {
@@ -58,6 +44,24 @@ func TestAdminCannotDecideTheirOwnOrder(t *testing.T) {
 	assert.Empty(t, order.AllowedActions)
 	apitest.MoveRecord(s.Admin, "/orders", order.ID, "approved").RequireError(403, "own_record")
 	apitest.MoveRecord(s.Admin, "/orders", order.ID, "rejected").RequireError(403, "own_record")
+}
+
+func TestSuperadminCannotDecideTheirOwnOrder(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	order := s.CreateOrder(s.Superadmin, "submitted")
+
+	apitest.MoveRecord(s.Superadmin, "/orders", order.ID, "approved").RequireError(403, "own_record")
+}
+
+func TestUserWhoMovesToAnotherDealerLosesTheOrdersThatTheyCreated(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	order := s.CreateOrder(s.DealerUser, "submitted")
+
+	s.Superadmin.Patch("/users/"+s.DealerUser.ID.String(), body{"dealerId": s.OtherDealer.ID}).RequireStatus(200)
+
+	s.DealerUser.Get(getPath(order)).RequireError(404, "not_found")
 }
 
 func TestDealerSeesTheirOwnDraftAndTheirRepDoesNot(t *testing.T) {
@@ -98,4 +102,28 @@ func TestFactoryReceivesNoAmount(t *testing.T) {
 		response.RequireStatus(200)
 		assert.NotRegexp(t, `(?i)price|total|amount|2804\.97|250\.5|99\.99`, string(response.Body))
 	}
+}
+
+func TestOnlyPermittedUsersCreateOrders(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	dealerWithoutPermission := s.CreateDealerUser(s.Dealer.ID, apitest.DealerFlags{CanCollect: true})
+
+	for _, client := range []*apitest.Client{s.Rep, s.OtherRep, s.Admin, s.Superadmin, s.DealerUser} {
+		client.Post("/orders", s.BuildOrder()).RequireStatus(201)
+	}
+	for _, client := range []*apitest.Client{s.Factory, dealerWithoutPermission, s.OtherDealerUser} {
+		client.Post("/orders", s.BuildOrder()).RequireError(403, "forbidden")
+	}
+}
+
+func TestDealerWhoLostThePermissionCanOnlyDeleteADraft(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	draft := s.CreateOrder(s.DealerUser, "draft")
+
+	s.Superadmin.Patch("/users/"+s.DealerUser.ID.String(), body{"canOrder": false}).RequireStatus(200)
+
+	apitest.MoveRecord(s.DealerUser, "/orders", draft.ID, "submitted").RequireError(403, "forbidden")
+	assert.Equal(t, []api.Action{"delete"}, apitest.Decode[api.Order](s.DealerUser.Get(getPath(draft)), 200).AllowedActions)
 }

@@ -14,7 +14,7 @@ import (
 func TestProductionTotalsCoverApprovedAndStartedOrders(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
-	for _, status := range allStatuses {
+	for _, status := range []api.OrderStatus{"draft", "submitted", "rejected", "approved", "in_production", "ready", "dispatched", "delivered"} {
 		s.CreateOrder(s.Rep, status)
 	}
 	s.CreateOrder(s.Rep, "approved", withLines(apitest.BuildLine(s.Neem, "20"), apitest.BuildLine(s.Neem, "0.5")))
@@ -51,17 +51,4 @@ func TestStageNoteOver300CharactersIsRefused(t *testing.T) {
 	order := s.CreateOrder(s.Rep, "ready")
 
 	apitest.MoveRecord(s.Factory, "/orders", order.ID, "dispatched", body{"reason": strings.Repeat("x", 301)}).RequireFieldError(422, "reason")
-}
-
-func TestOldestFirstPagesForward(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-	s.CreateOrder(s.Rep, "approved")
-	second, third := s.CreateOrder(s.DealerUser, "approved"), s.CreateOrder(s.Rep, "approved")
-
-	for _, client := range []*apitest.Client{s.Factory, s.Rep} {
-		firstPage := apitest.Decode[api.OrderPage](client.Get("/orders?sort=oldest&limit=1"), 200)
-
-		assert.Equal(t, []api.ID{second.ID, third.ID}, apitest.ListIDs(client, "/orders?sort=oldest&cursor="+*firstPage.NextCursor))
-	}
 }

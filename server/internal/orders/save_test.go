@@ -71,6 +71,15 @@ func TestDraftNeedsOnlyADealer(t *testing.T) {
 	assert.Nil(t, order.Number)
 }
 
+func TestDraftQuantityIsRefusedNotRounded(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+
+	response := s.Rep.Post("/orders", s.BuildOrder(body{"shouldSubmit": false}, withLines(apitest.BuildLine(s.Zinc, "1.0005"))))
+
+	assert.Equal(t, "too_many_decimals", response.RequireFieldError(422, "lines.0.qty").Code)
+}
+
 func TestInvalidSubmissionNamesItsFieldAndStoresNothing(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
@@ -145,54 +154,6 @@ func TestDeactivatedDealerIsRefusedOnSubmission(t *testing.T) {
 	apitest.MoveRecord(s.Rep, "/orders", draft.ID, "submitted").RequireFieldError(422, "dealerId")
 }
 
-func TestChangedPriceIsRefusedWithOldAndNew(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-	draft := s.CreateOrder(s.Rep, "draft")
-	s.Admin.Patch("/products/"+s.Neem.ID.String(), body{"unitPrice": 110}).RequireStatus(200)
-
-	for _, response := range []*apitest.Response{
-		apitest.MoveRecord(s.Rep, "/orders", draft.ID, "submitted"),
-		s.Rep.Put(getPath(draft), s.BuildOrder()),
-		s.DealerUser.Post("/orders", s.BuildOrder()),
-	} {
-		response.RequireError(422, "price_changed")
-		changes := *apitest.Decode[api.Error](response, 422).PriceChanges
-		require.Len(t, changes, 1)
-		assert.Equal(t, s.Neem.ID, changes[0].ProductID)
-		assert.Equal(t, "99.99", changes[0].PreviousPrice.String())
-		assert.Equal(t, "110", changes[0].CurrentPrice.String())
-	}
-}
-
-func TestAdminSetsAUnitPrice(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-
-	order := s.CreateOrder(s.Admin, "submitted", withLines(body{"productId": s.Zinc.ID, "qty": 2, "unitPrice": 200}))
-
-	assert.Equal(t, "400", order.Subtotal.String())
-}
-
-func TestLineWithoutAPriceTakesTheCurrentOne(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-
-	order := s.CreateOrder(s.Rep, "submitted", withLines(body{"productId": s.Zinc.ID, "qty": 2}))
-
-	assert.Equal(t, "501", order.Subtotal.String())
-}
-
-func TestLineKeepsItsProductAsSaved(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-	order := s.CreateOrder(s.Rep, "submitted")
-
-	s.Admin.Patch("/products/"+s.Zinc.ID.String(), body{"name": "Zinc 33%", "unit": "L", "unitPrice": 1}).RequireStatus(200)
-
-	assert.Equal(t, order.Lines, apitest.Decode[api.Order](s.Rep.Get(getPath(order)), 200).Lines)
-}
-
 func TestUpdateReplacesTheContent(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
@@ -220,28 +181,4 @@ func TestEditedRejectionStaysRejectedUntilSubmitted(t *testing.T) {
 
 	assert.Equal(t, api.OrderStatusRejected, order.Status)
 	assert.Equal(t, apitest.RejectionReason, *order.RejectionReason)
-}
-
-func TestOnlyPermittedUsersCreateOrders(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-	dealerWithoutPermission := s.CreateDealerUser(s.Dealer.ID, apitest.DealerFlags{CanCollect: true})
-
-	for _, client := range []*apitest.Client{s.Rep, s.OtherRep, s.Admin, s.Superadmin, s.DealerUser} {
-		client.Post("/orders", s.BuildOrder()).RequireStatus(201)
-	}
-	for _, client := range []*apitest.Client{s.Factory, dealerWithoutPermission, s.OtherDealerUser} {
-		client.Post("/orders", s.BuildOrder()).RequireError(403, "forbidden")
-	}
-}
-
-func TestDealerWhoLostThePermissionCanOnlyDeleteADraft(t *testing.T) {
-	t.Parallel()
-	s := apitest.StartSupplier(t)
-	draft := s.CreateOrder(s.DealerUser, "draft")
-
-	s.Superadmin.Patch("/users/"+s.DealerUser.ID.String(), body{"canOrder": false}).RequireStatus(200)
-
-	apitest.MoveRecord(s.DealerUser, "/orders", draft.ID, "submitted").RequireError(403, "forbidden")
-	assert.Equal(t, []api.Action{"delete"}, apitest.Decode[api.Order](s.DealerUser.Get(getPath(draft)), 200).AllowedActions)
 }

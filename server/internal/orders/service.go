@@ -5,6 +5,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/workflow"
 )
 
@@ -23,7 +24,7 @@ func (s *Service) List(ctx context.Context, principal auth.Principal, params api
 	paging := workflow.Paging{
 		Limit:         params.Limit,
 		Cursor:        params.Cursor,
-		IsOldestFirst: workflow.GetValue(params.Sort) == api.ListOrdersParamsSortOldest,
+		IsOldestFirst: optional.GetValue(params.Sort) == api.ListOrdersParamsSortOldest,
 	}
 	if params.To == nil {
 		// No order is approved before it is created, so the list can skip the newer ones.

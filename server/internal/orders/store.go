@@ -10,6 +10,7 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/money"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/workflow"
 )
@@ -37,7 +38,7 @@ type orderLine struct {
 type store struct{}
 
 func (store) GetOptions(input api.OrderInput) workflow.SaveOptions {
-	return workflow.SaveOptions{ID: input.ID, ShouldSubmit: workflow.GetValue(input.ShouldSubmit)}
+	return workflow.SaveOptions{ID: input.ID, ShouldSubmit: optional.GetValue(input.ShouldSubmit)}
 }
 
 func (store) Save(write *workflow.Write, input api.OrderInput) error {
@@ -92,12 +93,12 @@ func buildOrder(write *workflow.Write, input api.OrderInput) (*order, []orderLin
 	if err := write.LinkDealer(&fieldErrors, input.DealerID); err != nil {
 		return nil, nil, err
 	}
-	lines, priceChanges, err := buildLines(write, &fieldErrors, workflow.GetValue(input.Lines))
+	lines, priceChanges, err := buildLines(write, &fieldErrors, optional.GetValue(input.Lines))
 	if err != nil {
 		return nil, nil, err
 	}
 
-	row := &order{Note: strings.TrimSpace(workflow.GetValue(input.Note))}
+	row := &order{Note: strings.TrimSpace(optional.GetValue(input.Note))}
 	productNames := make([]string, len(lines))
 	for index, line := range lines {
 		row.Subtotal = row.Subtotal.Add(line.LineTotal)

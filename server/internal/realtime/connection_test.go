@@ -17,7 +17,7 @@ const closeAccessChanged = 4401
 
 func TestInvalidFirstMessageClosesTheSocket(t *testing.T) {
 	t.Parallel()
-	client := apitest.StartServer(t).Anonymous()
+	client := apitest.StartServer(t).NewAnonymousClient()
 	expectedCodesByMessage := map[string]int{
 		`{"token":"abc"}`:         closeAccessChanged,
 		`{"token":1}`:             closeAccessChanged,
@@ -38,7 +38,7 @@ func TestInvalidFirstMessageClosesTheSocket(t *testing.T) {
 func TestSocketThatNeverAuthenticatesHearsNothingAndIsClosed(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
-	socket := server.Anonymous().DialSocket()
+	socket := server.NewAnonymousClient().DialSocket()
 
 	server.CreateProduct("Urea", "1")
 

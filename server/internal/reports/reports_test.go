@@ -12,7 +12,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apitest"
-	"tillbook/server/internal/workflow"
+	"tillbook/server/internal/optional"
 )
 
 const approvedInMarch = "approvedFrom=2026-03-01&approvedTo=2026-03-31"
@@ -71,7 +71,7 @@ func TestGroups(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			assert.Equal(t, testCase.expected, describeGroups(getReport(testCase.client.In(t), testCase.path).Items))
+			assert.Equal(t, testCase.expected, describeGroups(getReport(testCase.client.WithTest(t), testCase.path).Items))
 		})
 	}
 }
@@ -106,7 +106,7 @@ func TestGroupsArePaged(t *testing.T) {
 	s := startSupplierWithRecords(t)
 	path := "orders?groupBy=product&limit=1&" + approvedInMarch
 
-	secondPage := getReport(s.Admin, path+"&cursor="+workflow.GetValue(getReport(s.Admin, path).NextCursor))
+	secondPage := getReport(s.Admin, path+"&cursor="+optional.GetValue(getReport(s.Admin, path).NextCursor))
 
 	assert.Equal(t, []string{"Neem oil 299.97"}, describeGroups(secondPage.Items))
 	assert.Nil(t, secondPage.NextCursor)

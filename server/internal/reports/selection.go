@@ -12,6 +12,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/collections"
 	"tillbook/server/internal/expenses"
 	"tillbook/server/internal/orders"
@@ -82,6 +83,6 @@ func (s Selection) getMonthColumn() (column string, convertDate func(time.Time) 
 		return s.definition.DateColumn, func(date time.Time) clause.Expr { return gorm.Expr("?::date", date.Format(time.DateOnly)) }
 	}
 	return "decided_at", func(date time.Time) clause.Expr {
-		return gorm.Expr("?::timestamptz", workflow.GetStartOfDay(date, s.Principal.Company.Location))
+		return gorm.Expr("?::timestamptz", calendar.GetStartOfDay(date, s.Principal.Company.Location))
 	}
 }

@@ -9,14 +9,14 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/balances"
-	"tillbook/server/internal/workflow"
+	"tillbook/server/internal/calendar"
 )
 
 const summaryMonthCount = 6
 
 // GetSummary returns this month's figures, and the approved amounts of the last months.
 func (s *Service) GetSummary(ctx context.Context, principal auth.Principal) (api.Summary, error) {
-	monthStart := getMonthStart(workflow.GetCalendarDate(s.now(), principal.Company.Location))
+	monthStart := getMonthStart(calendar.GetDate(s.now(), principal.Company.Location))
 	summary := api.Summary{From: types.Date{Time: monthStart}, To: types.Date{Time: monthStart.AddDate(0, 1, -1)}}
 	sales := SelectOrders(principal, api.ListOrdersParams{
 		ApprovedFrom: &types.Date{Time: monthStart.AddDate(0, 1-summaryMonthCount, 0)},

@@ -39,6 +39,8 @@ type Sheet struct {
 	Rows iter.Seq2[Row, error]
 	// FormattedRows yields what a workbook shows for the same cells. It is nil for CSV.
 	FormattedRows iter.Seq2[Row, error]
+	// ListMerges returns the cells that span several rows. Rows has their value in the first one only. It is nil for CSV.
+	ListMerges func() ([]Merge, error)
 }
 
 // Open returns the sheets of content, which is a workbook or CSV text whatever its file name.

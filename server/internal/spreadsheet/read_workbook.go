@@ -38,6 +38,7 @@ func openWorkbook(content []byte) ([]Sheet, error) {
 				Name:          name,
 				Rows:          readWorkbookRows(workbook, name, excelize.Options{RawCellValue: true}),
 				FormattedRows: readWorkbookRows(workbook, name, excelize.Options{}),
+				ListMerges:    func() ([]Merge, error) { return listMerges(workbook, name) },
 			})
 		}
 	}

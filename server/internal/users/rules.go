@@ -10,6 +10,7 @@ import (
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
+	"tillbook/server/internal/optional"
 )
 
 // checkChange applies every rule to the change from before to after, and cleans after.
@@ -49,12 +50,12 @@ func cleanUser(tx *gorm.DB, before api.User, after *api.User) error {
 		fieldErrors.Add("dealerId", apperror.FieldRequired, "dealerId is required for the dealer role")
 	case after.Role != api.RoleDealer && after.DealerID != nil:
 		fieldErrors.Add("dealerId", apperror.FieldNotAllowed, "dealerId applies to the dealer role only")
-	case input.IsChanged(before.DealerID, after.DealerID):
+	case optional.IsChanged(before.DealerID, after.DealerID):
 		if err := database.ValidateReference(tx.Table("dealers"), &fieldErrors, "dealerId", after.DealerID); err != nil {
 			return err
 		}
 	}
-	if input.IsChanged(before.VehicleID, after.VehicleID) {
+	if optional.IsChanged(before.VehicleID, after.VehicleID) {
 		if err := database.ValidateReference(tx.Table("vehicles"), &fieldErrors, "vehicleId", after.VehicleID); err != nil {
 			return err
 		}

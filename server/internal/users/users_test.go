@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apitest"
@@ -204,4 +205,18 @@ func TestRoleChangeIsAudited(t *testing.T) {
 
 	expected := apitest.AuditEntry{ActorID: server.Superadmin.ID, EntityID: rep.ID, Field: "role", Before: "rep", After: "factory"}
 	assert.Equal(t, []apitest.AuditEntry{expected}, server.ListAuditEntries())
+}
+
+// An expense approval locks the vehicle and then refers to its user, so an edit that waited for it could deadlock.
+func TestEditingAUserDoesNotWaitForTransactionsThatReferToThem(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	rep := server.CreateUser(api.RoleRep)
+	referringTx := server.DB.Begin()
+	defer referringTx.Rollback()
+	require.NoError(t, referringTx.Exec("SELECT FROM users WHERE id = ? FOR KEY SHARE", rep.ID).Error)
+
+	response := server.Superadmin.Patch("/users/"+rep.ID.String(), apitest.Body{"name": "Ravi Kale"})
+
+	response.RequireStatus(http.StatusOK)
 }

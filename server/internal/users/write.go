@@ -6,14 +6,13 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
-	"tillbook/server/internal/input"
 	"tillbook/server/internal/logging"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/vehicles"
 )
 
@@ -23,8 +22,8 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 		ID: uuid.New(), Name: request.Name, Email: request.Email, Role: request.Role,
 		DealerID: request.DealerID, VehicleID: request.VehicleID, Active: true, CreatedAt: s.now(),
 	}
-	input.Apply(&user.CanOrder, request.CanOrder)
-	input.Apply(&user.CanCollect, request.CanCollect)
+	optional.Apply(&user.CanOrder, request.CanOrder)
+	optional.Apply(&user.CanCollect, request.CanCollect)
 
 	var vehicleChanges []vehicles.Change
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
@@ -80,15 +79,20 @@ func saveUser(tx *gorm.DB, principal auth.Principal, before api.User, after *api
 	if err := checkChange(tx, principal, before, after); err != nil {
 		return nil, err
 	}
-	err = tx.Select("id", "name", "email", "role", "dealer_id", "can_order", "can_collect", "active", "created_at").
-		Clauses(clause.OnConflict{UpdateAll: true}).Create(after).Error
+	// An upsert would lock the row against every transaction that refers to the user.
+	query := tx.Select("id", "name", "email", "role", "dealer_id", "can_order", "can_collect", "active", "created_at")
+	if before.ID == uuid.Nil {
+		err = query.Create(after).Error
+	} else {
+		err = query.Updates(after).Error
+	}
 	if database.IsUniqueViolation(err, "users_email_key") {
 		return nil, apperror.InvalidField("email", apperror.FieldDuplicate, "a user with this email exists")
 	}
 	if err != nil {
 		return nil, fmt.Errorf("save user: %w", err)
 	}
-	if input.IsChanged(before.VehicleID, after.VehicleID) {
+	if optional.IsChanged(before.VehicleID, after.VehicleID) {
 		if changes, err = vehicles.Assign(tx, after.ID, after.VehicleID); err != nil {
 			return nil, err
 		}
@@ -127,17 +131,17 @@ func (s *Service) addInviteCode(tx *gorm.DB, user *api.User) error {
 }
 
 func applyUpdate(user api.User, request api.UserUpdate) api.User {
-	input.Apply(&user.Name, request.Name)
-	input.Apply(&user.Email, request.Email)
-	input.Apply(&user.Role, request.Role)
-	input.Apply(&user.CanOrder, request.CanOrder)
-	input.Apply(&user.CanCollect, request.CanCollect)
-	input.Apply(&user.Active, request.Active)
+	optional.Apply(&user.Name, request.Name)
+	optional.Apply(&user.Email, request.Email)
+	optional.Apply(&user.Role, request.Role)
+	optional.Apply(&user.CanOrder, request.CanOrder)
+	optional.Apply(&user.CanCollect, request.CanCollect)
+	optional.Apply(&user.Active, request.Active)
 	if user.Role != api.RoleDealer {
 		user.DealerID = nil
 	}
-	input.ApplyClearable(&user.DealerID, request.DealerID)
-	input.ApplyClearable(&user.VehicleID, request.VehicleID)
+	optional.ApplyClearable(&user.DealerID, request.DealerID)
+	optional.ApplyClearable(&user.VehicleID, request.VehicleID)
 	return user
 }
 

@@ -5,15 +5,14 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"tillbook/server/internal/database"
 )
 
 // LockAssignments serializes tx with every other transaction that assigns vehicles.
 // It must be the first lock that tx takes.
 func LockAssignments(tx *gorm.DB) error {
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtext('vehicle assignments'))").Error; err != nil {
-		return fmt.Errorf("lock vehicle assignments: %w", err)
-	}
-	return nil
+	return database.AcquireLock(tx, "vehicle assignments")
 }
 
 // Assign gives userID the vehicle vehicleID, or none if that is nil. It releases the user's previous

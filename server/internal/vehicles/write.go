@@ -14,6 +14,7 @@ import (
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/input"
 	"tillbook/server/internal/logging"
+	"tillbook/server/internal/optional"
 )
 
 // Create adds an active vehicle.
@@ -26,7 +27,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 			ID: uuid.New(), Registration: request.Registration, Model: request.Model,
 			AssignedUserID: request.AssignedUserID, Active: true,
 		}
-		input.Apply(&after.LastOdometerKm, request.LastOdometerKm)
+		optional.Apply(&after.LastOdometerKm, request.LastOdometerKm)
 		return api.Vehicle{}, after, nil
 	})
 }
@@ -38,11 +39,11 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 			return before, after, err
 		}
 		after = before
-		input.Apply(&after.Registration, request.Registration)
-		input.Apply(&after.Model, request.Model)
-		input.Apply(&after.LastOdometerKm, request.LastOdometerKm)
-		input.Apply(&after.Active, request.Active)
-		input.ApplyClearable(&after.AssignedUserID, request.AssignedUserID)
+		optional.Apply(&after.Registration, request.Registration)
+		optional.Apply(&after.Model, request.Model)
+		optional.Apply(&after.LastOdometerKm, request.LastOdometerKm)
+		optional.Apply(&after.Active, request.Active)
+		optional.ApplyClearable(&after.AssignedUserID, request.AssignedUserID)
 		if before.Active && !after.Active {
 			after.AssignedUserID = nil
 		}
@@ -91,7 +92,7 @@ func cleanVehicle(tx *gorm.DB, before api.Vehicle, after *api.Vehicle) error {
 	after.Model = input.CleanRequiredText(&fieldErrors, "model", after.Model)
 	if !after.Active && after.AssignedUserID != nil {
 		fieldErrors.Add("assignedUserId", apperror.FieldNotAllowed, "a deactivated vehicle can't be assigned")
-	} else if input.IsChanged(before.AssignedUserID, after.AssignedUserID) {
+	} else if optional.IsChanged(before.AssignedUserID, after.AssignedUserID) {
 		if err := database.ValidateReference(tx.Table("users"), &fieldErrors, "assignedUserId", after.AssignedUserID); err != nil {
 			return err
 		}
@@ -100,7 +101,7 @@ func cleanVehicle(tx *gorm.DB, before api.Vehicle, after *api.Vehicle) error {
 }
 
 func saveVehicle(tx *gorm.DB, before, after api.Vehicle) (changes []Change, err error) {
-	if after.AssignedUserID != nil && input.IsChanged(before.AssignedUserID, after.AssignedUserID) {
+	if after.AssignedUserID != nil && optional.IsChanged(before.AssignedUserID, after.AssignedUserID) {
 		if changes, err = Assign(tx, *after.AssignedUserID, nil); err != nil {
 			return nil, err
 		}

@@ -9,11 +9,12 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/optional"
 )
 
 // LinkDealer makes dealerID the dealer of w.Record. It adds a field error if the dealer is unknown, or inactive on submission.
 func (w *Write) LinkDealer(fieldErrors *apperror.FieldErrors, dealerID uuid.UUID) error {
-	if w.Principal.Role == api.RoleDealer && !isSameID(w.Principal.DealerID, &dealerID) {
+	if w.Principal.Role == api.RoleDealer && !optional.HasValue(w.Principal.DealerID, dealerID) {
 		return apperror.Forbidden("dealerId must be the dealer that this user is linked to")
 	}
 

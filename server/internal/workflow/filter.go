@@ -9,6 +9,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
 )
 
@@ -63,7 +65,7 @@ func (d *Definition) compareDate(operator string, date time.Time, location *time
 	if d.DateColumn != "" {
 		return gorm.Expr(d.qualifyColumn(d.DateColumn)+" "+operator+" ?", date.Format(time.DateOnly))
 	}
-	return gorm.Expr(d.qualifyColumn("created_at")+" "+operator+" ?", GetStartOfDay(date, location))
+	return gorm.Expr(d.qualifyColumn("created_at")+" "+operator+" ?", calendar.GetStartOfDay(date, location))
 }
 
 // RequireEqual adds the condition that column equals value, unless value is nil.
@@ -76,17 +78,8 @@ func RequireEqual[T any](filter *Filter, column string, value *T) {
 // ConvertStatuses converts the status parameter of a list.
 func ConvertStatuses[S ~string](parameter *[]S) []Status {
 	var statuses []Status
-	for _, status := range GetValue(parameter) {
+	for _, status := range optional.GetValue(parameter) {
 		statuses = append(statuses, Status(status))
 	}
 	return statuses
-}
-
-// GetValue returns the value of an optional request field, or the zero value if it is absent.
-func GetValue[T any](field *T) T {
-	if field == nil {
-		var zero T
-		return zero
-	}
-	return *field
 }

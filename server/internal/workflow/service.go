@@ -9,6 +9,7 @@ import (
 
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 )
 
 // Store validates, writes and reads the content of one record type.
@@ -45,7 +46,7 @@ func (s *Service[Input, Output]) Get(ctx context.Context, principal auth.Princip
 	if err == nil && record == nil {
 		err = apperror.NotFound(string(s.Definition.EntityType))
 	}
-	return GetValue(record), err
+	return optional.GetValue(record), err
 }
 
 // ListPage returns one page of the records that match filter, and the cursor of the next page.

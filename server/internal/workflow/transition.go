@@ -10,6 +10,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
+	"tillbook/server/internal/optional"
 )
 
 const (
@@ -51,7 +52,7 @@ func parseNote(action api.Action, request api.TransitionRequest) (string, error)
 	if !isRejection && action != api.ActionAdvance {
 		return "", nil
 	}
-	reason := strings.TrimSpace(GetValue(request.Reason))
+	reason := strings.TrimSpace(optional.GetValue(request.Reason))
 	switch length := utf8.RuneCountInString(reason); {
 	case isRejection && length == 0:
 		return "", apperror.InvalidField("reason", apperror.FieldRequired, "reason is required for a rejection")

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/optional"
 )
 
 // Extent tells whose records a role sees. Only ExtentAll includes the drafts of other users.
@@ -56,9 +57,9 @@ func (d *Definition) IsVisible(principal auth.Principal, subject Subject) bool {
 	case ExtentOwn:
 		return isCreator
 	case ExtentRep:
-		return isCreator || (isShared && isSameID(subject.DealerRepID, &principal.UserID))
+		return isCreator || (isShared && optional.HasValue(subject.DealerRepID, principal.UserID))
 	case ExtentDealer:
-		return isSameID(subject.DealerID, principal.DealerID) && (isCreator || isShared)
+		return optional.HasValue(subject.DealerID, *principal.DealerID) && (isCreator || isShared)
 	case ExtentAll:
 		return true
 	default:
@@ -90,8 +91,4 @@ func (d *Definition) QueryVisible(db *gorm.DB, principal auth.Principal) *gorm.D
 	default:
 		return query.Where("false")
 	}
-}
-
-func isSameID(first, second *uuid.UUID) bool {
-	return first != nil && second != nil && *first == *second
 }

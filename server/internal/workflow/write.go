@@ -10,7 +10,9 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/calendar"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/optional"
 )
 
 // Write is one change to one record, inside its transaction.
@@ -41,12 +43,12 @@ func (w *Write) IsSubmitting() bool {
 
 // GetToday returns the current calendar date in the company's time zone.
 func (w *Write) GetToday() time.Time {
-	return GetCalendarDate(w.Now, w.Principal.Company.Location)
+	return calendar.GetDate(w.Now, w.Principal.Company.Location)
 }
 
 // IsDealerChanged reports whether the write gives an existing record another dealer.
 func (w *Write) IsDealerChanged() bool {
-	return !w.IsNew() && !isSameID(w.previous.DealerID, w.Record.DealerID)
+	return !w.IsNew() && optional.IsChanged(w.previous.DealerID, w.Record.DealerID)
 }
 
 // RunAfterCommit defers an effect outside the database until the write is committed.

@@ -1,0 +1,26 @@
+package logging
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+)
+
+// Audit logs the committed changes that one user made to one entity.
+type Audit struct {
+	ActorID    uuid.UUID
+	EntityType string
+	EntityID   uuid.UUID
+}
+
+// LogChange logs that field went from before to after, unless both print the same.
+func (a Audit) LogChange(ctx context.Context, field string, before, after any) {
+	beforeText, afterText := fmt.Sprint(before), fmt.Sprint(after)
+	if beforeText == afterText {
+		return
+	}
+	GetLogger(ctx).Info("audit",
+		"actor_id", a.ActorID, "entity_type", a.EntityType, "entity_id", a.EntityID,
+		"field", field, "before", beforeText, "after", afterText)
+}
