@@ -63,5 +63,8 @@ export function captureScreen(title, { as }, arrange) {
         await saveStableFrame(page, getOutputPath(testInfo, directoryName));
       }
     }
+
+    // Teardown releases held requests, and a released write would change the demo data.
+    await app.goOffline();
   });
 }

@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { flex: 1, gap: 5 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexGrow: 1, flexBasis: 130 },
+  label: { flexGrow: 1, flexShrink: 1 },
   amount: { fontFamily: fonts.bold },
   bar: {
     minWidth: 2,
