@@ -8,8 +8,10 @@ import {
   addProducts,
   chooseDealer,
   fillField,
+  openNewForm,
   openNewOrderForm,
   press,
+  takeReceiptPhoto,
 } from '../../../../test/userActions';
 
 const INACTIVE_PRODUCT = reply(422, {
@@ -67,6 +69,26 @@ test('the offline banner leads to what is waiting', async () => {
 
   expect(await screen.findByText('Waiting to sync (1)')).toBeOnTheScreen();
   expect(screen.getByText("Sends when you're online")).toBeOnTheScreen();
+});
+
+test('a receipt is listed after its expense, whichever is read from storage first', async () => {
+  const phone = await renderApp({ signedInAs: buildUser() });
+  await openNewForm('Expenses', 'New expense');
+  await press('Food', 'radio');
+  await fillField('Amount', '180');
+  await takeReceiptPhoto();
+  await phone.setOnline(false);
+  await press('Submit expense');
+  await screen.findByText("You're offline · 2 waiting to sync");
+  const { storage } = phone.services;
+  const keys = await storage.getAllKeys();
+  jest.spyOn(storage, 'getAllKeys').mockResolvedValue([...keys].reverse());
+  await phone.restart();
+
+  await press('View');
+
+  const [firstRow] = await screen.findAllByRole('button', { name: /^Food, / });
+  expect(firstRow).toHaveAccessibleName(/New expense/);
 });
 
 test('a failed storage write is reported and the form stays', async () => {

@@ -13,7 +13,7 @@ import {
   discardEntry,
   retryEntry,
 } from '../../../store/queue/recoveryThunks';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { getSaveMessage, RECORD_TYPES } from '../../records/utils/recordTypes';
 import { getDiscardQuestion } from '../utils/entryText';
 import { useEntries } from './useQueue';
 
@@ -46,7 +46,12 @@ export function useEntryActions(entry) {
   function acceptPrices() {
     return dispatch(acceptCurrentPrices(entry)).then(
       ({ isQueued }) =>
-        showSuccessToast(isQueued ? 'New prices accepted' : 'Order sent'),
+        showSuccessToast(
+          getSaveMessage('Order', {
+            isQueued,
+            isSubmitted: entry.body.shouldSubmit,
+          }),
+        ),
       showError,
     );
   }

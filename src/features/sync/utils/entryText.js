@@ -1,8 +1,19 @@
 import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
 import { findDependency } from '../../../store/queue/entries';
 import { recordTypes } from '../../../store/recordTypes';
-import { getExpenseTitle } from '../../expenses/utils/expenseText';
+import {
+  EXPENSE_CATEGORIES,
+  getExpenseTitle,
+} from '../../expenses/utils/expenseText';
 import { getRecordType, RECORD_TYPES } from '../../records/utils/recordTypes';
+
+function getIcon({ kind, entityType, preview }) {
+  if (kind === 'receipt') {
+    return 'image-outline';
+  }
+  return (EXPENSE_CATEGORIES[preview.category] ?? RECORD_TYPES[entityType])
+    .icon;
+}
 
 function getActionLabel({ kind, entityType, method, preview }, role) {
   const { noun } = getRecordType(entityType, role);
@@ -27,7 +38,7 @@ export function describeEntry(entry, role) {
   const { kind, entityType, method, preview } = entry;
   const isSave = kind === 'record' && method !== 'DELETE';
   return {
-    icon: kind === 'receipt' ? 'image-outline' : RECORD_TYPES[entityType].icon,
+    icon: getIcon(entry),
     title: preview.dealerName ?? getExpenseTitle(preview),
     actionLabel: getActionLabel(entry, role),
     amount: (isSave && recordTypes[entityType].getAmount(preview)) || null,
