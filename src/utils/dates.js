@@ -30,7 +30,8 @@ function getLocalTime(timestamp, timeZone) {
   const [month, day, year, hour, minute] = getFormatter(timeZone)
     .format(new Date(timestamp))
     .match(/\d+/g);
-  return { date: `${year}-${month}-${day}`, hour: Number(hour) % 24, minute };
+  const paddedHour = String(Number(hour) % 24).padStart(2, '0');
+  return { date: `${year}-${month}-${day}`, time: `${paddedHour}:${minute}` };
 }
 
 /** Returns the calendar date of a timestamp in `timeZone`. A calendar date is returned unchanged. */
@@ -66,11 +67,10 @@ export function formatDate(timestampOrDate, timeZone) {
   return `${Number(date.slice(8))} ${formatMonth(date)}`;
 }
 
-/** "9 Mar 2026, 2:05 pm" */
+/** "9 Mar 2026, 14:05" */
 export function formatDateTime(timestamp, timeZone) {
-  const { date, hour, minute } = getLocalTime(timestamp, timeZone);
-  const period = hour < 12 ? 'am' : 'pm';
-  return `${formatDate(date)}, ${hour % 12 || 12}:${minute} ${period}`;
+  const { date, time } = getLocalTime(timestamp, timeZone);
+  return `${formatDate(date)}, ${time}`;
 }
 
 function formatShortDate(date, today) {
@@ -88,11 +88,10 @@ export function formatDay(timestampOrDate, timeZone) {
   );
 }
 
-/** "8 Jan, 11:05", on a 24-hour clock. */
+/** "8 Jan, 14:05" */
 export function formatDayTime(timestamp, timeZone) {
-  const { date, hour, minute } = getLocalTime(timestamp, timeZone);
-  const day = formatShortDate(date, getToday(timeZone));
-  return `${day}, ${String(hour).padStart(2, '0')}:${minute}`;
+  const { date, time } = getLocalTime(timestamp, timeZone);
+  return `${formatShortDate(date, getToday(timeZone))}, ${time}`;
 }
 
 function getElapsedMs(timestamp) {

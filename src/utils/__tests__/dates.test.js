@@ -36,8 +36,8 @@ test('counts days across a leap day', () => {
 });
 
 test.each([
-  ['2026-03-09T18:35:00Z', '10 Mar 2026, 12:05 am'],
-  ['2026-03-09T06:35:00Z', '9 Mar 2026, 12:05 pm'],
+  ['2026-03-09T18:35:00Z', '10 Mar 2026, 00:05'],
+  ['2026-03-09T06:35:00Z', '9 Mar 2026, 12:05'],
 ])('formats the time %s', (timestamp, expected) => {
   expect(formatDateTime(timestamp, KOLKATA)).toBe(expected);
 });

@@ -50,7 +50,7 @@ function ExpenseForm({ record, source, draft }) {
       />
       <FormTextField
         name="description"
-        label="Description"
+        label="Description (optional)"
         placeholder="What was it for?"
         multiline
         rules={DESCRIPTION_RULES}
