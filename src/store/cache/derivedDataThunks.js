@@ -1,10 +1,9 @@
 // Refreshes the cached figures that the server computes from records.
 import { recordTypes } from '../recordTypes';
-import { refreshUser } from '../session/sessionThunks';
 import { balanceReceived, selectResourcePages } from '../slices/resourcesSlice';
 import { selectPermissions, selectUser } from '../slices/sessionSlice';
 import { selectBalances } from './balanceSelectors';
-import { refreshResource } from './refreshThunks';
+import { refreshProfile, refreshResource } from './refreshThunks';
 
 // Beyond this, one request for all balances costs less than one for each.
 const MAX_SINGLE_REQUEST_COUNT = 5;
@@ -45,8 +44,7 @@ function refreshOdometers(records) {
       dispatch(refreshResource('vehicles'));
     }
     if (vehicleIds.includes(selectUser(getState())?.vehicleId)) {
-      // The next refresh of the working set repeats it.
-      dispatch(refreshUser()).catch(() => {});
+      dispatch(refreshProfile());
     }
   };
 }
