@@ -52,7 +52,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
     'android',
-    'dist',
+    '**/dist/',
     'ios',
     'server',
     'src/api/schema.d.ts',
