@@ -110,8 +110,13 @@ export function getDiscardQuestion(entry, entries, role) {
   const consequence = hasLinkedCollection
     ? ' Payments linked to it are still sent, without the link.'
     : '';
+  // Status 500 leaves it unknown whether an earlier attempt was stored.
+  const outcome =
+    entry.error?.status === 500
+      ? 'It may already have reached head office, so check your list before you enter it again.'
+      : "Head office hasn't received it, so it will be gone for good.";
   return {
     title: `Discard this ${noun}?`,
-    message: `Head office hasn't received it, so it will be gone for good.${consequence}`,
+    message: outcome + consequence,
   };
 }
