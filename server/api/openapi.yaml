@@ -1973,6 +1973,7 @@ components:
         months:
           { type: array, items: { $ref: '#/components/schemas/MonthTotal' } }
     ReportGroup:
+      description: qty is present for a product whose lines all have one unit.
       type: object
       required: [key, amount]
       properties:

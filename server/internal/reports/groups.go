@@ -17,7 +17,7 @@ type reference struct {
 
 var referencesByGroupBy = map[string]reference{
 	"dealer":  {column: "dealer_id", table: "dealers", detailColumn: "region"},
-	"product": {column: "product_id", table: "products", detailColumn: "unit"},
+	"product": {column: "product_id", table: "products", detailColumn: "line_unit"},
 	"rep":     {column: "created_by", table: "users", detailColumn: "role"},
 }
 
@@ -40,7 +40,10 @@ func groupByReference(tx *gorm.DB, selection Selection, grouping Grouping) ([]ap
 	reference := referencesByGroupBy[grouping.GroupBy]
 	sums := selection.Query(tx).Select(reference.column+" AS key, count(*), ? AS amount", selection.sumAmounts())
 	if reference.table == "products" {
-		sums = selection.QueryOrderLines(tx).Where("product_id IS NOT NULL").Select("product_id AS key, sum(qty) AS qty, sum(line_total) AS amount")
+		// A line keeps the unit that its product had, and quantities in different units have no sum.
+		sums = selection.QueryOrderLines(tx).Where("product_id IS NOT NULL").Select(`
+			product_id AS key, sum(line_total) AS amount, min(unit) AS line_unit,
+			CASE WHEN min(unit) = max(unit) THEN sum(qty) END AS qty`)
 	}
 
 	pageSize := database.GetPageSize(grouping.Limit)

@@ -101,6 +101,29 @@ func TestEachGroupAgreesWithTheListBehindIt(t *testing.T) {
 	}
 }
 
+func TestAProductKeepsTheUnitThatItWasSoldIn(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	s.CreateOrder(s.Rep, "approved")
+	s.Admin.Patch("/products/"+s.Zinc.ID.String(), apitest.Body{"unit": "L"}).RequireStatus(http.StatusOK)
+
+	actual := getReport(s.Admin, "orders?groupBy=product&"+approvedInMarch).Items[0]
+
+	assert.Equal(t, string(s.Zinc.Unit), optional.GetValue(actual.Detail))
+}
+
+func TestAProductSoldInTwoUnitsHasNoQuantity(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+	s.CreateOrder(s.Rep, "approved")
+	s.Admin.Patch("/products/"+s.Zinc.ID.String(), apitest.Body{"unit": "L"}).RequireStatus(http.StatusOK)
+	s.CreateOrder(s.Rep, "approved")
+
+	actual := getReport(s.Admin, "orders?groupBy=product&"+approvedInMarch).Items[0]
+
+	assert.Nil(t, actual.Qty)
+}
+
 func TestGroupsArePaged(t *testing.T) {
 	t.Parallel()
 	s := startSupplierWithRecords(t)

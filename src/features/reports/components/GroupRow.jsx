@@ -24,11 +24,13 @@ export function GroupRow({
   const label = getGroupLabel(groupBy, group);
   const amount = formatTrimmedMoney(group.amount);
   const share = formatShare(group.amount, totalAmount);
+  const quantityText =
+    group.qty === undefined
+      ? 'Sold in different units'
+      : formatLineQuantity({ qty: group.qty, unit: group.detail });
   const caption = [
     GROUPINGS[groupBy].getDetail?.(group),
-    groupBy === 'product'
-      ? formatLineQuantity({ qty: group.qty, unit: group.detail })
-      : formatRecordCount(group.count),
+    groupBy === 'product' ? quantityText : formatRecordCount(group.count),
   ]
     .filter(Boolean)
     .join(' · ');
