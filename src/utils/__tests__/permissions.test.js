@@ -1,11 +1,12 @@
 import { buildUser } from '../../../test/fixtures';
 import { getPermissions } from '../permissions';
 
+const BASE_PERMISSIONS = ['canSeeAmounts', 'canReceiveNotifications'];
 const ADMIN_PERMISSIONS = [
   'isAdmin',
   'canCreateOrder',
   'canEditPrice',
-  'canSeeAmounts',
+  ...BASE_PERMISSIONS,
   'canSeeExpenses',
 ];
 
@@ -18,15 +19,15 @@ test.each([
       'canCreateOrder',
       'canCreateCollection',
       'canCreateExpense',
-      'canSeeAmounts',
+      ...BASE_PERMISSIONS,
       'canSeeExpenses',
     ],
   ],
-  [{ role: 'dealer' }, ['canSeeAmounts']],
-  [{ role: 'dealer', canOrder: true }, ['canCreateOrder', 'canSeeAmounts']],
+  [{ role: 'dealer' }, BASE_PERMISSIONS],
+  [{ role: 'dealer', canOrder: true }, ['canCreateOrder', ...BASE_PERMISSIONS]],
   [
     { role: 'dealer', canCollect: true },
-    ['canCreateCollection', 'canSeeAmounts'],
+    ['canCreateCollection', ...BASE_PERMISSIONS],
   ],
   [{ role: 'factory', canOrder: true, canCollect: true }, []],
 ])('%j has only %j', (profile, expected) => {
