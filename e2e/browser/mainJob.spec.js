@@ -4,10 +4,12 @@ function findText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-async function switchUser(app, user) {
+async function switchUser(page, app, user) {
   await app.openTab('Home');
   await app.press('Profile');
   await app.press('Sign out');
+  // The confirmation's button has the same name as the one that opens it.
+  await expect(page.getByText('Sign out?')).toBeVisible();
   await app.press('Sign out');
   await app.signIn(user);
 }
@@ -47,7 +49,7 @@ test("a rep's order is numbered, approved and delivered", async ({
   });
 
   await test.step('the admin approves it', async () => {
-    await switchUser(app, admin);
+    await switchUser(page, app, admin);
     await app.openTab('Orders');
     await app.press('Green Valley Agro');
 
@@ -58,7 +60,7 @@ test("a rep's order is numbered, approved and delivered", async ({
   });
 
   await test.step('the factory manager delivers it', async () => {
-    await switchUser(app, factory);
+    await switchUser(page, app, factory);
     await app.openTab('Production');
     await app.press('Green Valley Agro');
 
