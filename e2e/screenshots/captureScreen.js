@@ -3,11 +3,13 @@ import { openApp } from '../support/appDriver';
 import { demoUsers } from '../support/demoUsers';
 import { ROOT_DIRECTORY } from '../support/paths';
 import { previewTest } from '../support/previewTest';
-import { VIEWPORTS } from './viewports';
+import { installNativeRendering } from './nativeRendering';
+import { VARIANTS } from './variants';
 
-const COLOR_SCHEMES = ['light', 'dark'];
-const FRAME_INTERVAL_MS = 300;
-const MAX_FRAME_COUNT = 10;
+// Longer than the delay of a search, whose request has not started before then.
+const SCENARIO_IDLE_MS = 300;
+const VARIANT_IDLE_MS = 50;
+const MAX_IDLE_WAIT_MS = 3000;
 
 function getOutputPath({ titlePath: [file], title }, directoryName) {
   const featureName = path.basename(file, '.screenshots.js');
@@ -16,55 +18,103 @@ function getOutputPath({ titlePath: [file], title }, directoryName) {
   return path.join(ROOT_DIRECTORY, 'screenshots', directoryName, fileName);
 }
 
-function waitForPaint(page) {
-  return page.evaluate(
-    () =>
-      new Promise(resolve => {
-        requestAnimationFrame(() => requestAnimationFrame(resolve));
-      }),
-  );
+/** Runs in the page. Resolves once the DOM is unchanged for `idleMs` and three frames. */
+async function waitForIdleDom({ idleMs, timeoutMs }) {
+  const minIdleFrameCount = 3;
+  const startTime = performance.now();
+  let changeTime = startTime;
+  let idleFrameCount = 0;
+  const observer = new MutationObserver(() => {
+    changeTime = performance.now();
+    idleFrameCount = 0;
+  });
+  observer.observe(document.body, {
+    attributes: true,
+    characterData: true,
+    childList: true,
+    subtree: true,
+  });
+
+  const isIdle = () =>
+    idleFrameCount >= minIdleFrameCount &&
+    performance.now() - changeTime >= idleMs;
+  while (!isIdle() && performance.now() - startTime < timeoutMs) {
+    await new Promise(requestAnimationFrame);
+    idleFrameCount += 1;
+  }
+  observer.disconnect();
 }
 
-/** Captures until two frames are equal, so that loading and motion have ended. */
-async function saveStableFrame(page, outputPath) {
-  let previousFrame;
-  for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
-    await page.waitForTimeout(FRAME_INTERVAL_MS);
-    const frame = await page.screenshot({
-      path: outputPath,
-      animations: 'disabled',
-    });
-    if (previousFrame?.equals(frame)) {
-      return;
-    }
-    previousFrame = frame;
+function waitForRender(page, idleMs = VARIANT_IDLE_MS) {
+  return page.evaluate(waitForIdleDom, { idleMs, timeoutMs: MAX_IDLE_WAIT_MS });
+}
+
+async function waitForScenario({ page, app }) {
+  do {
+    await waitForRender(page, SCENARIO_IDLE_MS);
+  } while (app.hasPendingRequests());
+}
+
+function drawScreen(page) {
+  return page.evaluate(() => globalThis.nativeRendering.drawScreen());
+}
+
+async function applyVariant(page, { viewport, colorScheme, fontScale = 1 }) {
+  await page.emulateMedia({ colorScheme });
+  // react-native-web misses a scheme change that arrives during a resize's render.
+  await waitForRender(page, 0);
+  await page.setViewportSize(viewport);
+  if (fontScale > 1) {
+    await page.evaluate(scale => {
+      globalThis.previewFontScale = scale;
+      visualViewport.dispatchEvent(new Event('resize'));
+    }, fontScale);
+    // Lists and sheets measure the larger text, and can then mount more of it.
+    await waitForRender(page);
+    await drawScreen(page);
   }
+  await waitForRender(page);
+  await drawScreen(page);
+}
+
+/** Runs in the page. A held request then stays pending however slow the capture is. */
+function disableRequestTimeout() {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
 }
 
 /**
- * Registers one scenario, captured in each viewport and colour scheme. `as` is a key
- * of `demoUsers` to sign in with, and `arrange` takes the app to the state to capture.
+ * Registers one scenario, captured in each of `VARIANTS`. `stub` changes what the
+ * server answers, `as` is a key of `demoUsers` to sign in with after that, and
+ * `arrange` takes the app to the state to capture.
  */
-export function captureScreen(title, { as }, arrange) {
+export function captureScreen(title, { as, stub }, arrange) {
   previewTest(title, async ({ page }, testInfo) => {
+    await page.addInitScript(installNativeRendering);
+    await page.addInitScript(disableRequestTimeout);
     const app = await openApp(page, process.env.API_URL);
+    await stub?.(app);
     if (as) {
       await app.signIn(demoUsers[as]);
     }
     await arrange?.({ page, app });
+    await waitForScenario({ page, app });
 
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      // react-native-web misses a scheme change that arrives during the resize's render.
-      await waitForPaint(page);
-      for (const colorScheme of COLOR_SCHEMES) {
-        await page.emulateMedia({ colorScheme });
-        const directoryName = `${colorScheme}-${viewport.width}`;
-        await saveStableFrame(page, getOutputPath(testInfo, directoryName));
-      }
+    for (const variant of VARIANTS) {
+      await applyVariant(page, variant);
+      await page.screenshot({
+        path: getOutputPath(testInfo, variant.name),
+        animations: 'disabled',
+      });
     }
 
     // Teardown releases held requests, and a released write would change the demo data.
     await app.goOffline();
   });
+}
+
+/** Starts a refresh of the loaded screen, and holds its requests. */
+export async function pullToRefresh({ page, app }) {
+  await waitForScenario({ page, app });
+  await app.holdRequests(/^\/(?!healthz)/);
+  await page.evaluate(() => globalThis.nativeRendering.pullToRefresh());
 }

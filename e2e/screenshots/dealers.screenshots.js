@@ -65,7 +65,12 @@ async function fillAdjustment({ page, app }) {
   await page.getByLabel('Reason').fill('Freight charged twice in December');
 }
 
-captureListStates({ tabName: 'Dealers', path: '/dealers', stubExtremeContent });
+captureListStates({
+  tabName: 'Dealers',
+  path: '/dealers',
+  isPaged: false,
+  stubExtremeContent,
+});
 captureScreen('list for an admin', { as: 'admin' }, async ({ page, app }) => {
   await openListAsAdmin({ app });
   await page.getByRole('radio', { name: 'Highest outstanding' }).click();

@@ -1,13 +1,8 @@
-import { demoUsers } from '../support/demoUsers';
-import { captureScreen } from './captureScreen';
+import { captureScreen, pullToRefresh } from './captureScreen';
 
 /** Signs the rep in only after `stub` has changed what the server answers. */
 export function captureStubbedScreen(title, { stub, user = 'rep' }, arrange) {
-  captureScreen(title, {}, async context => {
-    await stub(context.app);
-    await context.app.signIn(demoUsers[user]);
-    await arrange(context);
-  });
+  captureScreen(title, { as: user, stub }, arrange);
 }
 
 /** Replaces each item of the list at `path` with the result of `mapItem`. */
@@ -18,24 +13,46 @@ export function stubItems(app, path, mapItem) {
   }));
 }
 
-/** Registers the states of the rep's tab `tabName`, which lists `path`. */
-export function captureListStates({ tabName, path, stubExtremeContent }) {
-  const openTab = ({ app }) => app.openTab(tabName);
+/**
+ * Registers the states of a searchable list of `path`, under titles that start with
+ * `title`. `open` navigates to it, by default through the tab `tabName`. A list that
+ * is cached whole has no next page, and passes `isPaged: false`.
+ */
+export function captureListStates({
+  title = 'list',
+  as = 'rep',
+  path,
+  tabName,
+  open = ({ app }) => app.openTab(tabName),
+  isPaged = true,
+  stubExtremeContent,
+}) {
   const stubs = {
-    'list loading': app => app.holdRequests(path),
-    'list empty': app => app.emptyList(path),
-    'list error': app => app.failRequests(path),
-    'list with extreme content': stubExtremeContent,
+    loading: app => app.holdRequests(path),
+    empty: app => app.emptyList(path),
+    error: app => app.failRequests(path),
+    'with extreme content': stubExtremeContent,
   };
 
-  captureScreen('list', { as: 'rep' }, openTab);
-  for (const [title, stub] of Object.entries(stubs)) {
-    captureStubbedScreen(title, { stub }, openTab);
+  captureScreen(title, { as }, open);
+  for (const [state, stub] of Object.entries(stubs)) {
+    captureScreen(`${title} ${state}`, { as, stub }, open);
   }
-  captureScreen('list without matches', { as: 'rep' }, async context => {
-    await openTab(context);
+  captureScreen(`${title} without matches`, { as }, async context => {
+    await open(context);
     await context.page.getByLabel('Search', { exact: true }).fill('tractor');
   });
+  captureScreen(`${title} refreshing`, { as }, async context => {
+    await open(context);
+    await pullToRefresh(context);
+  });
+  if (isPaged) {
+    const stub = app => app.holdNextPage(path);
+    captureScreen(`${title} loading more rows`, { as, stub }, async context => {
+      await open(context);
+      await context.page.getByLabel('Loading more').scrollIntoViewIfNeeded();
+    });
+  }
 }
 
 /** Opens the newest record with this status in the list on screen. */

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { baseConfig } from '../support/playwrightConfig';
-import { VIEWPORTS } from './viewports';
+import { VARIANTS } from './variants';
 
 export default defineConfig({
   ...baseConfig,
@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: path.join(__dirname, 'startDemoServer.js'),
   use: {
     ...baseConfig.use,
-    viewport: VIEWPORTS[0],
+    viewport: VARIANTS[0].viewport,
     deviceScaleFactor: 2,
     contextOptions: { reducedMotion: 'reduce' },
   },

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import { createApiClient } from './apiClient';
 
 const SAFE_AREA_INSETS = { top: 44, bottom: 24 };
+const SHORT_PAGE_SIZE = 2;
+const HELD_CURSOR = 'held';
 
 /** Opens the preview in `page`, against the API at `apiBaseUrl`. */
 export async function openApp(page, apiBaseUrl) {
@@ -16,7 +18,17 @@ export async function openApp(page, apiBaseUrl) {
   return createAppDriver(page, apiBaseUrl);
 }
 
+function trackPendingRequests(page) {
+  const pendingRequests = new Set();
+  page.on('request', request => pendingRequests.add(request));
+  page.on('requestfinished', request => pendingRequests.delete(request));
+  page.on('requestfailed', request => pendingRequests.delete(request));
+  return pendingRequests;
+}
+
 function createAppDriver(page, apiBaseUrl) {
+  const pendingRequests = trackPendingRequests(page);
+
   /** `path` is an exact API path, or a RegExp. */
   function interceptRequests(path, handleRoute) {
     const isMatch = ({ origin, pathname }) =>
@@ -42,6 +54,23 @@ function createAppDriver(page, apiBaseUrl) {
       };
       await route.fulfill({ status, headers, json: body });
     });
+  }
+
+  function holdRoute(route) {
+    pendingRequests.delete(route.request());
+  }
+
+  /** Shortens the first page of the list at `path`, and holds the request for the next. */
+  async function holdNextPage(path) {
+    await stubResponse(path, firstPage => ({
+      ...firstPage,
+      items: firstPage.items.slice(0, SHORT_PAGE_SIZE),
+      nextCursor: HELD_CURSOR,
+    }));
+    await page.route(
+      ({ searchParams }) => searchParams.get('cursor') === HELD_CURSOR,
+      holdRoute,
+    );
   }
 
   // Screens lower in the stack stay in the page, so the topmost match is last.
@@ -76,7 +105,10 @@ function createAppDriver(page, apiBaseUrl) {
 
     stubResponse,
     emptyList: path => stubResponse(path, { items: [], nextCursor: null }),
-    holdRequests: path => interceptRequests(path, () => {}),
+    holdRequests: path => interceptRequests(path, holdRoute),
+    holdNextPage,
+    /** Held requests do not count. */
+    hasPendingRequests: () => pendingRequests.size > 0,
     failRequests: (path, status = 500) =>
       stubResponse(path, { code: 'internal_error', message: 'Stub' }, status),
     goOffline: () => page.context().setOffline(true),
