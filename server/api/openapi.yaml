@@ -295,6 +295,7 @@ paths:
         - $ref: '#/components/parameters/ProductId'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/KnownItems'
       responses:
         '200':
           description: One page.
@@ -369,6 +370,7 @@ paths:
         - $ref: '#/components/parameters/Mode'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/KnownItems'
       responses:
         '200':
           description: One page.
@@ -425,6 +427,7 @@ paths:
         - $ref: '#/components/parameters/VehicleId'
         - $ref: '#/components/parameters/Limit'
         - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/KnownItems'
       responses:
         '200':
           description: One page.
@@ -834,6 +837,22 @@ paths:
       responses:
         '204': { description: The token is saved. }
         default: { $ref: '#/components/responses/Error' }
+  /cache/validate:
+    post:
+      operationId: validateCache
+      description: Answers many conditional GETs at once. Each runs as the caller, and is stale unless it answers 304.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CacheValidationRequest' }
+      responses:
+        '200':
+          description: The responses to fetch again.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CacheValidation' }
+        default: { $ref: '#/components/responses/Error' }
   /ws:
     get:
       operationId: openWebSocket
@@ -972,6 +991,14 @@ components:
       }
     Cursor:
       { name: cursor, in: query, schema: { type: string, maxLength: 1000 } }
+    KnownItems:
+      name: X-Known-Items
+      in: header
+      description: >
+        The comma-separated hashes of the items that the client holds, or
+        `none`. The page then omits those items and carries `delta`. Its ETag
+        remains that of the whole page.
+      schema: { type: string, pattern: '^[A-Za-z0-9_,-]+$', maxLength: 4500 }
 
   requestBodies:
     OrderInput:
@@ -1550,6 +1577,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Order' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        delta: { $ref: '#/components/schemas/PageDelta' }
 
     StatusCount:
       type: object
@@ -1658,6 +1686,7 @@ components:
         items:
           { type: array, items: { $ref: '#/components/schemas/Collection' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        delta: { $ref: '#/components/schemas/PageDelta' }
 
     ExpenseStatus:
       { type: string, enum: [draft, submitted, approved, rejected] }
@@ -1759,6 +1788,7 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Expense' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        delta: { $ref: '#/components/schemas/PageDelta' }
     Receipt:
       type: object
       required: [receiptUrl]
@@ -2125,6 +2155,44 @@ components:
       required: [pushToken]
       properties:
         pushToken: { type: string, minLength: 1, maxLength: 200 }
+    CachedResponse:
+      type: object
+      additionalProperties: false
+      required: [url, etag]
+      properties:
+        url:
+          description: The path and query of a GET that the app caches.
+          type: string
+          maxLength: 1100
+          pattern: '^/(orders|collections|expenses|dealers|products|vehicles|balances|notifications|dashboard|reports/summary|production/totals)(\?[A-Za-z0-9_%&=-]*)?$'
+        etag: { type: string, minLength: 1, maxLength: 100 }
+    CacheValidationRequest:
+      type: object
+      additionalProperties: false
+      required: [responses]
+      properties:
+        responses:
+          type: array
+          maxItems: 100
+          items: { $ref: '#/components/schemas/CachedResponse' }
+    CacheValidation:
+      type: object
+      required: [staleUrls]
+      properties:
+        staleUrls: { type: array, items: { type: string } }
+    PageDelta:
+      description: How a page differs from the items that X-Known-Items names. A hash covers every field of its item.
+      type: object
+      required: [itemHashes, removedHashes]
+      properties:
+        itemHashes:
+          description: The hash of each of `items`, in their order.
+          type: array
+          items: { type: string }
+        removedHashes:
+          description: The known hashes whose items changed or left the page.
+          type: array
+          items: { type: string }
     SocketAuthentication:
       type: object
       required: [token]

@@ -43,11 +43,13 @@ func NewHandler(cfg config.Config, services Services, logger *slog.Logger) (http
 		requireAppVersion(cfg.MinAppVersion),
 		authenticate(services.Auth),
 		validateRequest,
+		omitKnownItems,
 		addETag,
 	)
 	allHandlers := &handlers{Services: services}
 	RegisterHandlers(router, NewStrictHandler(allHandlers, nil))
 	router.GET("/ws", allHandlers.openWebSocket)
+	router.POST("/cache/validate", validateCache)
 
 	// Compression wraps Echo as a whole, so that it also covers the error handler's responses.
 	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{echo.MIMEApplicationJSON}), gzhttp.EnableZstd(false))

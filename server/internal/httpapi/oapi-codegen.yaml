@@ -10,5 +10,5 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  # A WebSocket upgrade needs the raw connection, which a strict handler doesn't get.
-  exclude-operation-ids: [openWebSocket]
+  # These need the raw connection or the request's headers, which a strict handler doesn't get.
+  exclude-operation-ids: [openWebSocket, validateCache]

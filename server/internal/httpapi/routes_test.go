@@ -53,6 +53,8 @@ var routes = map[string]route{
 	"listNotifications":     {readableByAll, sendNothing},
 	"markNotificationsRead": {noContentForAll, sendBody(apitest.Body{"ids": []uuid.UUID{uuid.New()}})},
 
+	"validateCache": {readableByAll, sendBody(apitest.Body{"responses": []apitest.Body{{"url": "/orders", "etag": "outdated"}}})},
+
 	"listUsers": {readableByAdmins, sendNothing},
 	"createUser": {creatableByAdmins, func(fixture) request {
 		return request{body: apitest.Body{"name": "Ravi", "email": apitest.CreateEmail(), "role": "rep"}}
