@@ -104,6 +104,8 @@ export function createApiClient(
   return {
     getUrl: (url, params) =>
       http.getUri({ url, params: toQueryParams(params) }),
+    getRelativeUrl: (url, params) =>
+      http.getUri({ url, params: toQueryParams(params), baseURL: '' }),
     getToken: () => token,
 
     /** Starts a session. Requests of the previous one reject with `session_changed`. */
@@ -120,7 +122,10 @@ export function createApiClient(
 
     /** Returns `{data, etag}`, or null if `etag` is still current. */
     async getIfChanged(url, { etag, ...config } = {}) {
-      const headers = etag ? { 'If-None-Match': etag } : {};
+      const headers = {
+        ...config.headers,
+        ...(etag && { 'If-None-Match': etag }),
+      };
       const response = await sendRequest({ ...config, url, headers });
       return response.status === 304
         ? null

@@ -3,7 +3,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { createOfflineError } from '../api/errors';
 import { PAGE_SIZE } from '../api/fetchPages';
-import { applyListWindow, fetchListWindow } from '../store/cache/listWindow';
+import {
+  applyListWindow,
+  extendListWindow,
+  loadListWindow,
+} from '../store/cache/listWindow';
 import { canFilterLocally, filterRecords } from '../store/cache/recordFilters';
 import { selectRecords } from '../store/cache/recordSelectors';
 import { selectTable } from '../store/slices/recordsSlice';
@@ -41,14 +45,8 @@ export function useRecordList(entityType, filters) {
   const { params, delayMs } = useQueryParams(filters);
 
   const load = useCallback(
-    previous =>
-      dispatch(
-        fetchListWindow({
-          entityType,
-          params,
-          itemCount: previous?.ids.length,
-        }),
-      ),
+    previousWindow =>
+      dispatch(loadListWindow({ entityType, params, previousWindow })),
     [dispatch, entityType, params],
   );
   const loader = useLoader(isOnline ? load : null, { revision, delayMs });
@@ -58,11 +56,9 @@ export function useRecordList(entityType, filters) {
   // Cached records may already show beyond the window, so it grows past them.
   function extendWindow(previousWindow) {
     const itemCount = records.length - previousWindow.ids.length + PAGE_SIZE;
-    return previousWindow.nextCursor
-      ? dispatch(
-          fetchListWindow({ entityType, params, itemCount, previousWindow }),
-        )
-      : previousWindow;
+    return dispatch(
+      extendListWindow({ entityType, params, itemCount, previousWindow }),
+    );
   }
 
   // Offline, an empty result is true only if the cache can answer the query.

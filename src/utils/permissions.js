@@ -16,6 +16,7 @@ export function getPermissions(user) {
     canCreateCollection: isRep || (isDealer && user.canCollect),
     canCreateExpense: isRep,
     canEditPrice: isAdmin,
+    canManageProduction: isSuperadmin || role === 'factory',
     canSeeAmounts: isAdmin || isRep || isDealer,
     canSeeExpenses: isAdmin || isRep,
     // Only creators and admins are notified.

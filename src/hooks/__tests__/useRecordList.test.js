@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 
+import { reply } from '../../../test/createFakeApi';
 import { buildOrder, buildPage } from '../../../test/fixtures';
 import { startStore } from '../../../test/startStore';
 import { useRecordList } from '../useRecordList';
@@ -88,6 +89,20 @@ test('loading more appends the next page', async () => {
 
   expect(list.getIds()).toEqual(['ram', 'rama']);
   expect(list.result.current.hasMore).toBe(false);
+});
+
+test('an unchanged list is confirmed by its ETag', async () => {
+  const phone = await startWithOrders();
+  phone.api.on('GET /orders', reply(200, buildPage([rama]), { etag: '"v1"' }));
+  const list = renderList(phone);
+  await runEffects();
+  phone.api.on('GET /orders', ({ headers }) =>
+    headers['If-None-Match'] === '"v1"' ? reply(304) : buildPage(),
+  );
+
+  await act(() => list.result.current.refresh());
+
+  expect(list.getIds()).toEqual(['rama']);
 });
 
 test('typing sends one request, for the last text', async () => {

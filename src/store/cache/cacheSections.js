@@ -8,7 +8,7 @@ const MAX_STORED_RECORDS = 1000;
 
 /** Keeps the working set, then open records, and drops the oldest closed records first. */
 function toStoredTable({ entities, workingSet }, { closedStatuses }) {
-  const workingSetIds = new Set(workingSet.ids);
+  const workingSetIds = new Set(workingSet.items.map(({ id }) => id));
   const getRank = record => {
     if (workingSetIds.has(record.id)) {
       return 0;

@@ -67,6 +67,9 @@ export function refreshDerivedData(entityType, records) {
       .filter(recordTypes[entityType].affectsBalance)
       .map(record => record.dealerId);
     dispatch(refreshResource('dashboard'));
+    if (entityType === 'order') {
+      dispatch(refreshResource('productionTotals'));
+    }
     dispatch(refreshBalances(dealerIds));
     dispatch(refreshOdometers(knownRecords));
     dispatch(refreshUnreadCount());

@@ -1,32 +1,69 @@
 // A list window is the part of a filtered list that the server has confirmed:
-// `{ids, endTime, nextCursor, startSequence}`. The records are in the cache.
-import { fetchPages } from '../../api/fetchPages';
-import { selectSequence } from '../slices/recordsSlice';
+// `{ids, endTime, nextCursor, startSequence, etag}`. The records are in the cache.
+import { fetchPages, MAX_PAGE_SIZE } from '../../api/fetchPages';
+import { selectSequence, selectTable } from '../slices/recordsSlice';
 import { canFilterLocally } from './recordFilters';
 import { getCreationTime } from './recordOrder';
 import { fetchRecordPage } from './recordThunks';
 
-/** Fetches the first `itemCount` records of a list, or the next ones after `previousWindow`. */
-export function fetchListWindow({
+function fetchRecords(entityType, { params, cursor, itemCount, etag }) {
+  return dispatch =>
+    fetchPages(
+      pageParams =>
+        dispatch(
+          fetchRecordPage(entityType, { ...params, ...pageParams }, etag),
+        ),
+      { cursor, itemCount },
+    );
+}
+
+function appendPage(listWindow, { items, nextCursor }) {
+  return {
+    ...listWindow,
+    ids: [...listWindow.ids, ...items.map(record => record.id)],
+    endTime: nextCursor ? getCreationTime(items.at(-1)) : null,
+    nextCursor,
+  };
+}
+
+/** Fetches the first page of a list, or as many records as `previousWindow` holds. */
+export function loadListWindow({ entityType, params, previousWindow }) {
+  return async (dispatch, getState) => {
+    const startSequence = selectSequence(getState());
+    const { entities } = selectTable(getState(), entityType);
+    const ids = previousWindow?.ids ?? [];
+    // An ETag stands for one response, and only while the cache has its records.
+    const canRevalidate =
+      ids.length <= MAX_PAGE_SIZE && ids.every(id => id in entities);
+    const page = await dispatch(
+      fetchRecords(entityType, {
+        params,
+        itemCount: ids.length,
+        etag: canRevalidate ? previousWindow?.etag : null,
+      }),
+    );
+    return page
+      ? appendPage({ ids: [], startSequence, etag: page.etag }, page)
+      : { ...previousWindow, startSequence };
+  };
+}
+
+/** Fetches the `itemCount` records that follow `previousWindow`. */
+export function extendListWindow({
   entityType,
   params,
   itemCount,
   previousWindow,
 }) {
-  return async (dispatch, getState) => {
-    const startSequence =
-      previousWindow?.startSequence ?? selectSequence(getState());
-    const { items, nextCursor } = await fetchPages(
-      pageParams =>
-        dispatch(fetchRecordPage(entityType, { ...params, ...pageParams })),
-      { cursor: previousWindow?.nextCursor, itemCount },
+  return async dispatch => {
+    const cursor = previousWindow.nextCursor;
+    if (!cursor) {
+      return previousWindow;
+    }
+    const page = await dispatch(
+      fetchRecords(entityType, { params, cursor, itemCount }),
     );
-    return {
-      ids: [...(previousWindow?.ids ?? []), ...items.map(record => record.id)],
-      endTime: nextCursor ? getCreationTime(items.at(-1)) : null,
-      nextCursor,
-      startSequence,
-    };
+    return appendPage({ ...previousWindow, etag: null }, page);
   };
 }
 

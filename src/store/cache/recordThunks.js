@@ -10,16 +10,18 @@ import { selectIsOnline } from '../slices/syncSlice';
 import { refreshDerivedData } from './derivedDataThunks';
 import { refreshResource } from './refreshThunks';
 
-/** Fetches one page of a list into the cache, and returns it. */
-export function fetchRecordPage(entityType, params) {
+/** Fetches one page of a list into the cache. Returns it with its `etag`, or null if `etag` is still current. */
+export function fetchRecordPage(entityType, params, etag) {
   return async (dispatch, getState, { api }) => {
     const startSequence = selectSequence(getState());
-    const url = recordTypes[entityType].path;
-    const page = await api.request({ url, params });
-    dispatch(
-      recordsReceived({ entityType, startSequence, records: page.items }),
-    );
-    return page;
+    const { path } = recordTypes[entityType];
+    const response = await api.getIfChanged(path, { params, etag });
+    if (!response) {
+      return null;
+    }
+    const records = response.data.items;
+    dispatch(recordsReceived({ entityType, startSequence, records }));
+    return { ...response.data, etag: response.etag };
   };
 }
 

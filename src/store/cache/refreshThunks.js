@@ -3,27 +3,17 @@ import { serializeError } from '../../api/errors';
 import { recordTypes } from '../recordTypes';
 import { refreshUser } from '../session/sessionThunks';
 import {
-  recordsReceived,
-  selectSequence,
-  selectTable,
-} from '../slices/recordsSlice';
-import {
   resourceReceived,
   selectResourcePages,
 } from '../slices/resourcesSlice';
-import { selectRetainedIds } from '../slices/retainedRecordsSlice';
 import { selectPermissions } from '../slices/sessionSlice';
 import {
   refreshFailed,
   refreshSucceeded,
   selectCanReachServer,
 } from '../slices/syncSlice';
-import { getCreationTime } from './recordOrder';
+import { fetchNewestRecords } from './newestRecords';
 import { resources } from './resources';
-
-const WORKING_SET_SIZE = 500;
-// Android's timeout covers the whole download, which on 2G exceeds the default 10 s.
-const WORKING_SET_TIMEOUT_MS = 30_000;
 
 function runRefresh(name, { canRead }, fetchThunk) {
   return (dispatch, getState, { runCoalesced }) =>
@@ -65,54 +55,6 @@ function fetchResource(name) {
     } else if (pages.some((page, index) => page !== cachedPages[index])) {
       dispatch(resourceReceived({ name, pages }));
     }
-  };
-}
-
-/**
- * Returns the cached IDs that are not among the newest `ids`. A missing record
- * is no longer visible. The response says nothing about an older one, which may
- * be invisible too, so that is evicted unless a screen shows it.
- */
-function findRemovedIds(state, entityType, ids) {
-  const { entities } = selectTable(state, entityType);
-  const oldestRecord = ids.length === WORKING_SET_SIZE && entities[ids.at(-1)];
-  const isOlder = id =>
-    oldestRecord &&
-    getCreationTime(entities[id]) <= getCreationTime(oldestRecord);
-  const newestIds = new Set(ids);
-  const retainedIds = new Set(selectRetainedIds(state));
-  const otherIds = Object.keys(entities).filter(id => !newestIds.has(id));
-  return {
-    missingIds: otherIds.filter(id => !isOlder(id)),
-    evictedIds: otherIds.filter(id => isOlder(id) && !retainedIds.has(id)),
-  };
-}
-
-function fetchNewestRecords(entityType) {
-  return async (dispatch, getState, { api }) => {
-    const request = { entityType, startSequence: selectSequence(getState()) };
-    const { entities, workingSet } = selectTable(getState(), entityType);
-    const isComplete = workingSet.ids.every(id => id in entities);
-    const response = await api.getIfChanged(recordTypes[entityType].path, {
-      params: { limit: WORKING_SET_SIZE },
-      etag: isComplete ? workingSet.etag : null,
-      timeout: WORKING_SET_TIMEOUT_MS,
-    });
-
-    let { ids } = workingSet;
-    if (response) {
-      const { data, etag } = response;
-      ids = data.items.map(record => record.id);
-      dispatch(
-        recordsReceived({
-          ...request,
-          records: data.items,
-          workingSet: { ids, etag },
-        }),
-      );
-    }
-    const removedIds = findRemovedIds(getState(), entityType, ids);
-    dispatch(recordsReceived({ ...request, ...removedIds }));
   };
 }
 

@@ -7,6 +7,10 @@ export const resources = {
     path: '/reports/summary',
     canRead: permissions => permissions.canSeeAmounts,
   },
+  productionTotals: {
+    path: '/production/totals',
+    canRead: permissions => permissions.canManageProduction,
+  },
   dealers: {
     path: '/dealers',
     params: MASTER_DATA_PARAMS,

@@ -14,8 +14,8 @@ function createTable(stored) {
       (stored?.records ?? []).map(record => [record.id, record]),
     ),
     changeSequences: {},
-    // The IDs and ETag of the last response with the newest records.
-    workingSet: stored?.workingSet ?? { ids: [], etag: null },
+    // The `{id, hash}` of each of the newest records, and the ETag of their page.
+    workingSet: stored?.workingSet ?? { items: [], etag: null },
   };
 }
 

@@ -1,9 +1,13 @@
-import { refreshPart } from '../cache/refreshThunks';
-import { RESOURCE_NAMES } from '../cache/resources';
-import { ENTITY_TYPES } from '../recordTypes';
+import { refreshPart, refreshProfile } from '../cache/refreshThunks';
+import { validateCache } from '../cache/validationThunks';
 import { fullRefreshStarted, selectCanReachServer } from '../slices/syncSlice';
 
-const PART_NAMES = ['profile', ...RESOURCE_NAMES, ...ENTITY_TYPES];
+function refreshStaleParts() {
+  return async dispatch => {
+    const staleNames = await dispatch(validateCache());
+    await Promise.all(staleNames.map(name => dispatch(refreshPart(name))));
+  };
+}
 
 /** Fetches everything that the user needs offline, and reloads the open screens. Never rejects. */
 export function refreshWorkingSet() {
@@ -12,6 +16,9 @@ export function refreshWorkingSet() {
       return;
     }
     dispatch(fullRefreshStarted());
-    await Promise.all(PART_NAMES.map(name => dispatch(refreshPart(name))));
+    await Promise.all([
+      dispatch(refreshProfile()),
+      dispatch(refreshStaleParts()),
+    ]);
   };
 }

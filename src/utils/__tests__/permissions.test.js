@@ -11,7 +11,10 @@ const ADMIN_PERMISSIONS = [
 ];
 
 test.each([
-  [{ role: 'superadmin' }, ['isSuperadmin', ...ADMIN_PERMISSIONS]],
+  [
+    { role: 'superadmin' },
+    ['isSuperadmin', 'canManageProduction', ...ADMIN_PERMISSIONS],
+  ],
   [{ role: 'admin' }, ADMIN_PERMISSIONS],
   [
     { role: 'rep' },
@@ -29,7 +32,10 @@ test.each([
     { role: 'dealer', canCollect: true },
     ['canCreateCollection', ...BASE_PERMISSIONS],
   ],
-  [{ role: 'factory', canOrder: true, canCollect: true }, []],
+  [
+    { role: 'factory', canOrder: true, canCollect: true },
+    ['canManageProduction'],
+  ],
 ])('%j has only %j', (profile, expected) => {
   const permissions = getPermissions(buildUser(profile));
 
