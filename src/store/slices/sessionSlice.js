@@ -12,6 +12,7 @@ const sessionSlice = createSlice({
     user: null,
     signOutReason: null,
     isUpdateRequired: false,
+    hasReadLaunchLink: false,
     pushToken: null,
     // `{user, entries}` of a disabled user who has unsent entries.
     lockedQueue: null,
@@ -22,6 +23,9 @@ const sessionSlice = createSlice({
     },
     updateRequirementChanged(state, { payload: isUpdateRequired }) {
       state.isUpdateRequired = isUpdateRequired;
+    },
+    launchLinkRead(state) {
+      state.hasReadLaunchLink = true;
     },
     pushTokenRegistered(state, { payload: pushToken }) {
       state.pushToken = pushToken;
@@ -51,6 +55,7 @@ const sessionSlice = createSlice({
 
 export const {
   profileReceived,
+  launchLinkRead,
   pushTokenRegistered,
   updateRequirementChanged,
   lockedQueueChanged,

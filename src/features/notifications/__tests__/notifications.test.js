@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { reply } from '../../../../test/createFakeApi';
 import { buildOrder, buildUser } from '../../../../test/fixtures';
@@ -7,7 +8,7 @@ import {
   buildNotificationPage,
 } from '../../../../test/fixtures/notifications';
 import { renderApp } from '../../../../test/renderApp';
-import { press } from '../../../../test/userActions';
+import { openNewOrderForm, press } from '../../../../test/userActions';
 
 const rep = buildUser();
 const order = buildOrder({ status: 'approved' });
@@ -53,6 +54,23 @@ test('tapping a row opens its record and marks it as read', async () => {
   ]);
 });
 
+test('a double tap on a row opens its record once', async () => {
+  await renderWithNotifications([notification]);
+  await press('Notifications, 1 unread');
+  const row = await screen.findByRole('button', { name: /^Unread, / });
+
+  await act(async () => {
+    fireEvent.press(row);
+    fireEvent.press(row);
+  });
+  await findOrderDetail();
+  await press('Back');
+
+  expect(
+    await screen.findByRole('header', { name: 'Notifications' }),
+  ).toBeOnTheScreen();
+});
+
 test('marking all as read clears the badge', async () => {
   await renderWithNotifications([notification, buildNotification()]);
   await press('Notifications, 2 unread');
@@ -81,6 +99,20 @@ test('tapping a banner opens its record', async () => {
   await act(async () => services.push.emit(tapEvent));
 
   expect(await findOrderDetail()).toBeOnTheScreen();
+});
+
+test('a record that a banner opens over a modal measures its own safe area', async () => {
+  const { services } = await renderWithNotifications([notification]);
+  await openNewOrderForm();
+  await press('Choose a dealer');
+
+  await act(async () => services.push.emit(tapEvent));
+
+  await findOrderDetail();
+  const topSafeArea = screen.UNSAFE_getAllByType(SafeAreaProvider).at(-1);
+  expect(
+    within(topSafeArea).getByRole('header', { name: order.number }),
+  ).toBeOnTheScreen();
 });
 
 test('the banner that starts the app opens its record', async () => {
