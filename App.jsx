@@ -1,8 +1,9 @@
+import { useEffect } from 'react';
 import { LaunchScreen, UiProvider } from './src/components';
 import { useSession } from './src/hooks/useSession';
 import { useSettings } from './src/hooks/useSettings';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ServicesContext } from './src/services/ServicesContext';
+import { ServicesContext, useServices } from './src/services/ServicesContext';
 import { StoreProvider } from './src/store/StoreProvider';
 import { useAppFonts } from './src/theme/useAppFonts';
 
@@ -19,13 +20,18 @@ export default function App({ services }) {
 function AppContent() {
   const areFontsReady = useAppFonts();
   const { status } = useSession();
-  const { settings } = useSettings();
+  const { appearance } = useServices();
+  const { themePreference } = useSettings().settings;
+
+  useEffect(() => {
+    appearance.setTheme(themePreference);
+  }, [appearance, themePreference]);
 
   if (!areFontsReady || status === 'restoring') {
     return <LaunchScreen />;
   }
   return (
-    <UiProvider themePreference={settings.themePreference}>
+    <UiProvider themePreference={themePreference}>
       <RootNavigator />
     </UiProvider>
   );

@@ -1,3 +1,4 @@
+import { createTimeOrderedId } from '../../src/utils/ids';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeFileStorage } from './fileStorage';
 import { createFakeDocumentPicker, createFakePhotoPicker } from './pickers';
@@ -23,7 +24,8 @@ export function createFakeServices(overrides = {}) {
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(),
     connectivity: createFakeConnectivity(),
-    createId: () => crypto.randomUUID(),
+    createId: () => createTimeOrderedId(crypto.randomUUID()),
+    appearance: { setTheme() {} },
     haptics: { notifySuccess() {}, notifyWarning() {} },
     async openSettings() {},
     speechRecognition: createFakeSpeechRecognition(),

@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 import { showUnreadNotifications } from '../store/notifications/showUnreadNotifications';
+import { createTimeOrderedId } from '../utils/ids';
+import { appearance } from './appearance';
 import { createConnectivity } from './connectivity';
 import { documentPicker } from './documentPicker';
 import { fileStorage } from './fileStorage';
@@ -24,7 +26,8 @@ export function createDeviceServices(apiBaseUrl) {
     storage: AsyncStorage,
     tokenStorage,
     connectivity: createConnectivity(apiBaseUrl),
-    createId: randomUUID,
+    createId: () => createTimeOrderedId(randomUUID()),
+    appearance,
     haptics,
     openSettings: () => Linking.openSettings(),
     speechRecognition,
