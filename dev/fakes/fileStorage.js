@@ -2,6 +2,7 @@ import axios from 'axios';
 import { createServiceError } from '../../src/services/createServiceError';
 
 const TEMPORARY_DIRECTORY = 'file:///cache/';
+const CACHE_DIRECTORY = `${TEMPORARY_DIRECTORY}cached-files/`;
 const PERMANENT_DIRECTORY = 'file:///documents/';
 
 /** Creates an in-memory file storage that downloads through `httpAdapter`. */
@@ -14,6 +15,10 @@ export function createFakeFileStorage({ httpAdapter }) {
 
   function listUris(directory) {
     return [...bytesByUri.keys()].filter(uri => uri.startsWith(directory));
+  }
+
+  function deleteDirectory(directory) {
+    listUris(directory).forEach(uri => bytesByUri.delete(uri));
   }
 
   function readFile(file) {
@@ -74,13 +79,20 @@ export function createFakeFileStorage({ httpAdapter }) {
     deleteFile: async file => {
       bytesByUri.delete(getFileUri(file));
     },
+    cacheFile: async (file, name) => {
+      bytesByUri.set(CACHE_DIRECTORY + name, readFile(file));
+    },
+    findCachedFile: async name => {
+      const uri = CACHE_DIRECTORY + name;
+      return bytesByUri.has(uri) ? { uri } : null;
+    },
+    clearCachedFiles: async () => deleteDirectory(CACHE_DIRECTORY),
     createFile,
     readFile,
     listStoredKeys: () =>
       listUris(PERMANENT_DIRECTORY).map(uri =>
         uri.slice(PERMANENT_DIRECTORY.length),
       ),
-    removeTemporaryFiles: () =>
-      listUris(TEMPORARY_DIRECTORY).forEach(uri => bytesByUri.delete(uri)),
+    removeTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY),
   };
 }

@@ -57,10 +57,18 @@ async function downloadFile({ url, token, name, onProgress, signal }) {
   }
 }
 
+// These last until a reload, as if the system had then needed the space.
+const cachedFiles = new Map();
+
 export const fileStorage = {
   saveFile,
   getFileUri,
   deleteFile: async file => localStorage.removeItem(file.key),
+  cacheFile: async (file, name) => {
+    cachedFiles.set(name, createFile(await readBlob(file), name));
+  },
+  findCachedFile: async name => cachedFiles.get(name) ?? null,
+  clearCachedFiles: async () => cachedFiles.clear(),
   createFormData,
   downloadFile,
 };

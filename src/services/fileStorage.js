@@ -6,6 +6,7 @@ import { createServiceError } from './createServiceError';
 // A stored file has a key instead of a URI, because iOS moves the app's
 // directories when the app is updated.
 const DIRECTORY_NAME = 'attachments';
+const CACHE_DIRECTORY_NAME = 'cached-files';
 
 function getFileUri(file) {
   return file.uri ?? new File(Paths.document, DIRECTORY_NAME, file.key).uri;
@@ -33,6 +34,28 @@ async function deleteFile(file) {
   const existingFile = new File(getFileUri(file));
   if (existingFile.exists) {
     existingFile.delete();
+  }
+}
+
+/** Keeps a copy of `file` under `name`, until `clearCachedFiles` or until the system needs the space. */
+async function cacheFile(file, name) {
+  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
+  directory.create({ idempotent: true });
+  // A copy that fails halfway must not be found under `name`.
+  const copy = new File(directory, randomUUID());
+  await openExistingFile(file).copy(copy);
+  copy.rename(name);
+}
+
+async function findCachedFile(name) {
+  const { exists, uri } = new File(Paths.cache, CACHE_DIRECTORY_NAME, name);
+  return exists ? { uri } : null;
+}
+
+async function clearCachedFiles() {
+  const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
+  if (directory.exists) {
+    directory.delete();
   }
 }
 
@@ -75,6 +98,9 @@ export const fileStorage = {
   saveFile,
   getFileUri,
   deleteFile,
+  cacheFile,
+  findCachedFile,
+  clearCachedFiles,
   createFormData,
   downloadFile,
 };

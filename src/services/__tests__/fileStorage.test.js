@@ -44,6 +44,22 @@ test('deleting a file twice leaves it deleted', async () => {
   expect(new File(fileStorage.getFileUri(storedFile)).exists).toBe(false);
 });
 
+test('a cached file is found by its name', async () => {
+  await fileStorage.cacheFile(createPickedFile(), 'found.jpg');
+
+  const { uri } = await fileStorage.findCachedFile('found.jpg');
+
+  expect(await new File(uri).text()).toBe('photo bytes');
+});
+
+test('a cleared file is not found', async () => {
+  await fileStorage.cacheFile(createPickedFile(), 'cleared.jpg');
+
+  await fileStorage.clearCachedFiles();
+
+  expect(await fileStorage.findCachedFile('cleared.jpg')).toBeNull();
+});
+
 test("an upload is a file part that React Native's networking can send", async () => {
   jest.spyOn(global, 'FormData').mockImplementation(() => new NativeFormData());
   const storedFile = await fileStorage.saveFile(createPickedFile());

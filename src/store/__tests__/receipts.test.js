@@ -2,6 +2,7 @@ import { createDeferred } from '../../../test/createDeferred';
 import { createNetworkError, reply } from '../../../test/createFakeApi';
 import { buildPage, buildUser } from '../../../test/fixtures';
 import { advanceTime, startStore } from '../../../test/startStore';
+import { loadReceipt } from '../cache/receiptThunks';
 import { selectRecord } from '../cache/recordSelectors';
 import { discardEntry } from '../queue/recoveryThunks';
 import { saveRecord } from '../queue/writeThunks';
@@ -52,6 +53,30 @@ test('a receipt is uploaded after its expense, and its file is then deleted', as
   const expense = phone.select(selectRecord, 'expense', 'a');
   expect(expense.receiptUrl).toBe(RECEIPT_URL);
   expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('an uploaded receipt is readable offline after a restart', async () => {
+  const phone = await startWithExpenses();
+  await saveExpense(phone, { name: 'bill.jpg' });
+  await phone.setOnline(false);
+  await phone.restart();
+
+  const file = await phone.run(loadReceipt(RECEIPT_URL));
+
+  const bytes = phone.services.fileStorage.readFile(file);
+  expect(new TextDecoder().decode(bytes)).toBe('bill.jpg');
+});
+
+test('sign-out deletes the phone’s copy of an uploaded receipt', async () => {
+  const phone = await startWithExpenses();
+  await saveExpense(phone);
+  await phone.run(signOut());
+  await phone.signIn(buildUser());
+  await phone.setOnline(false);
+
+  await expect(phone.run(loadReceipt(RECEIPT_URL))).rejects.toMatchObject({
+    code: 'offline',
+  });
 });
 
 test('a receipt waits while its expense is unanswered', async () => {

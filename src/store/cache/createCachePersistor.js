@@ -8,7 +8,10 @@ import { readSection, removeSection, writeSection } from './cacheStorage';
  * Copies the cache between the store and storage. The server has everything in
  * it, so a section that cannot be read is skipped and fetched again.
  */
-export function createCachePersistor({ storage, createId }, getState) {
+export function createCachePersistor(
+  { storage, fileStorage, createId },
+  getState,
+) {
   const runExclusive = createMutex();
   // The state last written for each section, which is compared by identity.
   const savedValues = new Map();
@@ -55,10 +58,16 @@ export function createCachePersistor({ storage, createId }, getState) {
     );
   }
 
+  async function clearCache() {
+    // A file that remains is opened only through a record that the next user may read.
+    await fileStorage.clearCachedFiles().catch(() => {});
+    await removeSection(storage);
+  }
+
   return {
     load: owner => runExclusive(() => readSections(owner)),
     save: () => runExclusive(saveChangedSections),
-    clear: () => runExclusive(() => removeSection(storage)),
+    clear: () => runExclusive(clearCache),
     hasChanges: () =>
       cacheSections.some(section => hasChanged(section, getState())),
 

@@ -1,4 +1,5 @@
 import { ApiError } from '../../api/errors';
+import { cacheReceipt } from '../cache/receiptThunks';
 import { getRecordPath, recordTypes } from '../recordTypes';
 import { uploadProgressed } from '../slices/queueSlice';
 import { selectCachedRecord } from '../slices/recordsSlice';
@@ -50,6 +51,9 @@ function sendReceiptEntry({ id, entityType, recordId, file }) {
         onUploadProgress: event => setProgress(event.progress ?? 0),
       })
       .finally(() => setProgress(null));
+    if (receipt) {
+      await dispatch(cacheReceipt(receipt.receiptUrl, file));
+    }
 
     const expense = selectCachedRecord(getState(), entityType, recordId);
     return receipt && expense && { ...expense, ...receipt };
