@@ -5,6 +5,8 @@ const MESSAGES = {
   offline: "You're offline",
   timeout: 'The server is taking too long. Please try again.',
   unreachable: "Can't reach the server. Check your connection and try again.",
+  suspended:
+    "This didn't get through the network. Retry on another connection.",
   storage_failed: "Couldn't save on this phone. Free up space and try again.",
   invalid_credentials: 'Wrong email or password.',
   account_disabled: 'This account is disabled. Contact your admin.',

@@ -1,6 +1,6 @@
 /**
  * A failed request or save. `code` is the API's, or one of the app's own:
- * offline, timeout, unreachable, session_changed, storage_failed.
+ * offline, timeout, unreachable, session_changed, storage_failed, suspended.
  */
 export class ApiError extends Error {
   /** @param {Partial<import('./schema').components['schemas']['Error']> & {status?: number}} fields */

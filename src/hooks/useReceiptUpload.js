@@ -2,7 +2,11 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../services/ServicesContext';
 import { findRecordEntries } from '../store/queue/entries';
-import { discardEntry, retryEntry } from '../store/queue/recoveryThunks';
+import {
+  discardEntry,
+  retryEntry,
+  suspendEntry,
+} from '../store/queue/recoveryThunks';
 import { attachReceipt } from '../store/queue/writeThunks';
 import {
   selectEntries,
@@ -26,6 +30,13 @@ export function useReceiptUpload(expenseId) {
   );
   const progress = useSelector(state => selectUploadProgress(state, entry?.id));
 
+  async function discardUpload() {
+    if (entry.status === 'sending') {
+      await dispatch(suspendEntry(entry));
+    }
+    await dispatch(discardEntry(entry.id));
+  }
+
   return {
     upload: entry
       ? {
@@ -38,6 +49,6 @@ export function useReceiptUpload(expenseId) {
     attachReceipt: file => dispatch(attachReceipt(expenseId, file)),
     retryUpload: () =>
       dispatch(entry.status === 'failed' ? retryEntry(entry.id) : syncNow()),
-    discardUpload: () => dispatch(discardEntry(entry.id)),
+    discardUpload,
   };
 }

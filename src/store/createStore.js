@@ -32,6 +32,8 @@ export function createStore(services) {
     persistor: createCachePersistor(services, () => store.getState()),
     // The queue's lock. Sign-in and sign-out hold it too, so the user cannot change mid-write.
     runExclusive: createMutex(),
+    // Held for the whole of an attempt at an entry of that kind.
+    sendMutexes: { record: createMutex(), receipt: createMutex() },
     runCoalesced: createCoalescer(),
     subscribe: listener => store.subscribe(listener),
     waitForState: (isReady, timeoutMs) =>

@@ -58,12 +58,11 @@ function unlinkCollections(orderId) {
 export function dropEntry(entry) {
   return async (dispatch, getState) => {
     const { kind, entityType, recordId, method, preview } = entry;
-    const record =
-      selectCachedRecord(getState(), entityType, recordId) ?? preview;
-    if (entityType === 'order' && !record.number) {
+    const cachedRecord = selectCachedRecord(getState(), entityType, recordId);
+    if (entityType === 'order' && !(cachedRecord ?? preview).number) {
       await dispatch(unlinkCollections(recordId));
     }
-    const isNewRecord = kind === 'record' && method === 'POST';
+    const isNewRecord = kind === 'record' && method === 'POST' && !cachedRecord;
     const recordEntries = selectEntries(getState()).filter(
       other => other.recordId === recordId,
     );

@@ -66,7 +66,8 @@ function refreshAfterRefusal({ entityType, recordId, method }, error) {
   };
 }
 
-function handleRefusal(entry, error) {
+/** Ends the attempts at `entry`. The caller holds the queue's lock. */
+export function handleRefusal(entry, error) {
   return async (dispatch, getState, { services }) => {
     if (error.code === 'already_exists' && entry.method === 'POST') {
       // An earlier save of this form reached the server under another key.
@@ -106,8 +107,7 @@ function handleFailure(sentEntry, error) {
   };
 }
 
-/** Makes one attempt at the next entry of `kind`. Returns true if it must be repeated after a delay. */
-export function sendNextEntry(kind) {
+function attemptNextEntry(kind) {
   return async (dispatch, getState, { runExclusive }) => {
     const nextEntry = await runExclusive(() => dispatch(beginAttempt(kind)));
     // The user may have signed out while the entry was being stored.
@@ -131,4 +131,10 @@ export function sendNextEntry(kind) {
       return false;
     });
   };
+}
+
+/** Makes one attempt at the next entry of `kind`. Returns true if it must be repeated after a delay. */
+export function sendNextEntry(kind) {
+  return (dispatch, getState, { sendMutexes }) =>
+    sendMutexes[kind](() => dispatch(attemptNextEntry(kind)));
 }

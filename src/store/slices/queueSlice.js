@@ -58,6 +58,8 @@ export const queueReducer = queueSlice.reducer;
 
 export const selectEntries = state => state.queue.entries;
 export const selectNextPosition = state => state.queue.nextPosition;
+export const selectFailedCount = state =>
+  selectEntries(state).filter(entry => entry.status === 'failed').length;
 export const selectEntry = (state, entryId) =>
   selectEntries(state).find(entry => entry.id === entryId);
 

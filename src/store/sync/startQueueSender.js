@@ -1,12 +1,13 @@
 import { getBackoffDelay } from '../../utils/concurrency';
 import { selectSendableEntry, sendNextEntry } from '../queue/sendThunks';
-import { selectNextPosition } from '../slices/queueSlice';
+import { selectFailedCount, selectNextPosition } from '../slices/queueSlice';
 import { selectRefreshCount } from '../slices/syncSlice';
 import { watchState } from '../watchState';
 
-// A reconnect, a return to the foreground or a new save ends the backoff early.
+// A reconnect, a return to the foreground, a new save or a suspended entry ends the backoff early.
 function selectRetryTrigger(state) {
-  return `${selectRefreshCount(state)}:${selectNextPosition(state)}`;
+  const failedCount = selectFailedCount(state);
+  return `${selectRefreshCount(state)}:${selectNextPosition(state)}:${failedCount}`;
 }
 
 /** Sends the entries of `kind` one at a time, whenever there are any. Returns a function that stops it. */

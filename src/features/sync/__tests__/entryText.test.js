@@ -8,7 +8,7 @@ function getDiscardMessage(error) {
     method: 'POST',
     error,
   };
-  return getDiscardQuestion(entry, [entry], 'rep').message;
+  return getDiscardQuestion(entry, { entries: [entry], role: 'rep' }).message;
 }
 
 test('discarding a refused order says that head office does not have it', () => {

@@ -145,6 +145,36 @@ test('discard asks first, then removes the entry', async () => {
   expect(api.getRequests('POST /orders')).toHaveLength(1);
 });
 
+describe('an order that a firewall blocks', () => {
+  async function openDiscardQuestion(serverResponse) {
+    const { api } = await reconnectWithResponse(
+      reply(403, '<html>', { 'x-tillbook-request-id': false }),
+    );
+    await screen.findByText('1 waiting to sync');
+    api.on('GET /orders/:id', serverResponse);
+    await press('View');
+    await press('Set aside');
+    await press('Discard');
+  }
+
+  test('can be set aside and discarded', async () => {
+    await openDiscardQuestion(reply(404, { code: 'not_found' }));
+    await screen.findByText(/^Head office hasn't received it/);
+
+    await press('Discard');
+
+    await expectEverythingSent();
+  });
+
+  test('is not to be entered again if the server has it', async () => {
+    await openDiscardQuestion(({ params }) => buildOrder({ id: params.id }));
+
+    expect(
+      await screen.findByText(/^Head office already has this order/),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('a changed price', () => {
   const PRICE_CHANGED = reply(422, {
     code: 'price_changed',

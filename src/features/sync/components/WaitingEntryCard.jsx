@@ -1,6 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardFooter, ProgressBar, TextButton } from '../../../components';
+import {
+  Button,
+  Card,
+  CardFooter,
+  ProgressBar,
+  TextButton,
+} from '../../../components';
 import { useSession } from '../../../hooks/useSession';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
@@ -15,9 +21,10 @@ export function WaitingEntryCard({ entry }) {
   const entries = useEntries();
   const isOnline = useIsOnline();
   const progress = useUploadProgress(entry.id);
-  const { openRecord, confirmDiscard } = useEntryActions(entry);
+  const { openRecord, confirmDiscard, suspendEntry } = useEntryActions(entry);
   // The server may already have an entry that has been attempted.
   const canDiscard = entry.status === 'pending';
+  const canSuspend = isOnline && entry.error !== null && progress === null;
 
   return (
     <Card>
@@ -37,15 +44,24 @@ export function WaitingEntryCard({ entry }) {
           }
         />
       ) : (
-        <View style={styles.progress}>
+        <View style={styles.section}>
           <ProgressBar progress={progress} accessibilityLabel="Uploading" />
         </View>
       )}
+      {canSuspend ? (
+        <Button
+          label="Set aside"
+          icon="pause-outline"
+          variant="secondary"
+          onPress={suspendEntry}
+          style={styles.section}
+        />
+      ) : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   discard: { marginVertical: -spacing.cardGap },
-  progress: { marginTop: spacing.md },
+  section: { marginTop: spacing.md },
 });

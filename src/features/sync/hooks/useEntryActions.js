@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import {
@@ -12,7 +12,9 @@ import {
   acceptCurrentPrices,
   discardEntry,
   retryEntry,
+  suspendEntry,
 } from '../../../store/queue/recoveryThunks';
+import { selectCachedRecord } from '../../../store/slices/recordsSlice';
 import { getSaveMessage, RECORD_TYPES } from '../../records/utils/recordTypes';
 import { getDiscardQuestion } from '../utils/entryText';
 import { useEntries } from './useQueue';
@@ -28,12 +30,15 @@ export function useEntryActions(entry) {
   const confirm = useConfirm();
   const { user } = useSession();
   const entries = useEntries();
+  const isOnServer = useSelector(state =>
+    Boolean(selectCachedRecord(state, entry.entityType, entry.recordId)),
+  );
   const { detailRoute, formRoute } = RECORD_TYPES[entry.entityType];
   const params = { id: entry.recordId };
 
   async function confirmDiscard() {
     const isConfirmed = await confirm({
-      ...getDiscardQuestion(entry, entries, user.role),
+      ...getDiscardQuestion(entry, { entries, role: user.role, isOnServer }),
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -60,6 +65,7 @@ export function useEntryActions(entry) {
     openRecord: () => navigation.navigate(detailRoute, params),
     editRecord: () => navigation.navigate(formRoute, params),
     retryEntry: () => dispatch(retryEntry(entry.id)).catch(showError),
+    suspendEntry: () => dispatch(suspendEntry(entry)).catch(showError),
     confirmDiscard,
     acceptPrices,
   };

@@ -1,6 +1,9 @@
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { selectEntries } from '../../../store/slices/queueSlice';
+import {
+  selectEntries,
+  selectFailedCount,
+} from '../../../store/slices/queueSlice';
 import { selectIsOnline } from '../../../store/slices/syncSlice';
 
 function selectSyncStatus(state) {
@@ -8,7 +11,7 @@ function selectSyncStatus(state) {
   const waitingEntries = entries.filter(entry => entry.status !== 'failed');
   return {
     isOnline: selectIsOnline(state),
-    failedCount: entries.length - waitingEntries.length,
+    failedCount: selectFailedCount(state),
     waitingCount: waitingEntries.length,
     isRetrying: waitingEntries.some(entry => entry.error !== null),
   };

@@ -90,7 +90,7 @@ export function getWaitingText(entry, entries, isOnline) {
  *
  * @param {import('../../../store/queue/entries').QueueEntry} entry
  */
-export function getDiscardQuestion(entry, entries, role) {
+export function getDiscardQuestion(entry, { entries, role, isOnServer }) {
   const { noun } = getRecordType(entry.entityType, role);
   if (entry.kind === 'receipt') {
     return {
@@ -102,6 +102,12 @@ export function getDiscardQuestion(entry, entries, role) {
     return {
       title: 'Discard this change?',
       message: `The ${noun} stays as head office has it.`,
+    };
+  }
+  if (isOnServer) {
+    return {
+      title: 'Discard this copy?',
+      message: `Head office already has this ${noun} and keeps it, so don't enter it again.`,
     };
   }
   const hasLinkedCollection = entries.some(
