@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme } from '../theme';
+import { MAX_HEADER_FONT_SCALE, radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TextButton } from './TextButton';
@@ -15,6 +15,9 @@ const TONE_ICONS = {
   error: 'alert-circle-outline',
 };
 
+// The strip never scrolls away, so its text grows only as much as the header's.
+const STRIP_TEXT_PROPS = { maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+
 /** A notice in the content, or with `isFullWidth` a strip under the header. */
 export function Banner({
   tone = 'warning',
@@ -28,12 +31,14 @@ export function Banner({
   const { text, fill } = useTheme().colors.tones[tone];
   useAnnouncement(tone === 'error' && !isFullWidth ? message : null);
   const isCompact = useIsCompact();
-  const isActionBelow = isCompact || Boolean(title);
+  const isActionBelow = !isFullWidth && (isCompact || Boolean(title));
+  const textProps = isFullWidth ? STRIP_TEXT_PROPS : {};
   const action = actionLabel ? (
     <TextButton
       label={actionLabel}
       color={text}
       onPress={onAction}
+      textProps={{ ...textProps, style: styles.actionLabel }}
       style={isActionBelow ? styles.actionBelow : styles.actionBeside}
     />
   ) : null;
@@ -46,7 +51,7 @@ export function Banner({
         { backgroundColor: fill },
       ]}
     >
-      <Icon name={icon} size={18} color={text} style={styles.icon} />
+      <Icon isInline name={icon} size={18} color={text} style={styles.icon} />
       <View style={styles.body}>
         <View accessible accessibilityRole="alert" style={styles.text}>
           {title ? (
@@ -54,7 +59,11 @@ export function Banner({
               {title}
             </AppText>
           ) : null}
-          <AppText variant={title ? 'body' : 'label'} color={text}>
+          <AppText
+            variant={title ? 'body' : 'label'}
+            color={text}
+            {...textProps}
+          >
             {message}
           </AppText>
         </View>
@@ -75,7 +84,8 @@ const styles = StyleSheet.create({
   icon: { alignSelf: 'flex-start' },
   body: { flex: 1 },
   text: { gap: 2 },
-  actionBeside: { marginVertical: -13 },
+  actionLabel: { textDecorationLine: 'underline' },
+  actionBeside: { justifyContent: 'flex-end', marginVertical: -13 },
   actionBelow: {
     alignSelf: 'flex-start',
     marginTop: -spacing.xs,

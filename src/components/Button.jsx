@@ -31,7 +31,9 @@ export function Button({
 }) {
   const styles = useStyles();
   const isInRow = useContext(IsInButtonRowContext);
-  const labelColor = useColor(LABEL_COLORS[variant]);
+  const labelColor = useColor(
+    isDisabled ? 'textSecondary' : LABEL_COLORS[variant],
+  );
   const { isPending, handlePress } = useGuardedPress(onPress);
   // A press that awaits the user's answer in a sheet is not work in progress.
   const isCovered = useIsCovered();
@@ -52,7 +54,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isWorking && styles.hidden]}>
-        {icon ? <Icon name={icon} color={labelColor} /> : null}
+        {icon ? <Icon isInline name={icon} color={labelColor} /> : null}
         <AppText
           variant="bodyStrong"
           color={labelColor}
@@ -93,7 +95,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   spinner: { position: 'absolute', alignSelf: 'center' },
   stretched: { flexGrow: 1 },
   hidden: { opacity: 0 },
-  disabled: { opacity: 0.45 },
+  disabled: {
+    borderColor: 'transparent',
+    backgroundColor: colors.surfaceVariant,
+  },
   primary: { backgroundColor: colors.primary },
   secondary: {
     backgroundColor: colors.surface,

@@ -5,12 +5,22 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
-export function Card({ isSelected = false, style, ...props }) {
+export function Card({
+  isSelected = false,
+  hasError = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container
-      style={[styles.card, isSelected && styles.selected, style]}
+      style={[
+        styles.card,
+        isSelected && styles.selected,
+        hasError && styles.invalid,
+        style,
+      ]}
       {...props}
     />
   );
@@ -64,6 +74,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: {
     borderColor: colors.brand,
     boxShadow: `0 0 0 1px ${colors.brand}`,
+  },
+  invalid: {
+    borderColor: colors.error,
+    boxShadow: `inset 0 0 0 1px ${colors.error}`,
   },
   divider: {
     height: 1,

@@ -6,12 +6,19 @@ import { IconSquare } from './IconSquare';
 import { Touchable } from './Touchable';
 import { useIsCompact } from './useIsCompact';
 
-// A value such as ₹99,99,99,999.99 would leave no width for the title, so it moves below it.
-const WINDOW_WIDTH_PER_VALUE_CHARACTER = 30;
-// A long title needs the whole line too.
-const WINDOW_WIDTH_PER_TITLE_CHARACTER = 10;
+// Estimates, because the layout must be known before the text is measured.
+const CARD_MARGINS_WIDTH = 2 * (spacing.gutter + spacing.cardPadding);
 const LEADING_WIDTH = sizes.iconSquare + spacing.md;
+const AVERAGE_CHARACTER_WIDTH = 9;
+const MIN_TITLE_LINE_LENGTH = 11;
 
+/** True if `value` leaves `title` enough width for at most two readable lines. */
+function canShareLine({ title, value }, width) {
+  const titleLineLength = width / AVERAGE_CHARACTER_WIDTH - value.length;
+  return titleLineLength >= Math.max(title.length / 2, MIN_TITLE_LINE_LENGTH);
+}
+
+/** At large font sizes `icon`, which is decorative, gives its width to the text. */
 export function CardRow({
   icon,
   tone,
@@ -22,6 +29,13 @@ export function CardRow({
   accessibilityLabel,
   ...textProps
 }) {
+  const isCompact = useIsCompact();
+  const { width } = useWindowDimensions();
+  const textWidth =
+    width - CARD_MARGINS_WIDTH - (icon || leading ? LEADING_WIDTH : 0);
+  const isStacked =
+    isCompact ||
+    (Boolean(textProps.value) && !canShareLine(textProps, textWidth));
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && {
     onPress: () => onPress(),
@@ -33,8 +47,8 @@ export function CardRow({
       style={styles.row}
       {...pressProps}
     >
-      {icon ? <IconSquare icon={icon} tone={tone} /> : leading}
-      <RowText {...textProps} hasLeading={Boolean(icon ?? leading)} />
+      {icon && !isCompact ? <IconSquare icon={icon} tone={tone} /> : leading}
+      <RowText {...textProps} isStacked={isStacked} />
       {trailing}
       {hasChevron ? (
         <Icon name="chevron-forward" size={18} color="textSecondary" />
@@ -43,41 +57,54 @@ export function CardRow({
   );
 }
 
-function RowText({ title, subtitle, value, valueCaption, hasLeading }) {
-  const isCompact = useIsCompact();
-  const width = useWindowDimensions().width + (hasLeading ? 0 : LEADING_WIDTH);
-  const isStacked =
-    isCompact ||
-    value?.length * WINDOW_WIDTH_PER_VALUE_CHARACTER >= width ||
-    title?.length * WINDOW_WIDTH_PER_TITLE_CHARACTER >= width;
-  const lineStyle = !isStacked && styles.line;
+function RowText({ title, subtitle, value, valueCaption, isStacked }) {
   const leftStyle = !isStacked && styles.fill;
+  const titleText = (
+    <AppText variant="bodyStrong" numberOfLines={4} style={leftStyle}>
+      {title}
+    </AppText>
+  );
+  const valueText = value ? (
+    <AppText
+      variant="heading"
+      numberOfLines={1}
+      adjustsFontSizeToFit={isStacked}
+      style={[styles.value, isStacked && styles.stackedValue]}
+    >
+      {value}
+    </AppText>
+  ) : null;
+
+  if (isStacked) {
+    return (
+      <View style={styles.fill}>
+        {titleText}
+        <Caption text={subtitle} />
+        {valueText}
+        <Caption text={valueCaption} />
+      </View>
+    );
+  }
   return (
     <View style={styles.fill}>
-      <View style={lineStyle}>
-        <AppText variant="bodyStrong" numberOfLines={3} style={leftStyle}>
-          {title}
-        </AppText>
-        {value ? (
-          <AppText variant="heading" style={styles.value}>
-            {value}
-          </AppText>
-        ) : null}
+      <View style={styles.line}>
+        {titleText}
+        {valueText}
       </View>
-      <View style={lineStyle}>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary" style={leftStyle}>
-            {subtitle}
-          </AppText>
-        ) : null}
-        {valueCaption ? (
-          <AppText variant="caption" color="textSecondary">
-            {valueCaption}
-          </AppText>
-        ) : null}
+      <View style={styles.line}>
+        <Caption text={subtitle} style={leftStyle} />
+        <Caption text={valueCaption} />
       </View>
     </View>
   );
+}
+
+function Caption({ text, style }) {
+  return text ? (
+    <AppText variant="caption" color="textSecondary" style={style}>
+      {text}
+    </AppText>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
@@ -85,4 +112,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
   fill: { flex: 1 },
   value: { fontFamily: fonts.bold },
+  stackedValue: { marginTop: spacing.xs },
 });

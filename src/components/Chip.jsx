@@ -1,30 +1,29 @@
-import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { toggleValue } from './toggleValue';
 import { Touchable } from './Touchable';
 
-const HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
+export const CHIP_HIT_SLOP = (sizes.touchTarget - sizes.chip) / 2;
 
-function Chip({
+export function Chip({
   label,
   icon,
   isSelected = false,
   isDisabled = false,
   onPress,
-  accessibilityRole = 'button',
-  accessibilityLabel = label,
+  onLayout,
+  accessibilityRole,
 }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
   return (
     <Touchable
       accessibilityRole={accessibilityRole}
-      accessibilityLabel={accessibilityLabel}
-      aria-checked={accessibilityRole === 'button' ? undefined : isSelected}
+      accessibilityLabel={label}
+      aria-checked={isSelected}
       disabled={isDisabled}
-      hitSlop={HIT_SLOP}
+      hitSlop={CHIP_HIT_SLOP}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[
         styles.chip,
@@ -32,64 +31,11 @@ function Chip({
         isDisabled && !isSelected && styles.disabled,
       ]}
     >
-      {icon ? <Icon name={icon} size={16} color={color} /> : null}
+      {icon ? <Icon isInline name={icon} size={16} color={color} /> : null}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
-  );
-}
-
-/** A single choice, or several when `value` is an array. */
-export function ChipGroup({
-  options,
-  value,
-  onChange,
-  isScrollable = false,
-  isDisabled,
-  accessibilityLabel,
-}) {
-  const styles = useStyles();
-  const isMultiple = Array.isArray(value);
-  const chips = (
-    <View
-      accessibilityRole={isMultiple ? undefined : 'radiogroup'}
-      accessibilityLabel={accessibilityLabel}
-      style={[styles.group, !isScrollable && styles.wrapped]}
-    >
-      {options.map(option => (
-        <Chip
-          key={String(option.value)}
-          label={option.label}
-          icon={option.icon}
-          accessibilityRole={isMultiple ? 'checkbox' : 'radio'}
-          isSelected={
-            isMultiple ? value.includes(option.value) : value === option.value
-          }
-          isDisabled={isDisabled}
-          onPress={() =>
-            onChange(
-              isMultiple ? toggleValue(value, option.value) : option.value,
-            )
-          }
-        />
-      ))}
-    </View>
-  );
-
-  if (!isScrollable) {
-    return chips;
-  }
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {chips}
-    </ScrollView>
   );
 }
 
@@ -110,11 +56,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
-  group: { flexDirection: 'row', gap: spacing.sm },
-  wrapped: { flexWrap: 'wrap' },
-  scroll: { flexGrow: 0, flexShrink: 0, marginTop: -HIT_SLOP },
-  scrollContent: {
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: HIT_SLOP,
-  },
 }));

@@ -10,7 +10,7 @@ export function IconLabel({
 }) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={16} color={color} />
+      <Icon isInline name={icon} size={16} color={color} />
       <AppText variant={variant} color={color} style={styles.text}>
         {text}
       </AppText>

@@ -64,7 +64,7 @@ export function SearchBar({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   field: { flex: 1 },
-  filterButton: { width: sizes.control, height: sizes.control },
+  filterButton: { width: sizes.control, height: 'auto' },
 });

@@ -2,10 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { TextButton } from './TextButton';
+import { useIsCompact } from './useIsCompact';
 
 export function SectionHeader({ title, actionLabel, onAction }) {
+  const isCompact = useIsCompact();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.wrapped]}>
       <AppText
         variant="heading"
         accessibilityRole="header"
@@ -17,7 +19,7 @@ export function SectionHeader({ title, actionLabel, onAction }) {
         <TextButton
           label={actionLabel}
           onPress={onAction}
-          style={styles.action}
+          style={!isCompact && styles.action}
         />
       ) : null}
     </View>
@@ -28,11 +30,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
     marginTop: spacing.xs,
     marginBottom: -2,
   },
-  title: { flex: 1 },
+  wrapped: { flexWrap: 'wrap' },
+  title: { flexShrink: 1 },
   // The touch target overhangs the row, so that an action doesn't change its height.
   action: { marginVertical: -11 },
 });

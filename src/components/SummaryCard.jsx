@@ -3,10 +3,12 @@ import { createThemedStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { HeaderGradient } from './HeaderGradient';
 import { Touchable } from './Touchable';
+import { useIsCompact } from './useIsCompact';
 
 /** @param {{ label: string, amount: string, stats?: { label: string, value: string, onPress?: () => void }[], aside?: import('react').ReactNode }} props */
 export function SummaryCard({ label, amount, stats = [], aside }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <HeaderGradient style={styles.card}>
       <View style={styles.top}>
@@ -27,9 +29,13 @@ export function SummaryCard({ label, amount, stats = [], aside }) {
       </View>
       {stats.length > 0 ? (
         <View style={styles.statsClip}>
-          <View style={styles.stats}>
+          <View style={isCompact ? styles.statLines : styles.stats}>
             {stats.map(stat => (
-              <Stat key={stat.label} {...stat} />
+              <Stat
+                key={stat.label}
+                {...stat}
+                style={isCompact ? styles.statLine : styles.stat}
+              />
             ))}
           </View>
         </View>
@@ -38,8 +44,7 @@ export function SummaryCard({ label, amount, stats = [], aside }) {
   );
 }
 
-function Stat({ label, value, onPress }) {
-  const styles = useStyles();
+function Stat({ label, value, onPress, style }) {
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && {
     onPress: () => onPress(),
@@ -49,7 +54,7 @@ function Stat({ label, value, onPress }) {
     <Container
       accessible
       accessibilityLabel={`${label}: ${value}`}
-      style={styles.stat}
+      style={style}
       {...pressProps}
     >
       <AppText variant="caption" color="onHeaderSecondary">
@@ -85,6 +90,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     rowGap: spacing.sm,
     marginLeft: -spacing.cardGap - 1,
     marginRight: -spacing.xs,
+  },
+  statLines: { gap: spacing.xs },
+  statLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
   stat: {
     flexGrow: 1,

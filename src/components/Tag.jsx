@@ -16,7 +16,7 @@ export function Tag({ label, icon, tone = 'brand', colors, style }) {
           style,
         ]}
       >
-        {icon ? <Icon name={icon} size={14} color={text} /> : null}
+        {icon ? <Icon isInline name={icon} size={14} color={text} /> : null}
         <AppText variant="caption" color={text} style={styles.label}>
           {label}
         </AppText>

@@ -11,6 +11,7 @@ export function TextButton({
   icon,
   isDisabled = false,
   accessibilityLabel = label,
+  textProps,
   style,
 }) {
   return (
@@ -20,8 +21,8 @@ export function TextButton({
       onPress={() => onPress()}
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
-      {icon ? <Icon name={icon} size={16} color={color} /> : null}
-      <AppText variant="label" color={color}>
+      {icon ? <Icon isInline name={icon} size={16} color={color} /> : null}
+      <AppText variant="label" color={color} {...textProps}>
         {label}
       </AppText>
     </Touchable>

@@ -6,7 +6,7 @@ import { ThemeProvider } from '../theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { ConfirmProvider } from './sheets/ConfirmProvider';
 import { OverlayProvider } from './sheets/OverlayProvider';
-import { ToastHost } from './Toast';
+import { ToastProvider } from './toast/ToastProvider';
 
 /** Everything that the shared components need above them. */
 export function UiProvider({ themePreference, children }) {
@@ -15,12 +15,13 @@ export function UiProvider({ themePreference, children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider preference={themePreference}>
-            <ErrorBoundary>
-              <OverlayProvider>
-                <ConfirmProvider>{children}</ConfirmProvider>
-              </OverlayProvider>
-            </ErrorBoundary>
-            <ToastHost />
+            <ToastProvider>
+              <ErrorBoundary>
+                <OverlayProvider>
+                  <ConfirmProvider>{children}</ConfirmProvider>
+                </OverlayProvider>
+              </ErrorBoundary>
+            </ToastProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -6,7 +6,7 @@ export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
 export { Card, CardFooter, CardList, Divider } from './Card';
 export { CardRow } from './CardRow';
-export { ChipGroup } from './Chip';
+export { ChipGroup } from './ChipGroup';
 export { DetailRow } from './DetailRow';
 export { Entrance } from './Entrance';
 export { EmailField, NewPasswordField } from './form/AccountFields';
@@ -27,6 +27,7 @@ export {
 export { getDecimalKeyboardType } from './form/getDecimalKeyboardType';
 export { SelectField } from './form/SelectField';
 export { TextField } from './form/TextField';
+export { useConfirmDiscard } from './form/useConfirmDiscard';
 export { useUnsavedInputGuard } from './form/useUnsavedInputGuard';
 export { HeaderGradient } from './HeaderGradient';
 export { Icon } from './Icon';
@@ -49,14 +50,20 @@ export { OptionSheet } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
-export { Skeleton, SkeletonGroup, SkeletonList } from './states/Skeleton';
+export { NotFoundState } from './states/NotFoundState';
+export { Skeleton, SkeletonGroup } from './states/Skeleton';
+export { SkeletonDetail, SkeletonList } from './states/SkeletonLayouts';
 export { StatusChip } from './StatusChip';
 export { getStatusColors, getStatusIcon, getStatusLabel } from './statuses';
 export { SummaryCard } from './SummaryCard';
 export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { TextButton } from './TextButton';
-export { showErrorToast, showInfoToast, showSuccessToast } from './Toast';
+export {
+  showErrorToast,
+  showInfoToast,
+  showSuccessToast,
+} from './toast/showToast';
 export { Touchable } from './Touchable';
 export { UiProvider } from './UiProvider';
 export { useAndroidBack } from './useAndroidBack';

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Badge, Icon, Touchable } from '../components';
 import { createThemedStyles, fonts, radii, spacing } from '../theme';
@@ -8,6 +10,7 @@ const MIN_WIDTH_FOR_EQUAL_TABS = 360;
 /** Reads the options `title`, `iconName` (a filled Ionicon) and `tabBarBadge` of each screen. */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route) {
     const event = navigation.emit({
@@ -23,6 +26,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   return (
     <View
       accessibilityRole="tablist"
+      onLayout={event => reportHeight(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.xs) },

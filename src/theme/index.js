@@ -5,4 +5,9 @@ export {
   useColor,
   useTheme,
 } from './ThemeProvider';
-export { fonts, MAX_FONT_SCALE, typography } from './typography';
+export {
+  fonts,
+  MAX_FONT_SCALE,
+  MAX_HEADER_FONT_SCALE,
+  typography,
+} from './typography';

@@ -7,6 +7,7 @@ export const fonts = {
 };
 
 export const MAX_FONT_SCALE = 2;
+export const MAX_HEADER_FONT_SCALE = 1.5;
 
 export const typography = {
   display: {

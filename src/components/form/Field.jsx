@@ -24,7 +24,7 @@ export function FieldError({ message }) {
   }
   return (
     <View accessible accessibilityRole="alert" style={styles.error}>
-      <Icon name="alert-circle" size={16} color="error" />
+      <Icon isInline name="alert-circle" size={16} color="error" />
       <AppText variant="caption" color="error" style={styles.errorText}>
         {message}
       </AppText>

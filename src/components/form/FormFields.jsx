@@ -1,5 +1,5 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { ChipGroup } from '../Chip';
+import { ChipGroup } from '../ChipGroup';
 import { SwitchRow } from '../SwitchRow';
 import { Field } from './Field';
 import { FieldAnchor } from './Form';

@@ -6,7 +6,7 @@ import { spacing, useTheme } from '../../theme';
 import { Banner } from '../Banner';
 import { Entrance } from '../Entrance';
 import { ErrorState } from '../states/ErrorState';
-import { SkeletonList } from '../states/Skeleton';
+import { SkeletonList } from '../states/SkeletonLayouts';
 import { BottomLayoutContext } from './BottomLayoutContext';
 import { ListCell } from './ListCell';
 import { ScreenScroll } from './ScreenScroll';
@@ -23,7 +23,14 @@ function getItemId(item) {
  * A list of cards with its loading, error, empty, refreshing and loading-more states.
  * It returns to the top when `queryKey`, a string of the search and filters, changes.
  */
-export function PagedList({ items, isLoading, error, empty, ...listProps }) {
+export function PagedList({
+  items,
+  isLoading,
+  error,
+  empty,
+  skeleton = <SkeletonList />,
+  ...listProps
+}) {
   const { header, isRefreshing, onRefresh, onRetry = onRefresh } = listProps;
 
   if (items.length > 0) {
@@ -34,7 +41,7 @@ export function PagedList({ items, isLoading, error, empty, ...listProps }) {
 
   let content = empty;
   if (isLoading) {
-    content = <SkeletonList />;
+    content = skeleton;
   } else if (error) {
     content = <ErrorState error={error} onRetry={onRetry} />;
   }

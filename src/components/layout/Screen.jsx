@@ -1,8 +1,10 @@
-import { useMemo, useState } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
+import { useToastOffset } from '../toast/ToastProvider';
 import { BottomLayoutContext } from './BottomLayoutContext';
 import { ScreenHeader } from './ScreenHeader';
 import { useIsTabScreen } from './useIsTabScreen';
@@ -21,6 +23,10 @@ export function Screen({ banner, footer, children, ...headerProps }) {
         : { footerHeight: 0, bottomInset: safeAreaBottom },
     [footerHeight, hasFooter, safeAreaBottom],
   );
+  useToastOffset({
+    footerHeight: bottomLayout.footerHeight,
+    tabBarHeight: useContext(BottomTabBarHeightContext),
+  });
 
   return (
     <View style={styles.screen}>

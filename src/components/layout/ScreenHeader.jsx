@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_HEADER_FONT_SCALE,
+  spacing,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useIsTabScreen } from './useIsTabScreen';
@@ -9,6 +13,7 @@ import { useIsTabScreen } from './useIsTabScreen';
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleColor = 'textSecondary',
   leading,
   actions,
   backIcon = 'arrow-back',
@@ -36,16 +41,16 @@ export function ScreenHeader({
             variant="title"
             accessibilityRole="header"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </AppText>
           {subtitle ? (
             <AppText
               variant="caption"
-              color="textSecondary"
+              color={subtitleColor}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
             </AppText>

@@ -2,7 +2,12 @@ import { BottomSheetBackdrop, BottomSheetFooter } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import {
+  createThemedStyles,
+  MAX_HEADER_FONT_SCALE,
+  radii,
+  spacing,
+} from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -40,6 +45,7 @@ export function SheetHeader() {
         <AppText
           variant="title"
           accessibilityRole="header"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.title}
         >
           {title}

@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+
+const MESSAGE_WIDTH = 280;
 
 export function EmptyState({
   icon,
@@ -14,6 +16,7 @@ export function EmptyState({
   onAction,
 }) {
   const { text, fill } = useTheme().colors.tones[tone];
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <View style={[styles.circle, { backgroundColor: fill }]}>
@@ -23,7 +26,11 @@ export function EmptyState({
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" align="center" style={styles.message}>
+        <AppText
+          color="textSecondary"
+          align="center"
+          style={{ maxWidth: MESSAGE_WIDTH * fontScale }}
+        >
           {message}
         </AppText>
       ) : null}
@@ -57,6 +64,10 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     borderRadius: radii.full,
   },
-  message: { maxWidth: 326 },
-  action: { minWidth: 190, marginTop: spacing.sm },
+  action: {
+    minWidth: 190,
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -8,8 +8,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { radii, sizes, spacing, useTheme } from '../../theme';
-import { Card, Divider } from '../Card';
+import { spacing, useTheme } from '../../theme';
 
 const PULSE_DURATION_MS = 800;
 
@@ -55,47 +54,6 @@ export function SkeletonGroup({ style, children }) {
   );
 }
 
-export function SkeletonList({ count = 5 }) {
-  return (
-    <SkeletonGroup>
-      {Array.from({ length: count }, (_, index) => (
-        <SkeletonCard key={index} />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
-function SkeletonCard() {
-  return (
-    <Card>
-      <View style={styles.row}>
-        <Skeleton
-          width={sizes.iconSquare}
-          height={sizes.iconSquare}
-          radius={radii.iconSquare}
-        />
-        <View style={styles.lines}>
-          <Skeleton width="75%" height={14} />
-          <Skeleton width="50%" height={10} />
-        </View>
-        <Skeleton width={64} height={16} />
-      </View>
-      <Divider />
-      <View style={styles.row}>
-        <Skeleton width="45%" height={10} />
-        <Skeleton width={84} height={20} radius={radii.full} />
-      </View>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   group: { gap: spacing.cardGap },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.md,
-  },
-  lines: { flex: 1, gap: spacing.sm },
 });
