@@ -90,13 +90,17 @@ func TestKillingAnInstanceLosesAndDoublesNothing(t *testing.T) {
 // startInstancePair returns two instances whose live events are known to reach from the first to the second.
 func startInstancePair(t *testing.T, s *apitest.Supplier, secondOverrides apitest.Variables) (first, second *instance) {
 	first, second = startInstance(t, s.Variables), startInstance(t, s.Variables, secondOverrides)
-	const instanceCount = 3 // with the one in this process
-	redisClient := connectToRedis(t, s.Server)
-	channel := s.App.Namespace
+	waitUntilSubscribed(t, s.Server, 3)
+	return first, second
+}
+
+// waitUntilSubscribed waits until instanceCount instances, server among them, receive live events from Redis.
+func waitUntilSubscribed(t *testing.T, server *apitest.Server, instanceCount int64) {
+	redisClient := connectToRedis(t, server)
+	channel := server.App.Namespace
 	apitest.WaitUntil(t, "every instance has subscribed", func() bool {
 		return redisClient.PubSubNumSub(t.Context(), channel).Val()[channel] == instanceCount
 	})
-	return first, second
 }
 
 func TestLiveEventsCrossInstances(t *testing.T) {
