@@ -67,6 +67,7 @@ func (a *App) buildServices(cfg config.Config, now func() time.Time) httpapi.Ser
 			Auth:              authService,
 			OnUpdated:         a.hub.PublishAccessChange,
 			OnVehiclesChanged: a.hub.PublishVehicleChanges,
+			OnDealerChanged:   a.hub.PublishDealerChange,
 			OnCodeIssued:      mailCodes,
 		}),
 		Dealers:       dealerService,

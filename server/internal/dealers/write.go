@@ -20,41 +20,20 @@ import (
 
 // Create adds an active dealer.
 func (s *Service) Create(ctx context.Context, principal auth.Principal, request api.DealerCreate) (api.Dealer, error) {
-	if err := principal.RequireAdmin(); err != nil {
-		return api.Dealer{}, err
-	}
-	dealer := api.Dealer{
-		ID: uuid.New(), Name: request.Name, Region: request.Region,
-		RepID: request.RepID, CreditLimit: request.CreditLimit, Active: true,
-	}
-	optional.Apply(&dealer.Phone, request.Phone)
-
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := cleanDealer(tx, api.Dealer{}, &dealer); err != nil {
-			return err
+	return s.write(ctx, principal, func(*gorm.DB) (before, after api.Dealer, err error) {
+		after = api.Dealer{
+			ID: uuid.New(), Name: request.Name, Region: request.Region, Phone: optional.GetValue(request.Phone),
+			RepID: request.RepID, CreditLimit: request.CreditLimit, Active: true,
 		}
-		if err := tx.Table("dealers").Create(toColumns(dealer)).Error; err != nil {
-			return describeWriteError(err)
-		}
-		dealer, err = findDealer(tx, principal, dealer.ID)
-		return err
+		return api.Dealer{}, after, principal.RequireAdmin()
 	})
-	if err != nil {
-		return api.Dealer{}, err
-	}
-	s.OnChanged(dealer.ID)
-	return dealer, nil
 }
 
 // Update changes the fields that request has.
 func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.UUID, request api.DealerUpdate) (api.Dealer, error) {
-	var before, after api.Dealer
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+	return s.write(ctx, principal, func(tx *gorm.DB) (before, after api.Dealer, err error) {
 		if before, err = findDealer(database.LockRows(tx), principal, id); err != nil {
-			return err
-		}
-		if err := principal.RequireAdmin(); err != nil {
-			return err
+			return before, after, err
 		}
 		after = before
 		optional.Apply(&after.Name, request.Name)
@@ -63,22 +42,38 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 		optional.Apply(&after.Active, request.Active)
 		optional.ApplyClearable(&after.RepID, request.RepID)
 		optional.ApplyClearable(&after.CreditLimit, request.CreditLimit)
+		return before, after, principal.RequireAdmin()
+	})
+}
+
+// write stores the state that prepare returns. before is the zero Dealer for a new one.
+func (s *Service) write(
+	ctx context.Context, principal auth.Principal, prepare func(tx *gorm.DB) (before, after api.Dealer, err error),
+) (api.Dealer, error) {
+	var before, after api.Dealer
+	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if err := LockWrites(tx); err != nil {
+			return err
+		}
+		if before, after, err = prepare(tx); err != nil {
+			return err
+		}
 		if err := cleanDealer(tx, before, &after); err != nil {
 			return err
 		}
-		if err := tx.Table("dealers").Where("id = ?", id).Updates(toColumns(after)).Error; err != nil {
-			return describeWriteError(err)
+		if err := saveDealer(tx, after); err != nil {
+			return err
 		}
-		after, err = findDealer(tx, principal, id)
+		after, err = findDealer(tx, principal, after.ID)
 		return err
 	})
 	if err != nil {
 		return api.Dealer{}, err
 	}
-	audit := logging.Audit{ActorID: principal.UserID, EntityType: "dealer", EntityID: id}
+	audit := logging.Audit{ActorID: principal.UserID, EntityType: "dealer", EntityID: after.ID}
 	audit.LogChange(ctx, "creditLimit", before.CreditLimit, after.CreditLimit)
-	audit.LogChange(ctx, "repId", before.RepID, after.RepID)
-	s.OnChanged(id)
+	LogRepChange(ctx, principal.UserID, after.ID, before.RepID, after.RepID)
+	s.OnChanged(after.ID)
 	return after, nil
 }
 
@@ -100,22 +95,17 @@ func cleanDealer(tx *gorm.DB, before api.Dealer, after *api.Dealer) error {
 	return fieldErrors.Err()
 }
 
-func toColumns(dealer api.Dealer) map[string]any {
-	return map[string]any{
-		"id":           dealer.ID,
-		"name":         dealer.Name,
-		"search_name":  search.Normalize(dealer.Name),
-		"region":       dealer.Region,
-		"phone":        dealer.Phone,
-		"rep_id":       dealer.RepID,
-		"credit_limit": dealer.CreditLimit,
-		"active":       dealer.Active,
-	}
-}
-
-func describeWriteError(err error) error {
+func saveDealer(tx *gorm.DB, dealer api.Dealer) error {
+	row := struct {
+		api.Dealer
+		SearchName string
+	}{dealer, search.Normalize(dealer.Name)}
+	err := tx.Table("dealers").Omit("rep_name").Save(&row).Error
 	if database.IsUniqueViolation(err, "dealers_name_region_key") {
 		return apperror.InvalidField("name", apperror.FieldDuplicate, "a dealer with this name and region exists")
 	}
-	return fmt.Errorf("save dealer: %w", err)
+	if err != nil {
+		return fmt.Errorf("save dealer: %w", err)
+	}
+	return nil
 }

@@ -31,6 +31,8 @@ type Options struct {
 	OnUpdated func(userID uuid.UUID)
 	// OnVehiclesChanged is called after the commit that assigned or released vehicles.
 	OnVehiclesChanged func(...vehicles.Change)
+	// OnDealerChanged is called after the commit that removed the rep of dealerID.
+	OnDealerChanged func(dealerID uuid.UUID)
 	// OnCodeIssued is called after the commit that stored a code to be mailed.
 	OnCodeIssued func()
 }

@@ -207,6 +207,16 @@ func TestRoleChangeIsAudited(t *testing.T) {
 	assert.Equal(t, []apitest.AuditEntry{expected}, server.ListAuditEntries())
 }
 
+func TestPermissionChangeIsAudited(t *testing.T) {
+	t.Parallel()
+	s := apitest.StartSupplier(t)
+
+	updateUser(s.Superadmin, s.DealerUser, apitest.Body{"canOrder": false}).RequireStatus(http.StatusOK)
+
+	expected := apitest.AuditEntry{ActorID: s.Superadmin.ID, EntityID: s.DealerUser.ID, Field: "canOrder", Before: "true", After: "false"}
+	assert.Contains(t, s.ListAuditEntries(), expected)
+}
+
 // An expense approval locks the vehicle and then refers to its user, so an edit that waited for it could deadlock.
 func TestEditingAUserDoesNotWaitForTransactionsThatReferToThem(t *testing.T) {
 	t.Parallel()

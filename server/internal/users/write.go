@@ -11,6 +11,7 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/logging"
 	"tillbook/server/internal/optional"
 	"tillbook/server/internal/vehicles"
@@ -44,10 +45,11 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 	return user, nil
 }
 
-// Update changes the fields that request has.
+// Update changes the fields that request has. A rep who gets another role loses their dealers.
 func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.UUID, request api.UserUpdate) (api.User, error) {
 	var before, after api.User
 	var vehicleChanges []vehicles.Change
+	var unassignedDealerIDs []uuid.UUID
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if err := vehicles.LockAssignments(tx); err != nil {
 			return err
@@ -56,6 +58,11 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 			return err
 		}
 		after = applyUpdate(before, request)
+		if before.Role == api.RoleRep && after.Role != api.RoleRep {
+			if unassignedDealerIDs, err = dealers.UnassignRep(tx, id); err != nil {
+				return err
+			}
+		}
 		if vehicleChanges, err = saveUser(tx, principal, before, &after); err != nil {
 			return err
 		}
@@ -69,6 +76,10 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 		return api.User{}, err
 	}
 	logChanges(ctx, principal, before, after)
+	for _, dealerID := range unassignedDealerIDs {
+		dealers.LogRepChange(ctx, principal.UserID, dealerID, &id, nil)
+		s.options.OnDealerChanged(dealerID)
+	}
 	s.options.OnVehiclesChanged(vehicleChanges...)
 	s.options.OnUpdated(id)
 	return after, nil
@@ -99,35 +110,6 @@ func saveUser(tx *gorm.DB, principal auth.Principal, before api.User, after *api
 	}
 	*after, err = findUser(tx, principal, after.ID)
 	return changes, err
-}
-
-// Invite returns the user with a new invite code, which replaces their earlier one.
-func (s *Service) Invite(ctx context.Context, principal auth.Principal, id uuid.UUID) (api.User, error) {
-	var user api.User
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if user, err = findUser(database.LockRows(tx), principal, id); err != nil {
-			return err
-		}
-		if err := authorizeChange(principal, user, user); err != nil {
-			return err
-		}
-		if !user.Active {
-			return apperror.InvalidField("active", apperror.FieldInactive, "a disabled user can't be invited")
-		}
-		return s.addInviteCode(tx, &user)
-	})
-	if err != nil {
-		return api.User{}, err
-	}
-	logging.Audit{ActorID: principal.UserID, EntityType: "user", EntityID: id}.LogChange(ctx, "invite", "", "issued")
-	s.options.OnCodeIssued()
-	return user, nil
-}
-
-func (s *Service) addInviteCode(tx *gorm.DB, user *api.User) error {
-	code, err := s.options.Auth.IssueInviteCode(tx, user.ID)
-	user.InviteCode = &code
-	return err
 }
 
 func applyUpdate(user api.User, request api.UserUpdate) api.User {
