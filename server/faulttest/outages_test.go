@@ -191,7 +191,7 @@ func TestS3OutageAffectsOnlyReceiptsUntilItEnds(t *testing.T) {
 		s := apitest.StartSupplier(t)
 		proxy, proxyVariables := startS3Proxy(t, s.Server)
 		rep := s.Rep.WithURL(startInstance(t, s.Variables, proxyVariables).URL)
-		receipt := []byte("\x89PNG\r\n\x1a\n receipt")
+		receipt := []byte(pngReceipt)
 
 		startOutage(proxy)
 

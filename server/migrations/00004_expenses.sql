@@ -39,5 +39,11 @@ CREATE TABLE expense_status_events (
     FOREIGN KEY (by_user_id) REFERENCES users
 );
 
+-- The objects that may be in the bucket although no expense refers to them: uploads in progress, and discarded receipts.
+CREATE TABLE unreferenced_receipts (
+    object_key text PRIMARY KEY,
+    created_at timestamptz NOT NULL
+);
+
 -- +goose Down
-DROP TABLE expense_status_events, expenses;
+DROP TABLE unreferenced_receipts, expense_status_events, expenses;

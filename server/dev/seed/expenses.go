@@ -1,6 +1,7 @@
 package seed
 
 import (
+	"bytes"
 	"fmt"
 	"time"
 
@@ -90,7 +91,7 @@ func (s *seeder) planExpense(plan expensePlan) {
 			if err != nil {
 				return fmt.Errorf("draw a receipt: %w", err)
 			}
-			_, err = s.expenses.AttachReceipt(s.ctx, workflow.Caller{Principal: plan.creator}, id, image)
+			_, err = s.expenses.AttachReceipt(s.ctx, workflow.Caller{Principal: plan.creator}, id, bytes.NewReader(image))
 			return err
 		})
 	}

@@ -27,6 +27,7 @@ func (a *App) registerJobs(cfg config.Config, now func() time.Time) error {
 			a.Services.Auth.DeleteExpired(ctx),
 			a.Services.Notifications.DeleteExpired(ctx),
 			workflow.DeleteExpiredKeys(a.DB.WithContext(ctx), now()),
+			a.Services.Expenses.DeleteUnreferencedReceipts(ctx),
 		)
 	})
 	return nil

@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"slices"
 
@@ -14,10 +15,12 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
-	"tillbook/server/internal/logging"
 	"tillbook/server/internal/storage"
 	"tillbook/server/internal/workflow"
 )
+
+// contentTypeHeaderBytes is how much of a file http.DetectContentType reads.
+const contentTypeHeaderBytes = 512
 
 var receiptContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
 
@@ -26,9 +29,11 @@ var errReadyToUpload = errors.New("the receipt passed its checks")
 
 // AttachReceipt stores image as the receipt of the expense id. It returns nil
 // for a repeated request whose expense is deleted or no longer visible.
-func (s *Service) AttachReceipt(ctx context.Context, caller workflow.Caller, id uuid.UUID, image []byte) (*api.Expense, error) {
-	imageHash := fmt.Sprintf("%x", sha256.Sum256(image))
-	contentType := http.DetectContentType(image)
+func (s *Service) AttachReceipt(ctx context.Context, caller workflow.Caller, id uuid.UUID, image io.ReadSeeker) (*api.Expense, error) {
+	contentType, imageHash, err := inspectImage(image)
+	if err != nil {
+		return nil, fmt.Errorf("read the uploaded receipt: %w", err)
+	}
 
 	// A slow bucket must not hold a database connection, so the upload runs between a dry run and the write.
 	replayed, err := s.Amend(ctx, caller, id, imageHash, func(write *workflow.Write) error {
@@ -42,7 +47,11 @@ func (s *Service) AttachReceipt(ctx context.Context, caller workflow.Caller, id 
 	}
 
 	receiptID := uuid.New()
-	if err := s.bucket.Put(ctx, formatReceiptKey(id, receiptID), contentType, image); err != nil {
+	key := formatReceiptKey(id, receiptID)
+	if err := markUnreferenced(s.DB.WithContext(ctx), key, s.Now()); err != nil {
+		return nil, err
+	}
+	if err := s.bucket.Put(ctx, key, contentType, image); err != nil {
 		return nil, err
 	}
 
@@ -51,6 +60,9 @@ func (s *Service) AttachReceipt(ctx context.Context, caller workflow.Caller, id 
 			return err
 		}
 		if err := s.discardReceipt(write, id); err != nil {
+			return err
+		}
+		if err := unmarkUnreferenced(write.Tx, key); err != nil {
 			return err
 		}
 		return write.Tx.Exec("UPDATE expenses SET receipt_id = ? WHERE id = ?", receiptID, id).Error
@@ -69,6 +81,21 @@ func (s *Service) OpenReceipt(ctx context.Context, principal auth.Principal, id 
 	return s.bucket.Get(ctx, formatReceiptKey(id, *receiptID))
 }
 
+// inspectImage reads image, and seeks back to its start.
+func inspectImage(image io.ReadSeeker) (contentType, imageHash string, err error) {
+	header, err := io.ReadAll(io.LimitReader(image, contentTypeHeaderBytes))
+	if err != nil {
+		return "", "", err
+	}
+	hash := sha256.New()
+	hash.Write(header)
+	if _, err := io.Copy(hash, image); err != nil {
+		return "", "", err
+	}
+	_, err = image.Seek(0, io.SeekStart)
+	return http.DetectContentType(header), fmt.Sprintf("%x", hash.Sum(nil)), err
+}
+
 // checkReceipt accepts a first receipt in any status, because its upload may trail the submission.
 func checkReceipt(write *workflow.Write, contentType string) error {
 	receiptID, err := findReceiptID(write.Tx, write.Record.ID)
@@ -80,21 +107,6 @@ func checkReceipt(write *workflow.Write, contentType string) error {
 	case !slices.Contains(receiptContentTypes, contentType):
 		return apperror.Unprocessable("unsupported_file", "file must be a JPEG, PNG or WebP image, and is "+contentType)
 	}
-	return nil
-}
-
-// discardReceipt deletes the current receipt of the expense id, if any, once write is committed.
-func (s *Service) discardReceipt(write *workflow.Write, id uuid.UUID) error {
-	receiptID, err := findReceiptID(write.Tx, id)
-	if err != nil || receiptID == nil {
-		return err
-	}
-	write.RunAfterCommit(func(ctx context.Context) {
-		key := formatReceiptKey(id, *receiptID)
-		if err := s.bucket.Delete(ctx, key); err != nil {
-			logging.GetLogger(ctx).Warn("an unused receipt remains in the bucket", "key", key, "error", err)
-		}
-	})
 	return nil
 }
 

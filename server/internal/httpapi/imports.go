@@ -6,15 +6,16 @@ import (
 
 	"tillbook/server/internal/imports"
 	"tillbook/server/internal/optional"
+	"tillbook/server/internal/tempfile"
 )
 
 func (h *handlers) ImportDealers(ctx context.Context, request ImportDealersRequestObject) (ImportDealersResponseObject, error) {
-	result, err := h.Imports.ImportDealers(ctx, getPrincipal(ctx), buildImportRequest(request.Body, request.Params.DryRun))
+	result, err := h.Imports.ImportDealers(ctx, getPrincipal(ctx), buildImportRequest(ctx, request.Body, request.Params.DryRun))
 	return ImportDealers200JSONResponse{ImportResultJSONResponse(result)}, err
 }
 
 func (h *handlers) ImportProducts(ctx context.Context, request ImportProductsRequestObject) (ImportProductsResponseObject, error) {
-	result, err := h.Imports.ImportProducts(ctx, getPrincipal(ctx), buildImportRequest(request.Body, request.Params.DryRun))
+	result, err := h.Imports.ImportProducts(ctx, getPrincipal(ctx), buildImportRequest(ctx, request.Body, request.Params.DryRun))
 	return ImportProducts200JSONResponse{ImportResultJSONResponse(result)}, err
 }
 
@@ -28,9 +29,9 @@ func (h *handlers) GetProductTemplate(ctx context.Context, _ GetProductTemplateR
 	return GetProductTemplate200ApplicationVndOpenxmlformatsOfficedocumentSpreadsheetmlSheetResponse{buildWorkbookResponse(file)}, err
 }
 
-func buildImportRequest(body *multipart.Reader, dryRun *bool) imports.Request {
+func buildImportRequest(ctx context.Context, body *multipart.Reader, dryRun *bool) imports.Request {
 	return imports.Request{
-		ReadContent: func() ([]byte, error) { return readUploadedFile(body) },
+		ReceiveFile: func() (*tempfile.File, error) { return receiveFile(ctx, body) },
 		IsDryRun:    optional.GetValue(dryRun),
 	}
 }

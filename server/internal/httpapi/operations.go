@@ -27,17 +27,20 @@ type operation struct {
 type operationTable map[string]operation
 
 func loadOperations() (operationTable, error) {
-	spec, err := api.LoadSpec()
+	sharedSpec, err := api.LoadSpec()
 	if err != nil {
 		return nil, err
 	}
+	// authenticate enforces the security requirement. To check it again, the validator would read each body into memory.
+	spec := *sharedSpec
+	spec.Security = nil
 	toEchoPath := strings.NewReplacer("{", ":", "}", "")
 	table := operationTable{}
 	for path, pathItem := range spec.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
 			success := definition.Responses.Status(http.StatusOK)
 			table[method+" "+toEchoPath.Replace(path)] = operation{
-				route:           &routers.Route{Spec: spec, Path: path, PathItem: pathItem, Method: method, Operation: definition},
+				route:           &routers.Route{Spec: &spec, Path: path, PathItem: pathItem, Method: method, Operation: definition},
 				isPublic:        definition.Security != nil && len(*definition.Security) == 0,
 				isUpload:        definition.RequestBody != nil && !hasJSON(definition.RequestBody.Value.Content),
 				isDownload:      success != nil && !hasJSON(success.Value.Content),

@@ -5,10 +5,11 @@ import (
 )
 
 func (h *handlers) UploadReceipt(ctx context.Context, request UploadReceiptRequestObject) (UploadReceiptResponseObject, error) {
-	image, err := readUploadedFile(request.Body)
+	image, err := receiveFile(ctx, request.Body)
 	if err != nil {
 		return nil, err
 	}
+	defer image.Close()
 	expense, err := h.Expenses.AttachReceipt(ctx, getCaller(ctx, request.Params.IdempotencyKey), request.ID, image)
 	if expense == nil || expense.ReceiptURL == nil {
 		return UploadReceipt204Response{}, err

@@ -31,7 +31,9 @@ func validateRequest(next echo.HandlerFunc) echo.HandlerFunc {
 			return err
 		}
 
-		if matched.route.Operation.RequestBody != nil && !matched.isUpload {
+		if matched.isUpload {
+			c.SetRequest(limitUploadHeaders(request))
+		} else if matched.route.Operation.RequestBody != nil {
 			if err := validateJSONSyntax(request); err != nil {
 				return err
 			}
@@ -46,7 +48,6 @@ func validateRequest(next echo.HandlerFunc) echo.HandlerFunc {
 			PathParams: pathParams,
 			Route:      matched.route,
 			Options: &openapi3filter.Options{
-				AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
 				ExcludeRequestBody:  matched.isUpload,
 				SkipSettingDefaults: true,
 				// The generated code then binds the value that was checked, instead of parsing the body again.

@@ -64,7 +64,7 @@ func (p amountParser) readAmount(row *sourceRow, column *column, rule amountRule
 	if text == "" || (rule.isBalance && noBalancePattern.MatchString(text)) {
 		return nil
 	}
-	formattedText := row.getCell(column).formattedText
+	formattedText := row.cellsByColumn[column].formattedText
 	if otherFormatPattern.MatchString(formattedText) {
 		row.addCellError(column, formattedText, "isn’t an amount. Format the cell as a number, and check its value.")
 		return nil

@@ -3,6 +3,7 @@ package imports_test
 import (
 	"bytes"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -106,4 +107,32 @@ func TestAFileOver10MBIsRefused(t *testing.T) {
 	server := apitest.StartServer(t)
 
 	server.Superadmin.Upload("/imports/products", "prices.csv", make([]byte, 10<<20+1)).RequireError(http.StatusRequestEntityTooLarge, "too_large")
+}
+
+func TestRowNumbersHoldInALongFileWithCRLF(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := strings.Join(append(buildProductLines(20_000), "Urea,box,5"), "\r\n")
+
+	requireOneError(t, previewFile(server.Superadmin, "products", []byte(content)), 20_002, "“box” isn’t known")
+}
+
+func TestAnUnclosedQuoteInALongFileNamesItsRow(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	lines := buildProductLines(20_000)
+	lines[2] = `"Urea,bag,5`
+
+	requireOneError(t, previewFile(server.Superadmin, "products", joinLines(lines...)), 3, "is not closed")
+}
+
+func TestABadLastRowUndoesALongImport(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+
+	result := importFile(server.Superadmin, "products", joinLines(append(buildProductLines(2500), "Urea,box,5")...))
+
+	requireOneError(t, result, 2502, "“box” isn’t known")
+	assert.Zero(t, server.CountRows("products"))
+	assert.Empty(t, server.ListAuditEntries())
 }

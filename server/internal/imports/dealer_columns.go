@@ -52,6 +52,7 @@ var (
 
 	dealerLayout = layout{
 		table:       "dealers",
+		entityType:  "dealer",
 		sheetName:   "Dealers",
 		uniqueIndex: "dealers_name_region_key",
 		columns:     []*column{dealerNameColumn, regionColumn, phoneColumn, creditLimitColumn, repEmailColumn, openingBalanceColumn},
@@ -78,7 +79,7 @@ func readOptionalText(row *sourceRow, column *column) string {
 func readPhone(row *sourceRow) string {
 	text := readOptionalText(row, phoneColumn)
 	// A number format can supply the leading zero or plus sign that a stored number lacks.
-	if formattedText := row.getCell(phoneColumn).formattedText; paddedNumberPattern.MatchString(formattedText) {
+	if formattedText := row.cellsByColumn[phoneColumn].formattedText; paddedNumberPattern.MatchString(formattedText) {
 		text = formattedText
 	}
 	phone := phoneWrapperPattern.ReplaceAllString(digitReplacer.Replace(text), "")

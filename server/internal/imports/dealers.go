@@ -1,7 +1,6 @@
 package imports
 
 import (
-	"context"
 	"fmt"
 	"time"
 
@@ -14,9 +13,8 @@ import (
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/balances"
 	"tillbook/server/internal/calendar"
-	"tillbook/server/internal/database"
+	"tillbook/server/internal/dealers"
 	"tillbook/server/internal/input"
-	"tillbook/server/internal/logging"
 	"tillbook/server/internal/money"
 	"tillbook/server/internal/optional"
 	"tillbook/server/internal/search"
@@ -54,19 +52,18 @@ type dealerImporter struct {
 	usersByID         map[uuid.UUID]user
 	openingByDealerID map[uuid.UUID]openingBalance
 
-	// changed holds the dealers to write, and fieldChanges what changes in each.
-	changed      []dealer
-	fieldChanges [][]api.ImportFieldChange
-	adjustments  []balances.Adjustment
+	changed     []dealer
+	adjustments []balances.Adjustment
 }
 
 func (d *dealerImporter) loadStored(tx *gorm.DB, shouldLock bool) error {
-	dealerQuery := tx
 	if shouldLock {
-		dealerQuery = database.LockRows(tx)
+		if err := dealers.LockWrites(tx); err != nil {
+			return err
+		}
 	}
-	var dealers []dealer
-	if err := dealerQuery.Find(&dealers).Error; err != nil {
+	var storedDealers []dealer
+	if err := tx.Find(&storedDealers).Error; err != nil {
 		return fmt.Errorf("load dealers: %w", err)
 	}
 	var users []user
@@ -80,7 +77,7 @@ func (d *dealerImporter) loadStored(tx *gorm.DB, shouldLock bool) error {
 		return fmt.Errorf("load opening balances: %w", err)
 	}
 
-	d.storedByKey = indexBy(dealers, func(stored dealer) string { return buildKey(stored.Name, stored.Region) })
+	d.storedByKey = indexBy(storedDealers, func(stored dealer) string { return buildKey(stored.Name, stored.Region) })
 	d.usersByEmail = indexBy(users, func(stored user) string { return stored.Email })
 	d.usersByID = indexBy(users, func(stored user) uuid.UUID { return stored.ID })
 	d.openingByDealerID = indexBy(openings, func(stored openingBalance) uuid.UUID { return stored.DealerID })
@@ -95,7 +92,7 @@ func (d *dealerImporter) planRow(row *sourceRow) rowPlan {
 	if !isStored {
 		before = dealer{ID: uuid.New(), Name: name, SearchName: search.Normalize(name), Region: region}
 	}
-	plan.isNew = !isStored
+	plan.id, plan.isNew = before.ID, !isStored
 
 	after := before
 	if phone := readPhone(row); phone != "" {
@@ -113,7 +110,7 @@ func (d *dealerImporter) planRow(row *sourceRow) rowPlan {
 	d.planOpeningBalance(row, &plan, before.ID)
 
 	if plan.hasChanges() {
-		d.changed, d.fieldChanges = append(d.changed, after), append(d.fieldChanges, plan.change.Fields)
+		d.changed = append(d.changed, after)
 	}
 	return plan
 }
@@ -162,7 +159,7 @@ func (d *dealerImporter) planOpeningBalance(row *sourceRow, plan *rowPlan, deale
 	d.adjustments = append(d.adjustments, adjustment)
 }
 
-func (d *dealerImporter) save(tx *gorm.DB) error {
+func (d *dealerImporter) savePlanned(tx *gorm.DB) error {
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns([]string{"phone", "credit_limit", "rep_id"})}
 	if err := tx.Clauses(upsert).CreateInBatches(d.changed, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("save dealers: %w", err)
@@ -173,13 +170,6 @@ func (d *dealerImporter) save(tx *gorm.DB) error {
 	return nil
 }
 
-func (d *dealerImporter) logChanges(ctx context.Context) {
-	for index, changed := range d.changed {
-		audit := logging.Audit{ActorID: d.principal.UserID, EntityType: "dealer", EntityID: changed.ID}
-		for _, change := range d.fieldChanges[index] {
-			if change.Field == api.ImportFieldChangeFieldCreditLimit || change.Field == api.ImportFieldChangeFieldRep {
-				audit.LogChange(ctx, string(change.Field), change.Before, change.After)
-			}
-		}
-	}
+func (d *dealerImporter) clearPlanned() {
+	d.changed, d.adjustments = nil, nil
 }

@@ -1,11 +1,16 @@
 package imports_test
 
 import (
+	"archive/zip"
+	"bytes"
+	"errors"
 	"fmt"
+	"io/fs"
 	"net/http"
 	"os"
 	"strings"
 	"testing"
+	"testing/fstest"
 
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
@@ -99,4 +104,31 @@ func findDealer(server *apitest.Server, name string) api.Dealer {
 
 func getOutstanding(server *apitest.Server, dealer api.Dealer) string {
 	return apitest.Decode[api.Balance](server.Superadmin.Get("/dealers/"+dealer.ID.String()+"/balance"), http.StatusOK).OutstandingAmount.String()
+}
+
+// buildProductLines returns the header and rowCount valid rows of a price list.
+func buildProductLines(rowCount int) []string {
+	lines := []string{productHeader}
+	for index := range rowCount {
+		lines = append(lines, fmt.Sprintf("Product %d,bag,5", index))
+	}
+	return lines
+}
+
+// editPart returns a copy of the workbook content with edit applied to the XML of partPath.
+func editPart(t *testing.T, content []byte, partPath string, edit func(string) string) []byte {
+	original, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
+	require.NoError(t, err)
+	parts := fstest.MapFS{}
+	for _, part := range original.File {
+		data, err := fs.ReadFile(original, part.Name)
+		require.NoError(t, err)
+		parts[part.Name] = &fstest.MapFile{Data: data}
+	}
+	parts[partPath].Data = []byte(edit(string(parts[partPath].Data)))
+
+	var edited bytes.Buffer
+	archive := zip.NewWriter(&edited)
+	require.NoError(t, errors.Join(archive.AddFS(parts), archive.Close()))
+	return edited.Bytes()
 }

@@ -26,6 +26,7 @@ type column struct {
 // layout lists the columns of one kind of file. The first two identify a row.
 type layout struct {
 	table       string
+	entityType  string
 	sheetName   string
 	uniqueIndex string
 	columns     []*column
@@ -64,6 +65,24 @@ func (l layout) listMissingTitles(candidate header) []string {
 		}
 	}
 	return titles
+}
+
+// getCell returns an empty cell if the file has no such column, or cells end before it.
+func (h header) getCell(cells []string, column *column) string {
+	if indexes := h.indexesByColumn[column]; indexes != nil && indexes[0] < len(cells) {
+		return cells[indexes[0]]
+	}
+	return ""
+}
+
+// findColumn returns the column whose heading is at index, or nil if that heading is ignored.
+func (h header) findColumn(index int) *column {
+	for column, indexes := range h.indexesByColumn {
+		if indexes[0] == index {
+			return column
+		}
+	}
+	return nil
 }
 
 // listIgnoredHeadings returns the headings that match no column.

@@ -2,64 +2,45 @@ package imports
 
 import (
 	"slices"
-	"strings"
 
 	"tillbook/server/internal/spreadsheet"
 )
 
-// completeWorkbookRows adds what a workbook shows but doesn't store in each cell.
-// It reads the sheet again, so it runs once the rows are known to be within the limit.
-func completeWorkbookRows(rows []*sourceRow, sheet spreadsheet.Sheet, header header) error {
-	rowsByNumber := indexBy(rows, func(row *sourceRow) int { return row.number })
-	for formattedRow, err := range sheet.FormattedRows {
-		if err != nil {
-			return err
-		}
-		if row, isDataRow := rowsByNumber[formattedRow.Number]; isDataRow {
-			row.addFormattedText(formattedRow, header)
-		}
-	}
+// mergeFiller copies the value of a merged cell, which a workbook stores in its first row only, to its other rows.
+type mergeFiller struct {
+	mergesByFirstRow map[int][]mergedCell
+	// openMerges started in an earlier data row, and have their value.
+	openMerges []mergedCell
+}
 
-	merges, err := sheet.ListMerges()
+type mergedCell struct {
+	spreadsheet.Merge
+	column *column
+	value  sourceCell
+}
+
+func newMergeFiller(merges []spreadsheet.Merge, header header) *mergeFiller {
+	mergesByFirstRow := map[int][]mergedCell{}
 	for _, merge := range merges {
-		firstRow, isDataRow := rowsByNumber[merge.FirstRowNumber]
-		column := header.findColumn(merge.ColumnIndex)
-		if !isDataRow || column == nil {
-			continue
-		}
-		for number := merge.FirstRowNumber + 1; number <= merge.LastRowNumber; number++ {
-			if row, isDataRow := rowsByNumber[number]; isDataRow {
-				row.copyMergedCell(firstRow, column)
-			}
+		if column := header.findColumn(merge.ColumnIndex); column != nil {
+			mergesByFirstRow[merge.FirstRowNumber] = append(mergesByFirstRow[merge.FirstRowNumber], mergedCell{Merge: merge, column: column})
 		}
 	}
-	return err
+	return &mergeFiller{mergesByFirstRow: mergesByFirstRow}
 }
 
-func (r *sourceRow) addFormattedText(formattedRow spreadsheet.Row, header header) {
-	for index, cell := range r.cells {
-		if text := header.getCell(formattedRow, cell.column); text != cell.text {
-			r.cells[index].formattedText = strings.TrimSpace(text)
+// fillRow takes the data rows in order. It refuses a merged amount, which may be that of each row or the sum of all.
+func (f *mergeFiller) fillRow(row *sourceRow) {
+	f.openMerges = slices.DeleteFunc(f.openMerges, func(merged mergedCell) bool { return merged.LastRowNumber < row.number })
+	for _, merged := range f.openMerges {
+		if merged.column.Format == spreadsheet.FormatAmount && hasText(merged.value.text) {
+			row.addError("%s is merged with row %d. Unmerge the cells, and give each row its own amount.", merged.column.Title, merged.FirstRowNumber)
+		} else {
+			row.cellsByColumn[merged.column] = merged.value
 		}
 	}
-}
-
-// copyMergedCell refuses an amount, which may be that of each row or the sum of all.
-func (r *sourceRow) copyMergedCell(firstRow *sourceRow, column *column) {
-	merged := firstRow.getCell(column)
-	if column.Format == spreadsheet.FormatAmount && hasText(merged.text) {
-		r.addError("%s is merged with row %d. Unmerge the cells, and give each row its own amount.", column.Title, firstRow.number)
-		return
+	for _, merged := range f.mergesByFirstRow[row.number] {
+		merged.value = row.cellsByColumn[merged.column]
+		f.openMerges = append(f.openMerges, merged)
 	}
-	r.cells[slices.IndexFunc(r.cells, func(cell columnCell) bool { return cell.column == column })] = merged
-}
-
-// findColumn returns the column whose heading is at index, or nil if that heading is ignored.
-func (h header) findColumn(index int) *column {
-	for column, indexes := range h.indexesByColumn {
-		if indexes[0] == index {
-			return column
-		}
-	}
-	return nil
 }

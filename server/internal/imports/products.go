@@ -1,7 +1,6 @@
 package imports
 
 import (
-	"context"
 	"fmt"
 	"strings"
 
@@ -10,10 +9,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"tillbook/server/api"
-	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
 	"tillbook/server/internal/money"
-	"tillbook/server/internal/products"
 	"tillbook/server/internal/search"
 	"tillbook/server/internal/spreadsheet"
 )
@@ -43,6 +40,7 @@ var (
 
 	productLayout = layout{
 		table:       "products",
+		entityType:  "product",
 		sheetName:   "Products",
 		uniqueIndex: "products_name_unit_key",
 		columns:     []*column{productNameColumn, unitColumn, unitPriceColumn},
@@ -58,16 +56,17 @@ var unitsBySpelling = map[string]api.Unit{
 }
 
 type productImporter struct {
-	principal   auth.Principal
 	amounts     amountParser
 	storedByKey map[string]api.Product
-	// changed holds the products to write, and previousPrices the price that each had.
-	changed        []api.Product
-	previousPrices []string
+	changed     []api.Product
 }
 
 func (p *productImporter) loadStored(tx *gorm.DB, shouldLock bool) error {
 	if shouldLock {
+		// Row locks don't cover the rows that an import on another server instance is about to create.
+		if err := database.AcquireLock(tx, "product imports"); err != nil {
+			return err
+		}
 		tx = database.LockRows(tx)
 	}
 	var stored []api.Product
@@ -92,10 +91,10 @@ func (p *productImporter) planRow(row *sourceRow) rowPlan {
 		product, previousPrice = api.Product{ID: uuid.New(), Name: name, Unit: unit, Active: true}, ""
 	}
 	product.UnitPrice = *unitPrice
-	plan.isNew = !isStored
+	plan.id, plan.isNew = product.ID, !isStored
 	plan.compareField(api.ImportFieldChangeFieldUnitPrice, previousPrice, unitPrice.String())
 	if plan.hasChanges() {
-		p.changed, p.previousPrices = append(p.changed, product), append(p.previousPrices, previousPrice)
+		p.changed = append(p.changed, product)
 	}
 	return plan
 }
@@ -109,7 +108,7 @@ func readUnit(row *sourceRow) api.Unit {
 	return unit
 }
 
-func (p *productImporter) save(tx *gorm.DB) error {
+func (p *productImporter) savePlanned(tx *gorm.DB) error {
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns([]string{"unit_price"})}
 	if err := tx.Clauses(upsert).CreateInBatches(p.changed, insertBatchSize).Error; err != nil {
 		return fmt.Errorf("save products: %w", err)
@@ -117,8 +116,6 @@ func (p *productImporter) save(tx *gorm.DB) error {
 	return nil
 }
 
-func (p *productImporter) logChanges(ctx context.Context) {
-	for index, product := range p.changed {
-		products.LogPriceChange(ctx, p.principal, product.ID, p.previousPrices[index], product.UnitPrice)
-	}
+func (p *productImporter) clearPlanned() {
+	p.changed = nil
 }

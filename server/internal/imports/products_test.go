@@ -23,6 +23,17 @@ func TestAChangedPriceListUpdatesPrices(t *testing.T) {
 	assert.Equal(t, "280", actual.UnitPrice.String())
 }
 
+func TestAnImportedPriceIsAudited(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	urea := server.CreateProduct("Urea", "266.50")
+
+	importFile(server.Superadmin, "products", joinLines(productHeader, "Urea,bag,280"))
+
+	expected := apitest.AuditEntry{ActorID: server.Superadmin.ID, EntityID: urea.ID, Field: "unitPrice", Before: "266.5", After: "280"}
+	assert.Contains(t, server.ListAuditEntries(), expected)
+}
+
 func TestAnUnknownUnitIsRefused(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)

@@ -15,16 +15,21 @@ import (
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/database"
+	"tillbook/server/internal/tempfile"
 )
 
-const insertBatchSize = 1000
+// insertBatchSize is small because each connection caches one statement for each batch size that it has run.
+const insertBatchSize = 100
+
+// errInvalidRows rolls back the rows that were saved before a row with an error.
+var errInvalidRows = errors.New("the file has rows with errors")
 
 // Service imports files.
 type Service struct {
 	db         *gorm.DB
 	now        func() time.Time
 	onImported func()
-	// slot admits one import at a time, which bounds the memory that unpacked workbooks take.
+	// slot admits one import at a time, which bounds the memory that imports take.
 	slot *semaphore.Weighted
 }
 
@@ -35,20 +40,20 @@ func NewService(db *gorm.DB, now func() time.Time, onImported func()) *Service {
 
 // Request is an uploaded file.
 type Request struct {
-	// ReadContent is called once the caller is authorized.
-	ReadContent func() ([]byte, error)
+	// ReceiveFile is called once the caller is authorized.
+	ReceiveFile func() (*tempfile.File, error)
 	IsDryRun    bool
 }
 
 // importer holds the changes that one file makes to one table.
 type importer interface {
-	// loadStored reads the rows to match against. With shouldLock, it locks them until tx ends.
+	// loadStored reads the rows to match against. With shouldLock, no other import or edit changes them until tx ends.
 	loadStored(tx *gorm.DB, shouldLock bool) error
 	// planRow compares row with what is stored, and adds any error to it. It returns no fields for an unchanged row.
 	planRow(row *sourceRow) rowPlan
-	save(tx *gorm.DB) error
-	// logChanges writes the audit trail after the commit.
-	logChanges(ctx context.Context)
+	// savePlanned writes the changes that were planned since the last clearPlanned.
+	savePlanned(tx *gorm.DB) error
+	clearPlanned()
 }
 
 // ImportDealers applies every row of a dealer file, or none.
@@ -59,67 +64,45 @@ func (s *Service) ImportDealers(ctx context.Context, principal auth.Principal, r
 
 // ImportProducts applies every row of a price list, or none.
 func (s *Service) ImportProducts(ctx context.Context, principal auth.Principal, request Request) (api.ImportResult, error) {
-	return s.importFile(ctx, principal, request, productLayout, &productImporter{principal: principal, amounts: newAmountParser(principal.Company.Currency)})
+	return s.importFile(ctx, principal, request, productLayout, &productImporter{amounts: newAmountParser(principal.Company.Currency)})
 }
 
 func (s *Service) importFile(ctx context.Context, principal auth.Principal, request Request, layout layout, target importer) (api.ImportResult, error) {
-	result := newResult()
 	if err := principal.RequireAdmin(); err != nil {
-		return result, err
+		return api.ImportResult{}, err
 	}
-	content, err := request.ReadContent()
+	file, err := request.ReceiveFile()
 	if err != nil {
-		return result, err
+		return api.ImportResult{}, err
 	}
+	defer file.Close()
 	if err := s.slot.Acquire(ctx, 1); err != nil {
-		return result, err
+		return api.ImportResult{}, err
 	}
 	defer s.slot.Release(1)
 
-	table, err := readTable(content, layout)
-	if refusal, ok := errors.AsType[*fileError](err); ok {
-		result.Errors = append(result.Errors, api.ImportError(*refusal))
-		return result, nil
-	}
-	if err != nil {
-		return result, err
-	}
-	return s.applyTable(ctx, table, layout, target, request.IsDryRun)
-}
-
-// applyTable plans the rows of table, and saves them unless isDryRun is set or a row has an error.
-func (s *Service) applyTable(ctx context.Context, table table, layout layout, target importer, isDryRun bool) (api.ImportResult, error) {
-	var result api.ImportResult
-	var shouldSave bool
-	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if !isDryRun {
-			// Row locks don't cover the rows that an import on another server instance is about to create.
-			if err := database.AcquireLock(tx, "import "+layout.table); err != nil {
-				return err
-			}
-		}
-		if err := target.loadStored(tx, !isDryRun); err != nil {
+	var outcome *report
+	err = readTable(file, layout, func(table table) error {
+		return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+			outcome, err = applyTable(tx, table, target, request.IsDryRun)
 			return err
-		}
-		result = planRows(table, target)
-		if shouldSave = !isDryRun && len(result.Errors) == 0 && result.CreatedCount+result.UpdatedCount > 0; shouldSave {
-			return target.save(tx)
-		}
-		return nil
+		})
 	})
 
+	refusal, isFileError := errors.AsType[*fileError](err)
 	switch {
+	case isFileError:
+		return newResult(api.ImportError(*refusal)), nil
+	case errors.Is(err, errInvalidRows):
+		return newResult(outcome.result.Errors...), nil
 	case database.IsUniqueViolation(err, layout.uniqueIndex):
-		return result, apperror.Conflict("stale_record", fmt.Sprintf("a row of %s that the file names was created or renamed during the import", layout.table))
+		return api.ImportResult{}, apperror.Conflict("stale_record", fmt.Sprintf("a row of %s that the file names was created or renamed during the import", layout.table))
 	case err != nil:
-		return result, err
-	case shouldSave:
-		target.logChanges(ctx)
-		s.onImported()
-	case !isDryRun && len(result.Errors) > 0:
-		rowErrors := result.Errors
-		result = newResult()
-		result.Errors = rowErrors
+		return api.ImportResult{}, err
 	}
-	return result, nil
+	if !request.IsDryRun && outcome.hasChanges() {
+		outcome.logChanges(ctx, principal.UserID, layout.entityType)
+		s.onImported()
+	}
+	return outcome.result, nil
 }

@@ -30,25 +30,28 @@ var (
 
 // sourceRow is one data row, and the errors found in it.
 type sourceRow struct {
-	number   int
-	cells    []columnCell
-	messages []string
+	number        int
+	cellsByColumn map[*column]sourceCell
+	messages      []string
 	// hasCreditMarkCell is set if a cell holds only "Cr", the side of an amount in another cell.
 	hasCreditMarkCell bool
 }
 
-type columnCell struct {
-	column *column
-	text   string
+type sourceCell struct {
+	text string
 	// formattedText is what a workbook shows, if a number format makes that differ from text.
 	formattedText string
 }
 
 func newSourceRow(row spreadsheet.Row, header header, separator rune) *sourceRow {
-	source := &sourceRow{number: row.Number, cells: make([]columnCell, 0, len(header.indexesByColumn))}
+	source := &sourceRow{number: row.Number, cellsByColumn: map[*column]sourceCell{}}
 	source.hasCreditMarkCell = slices.ContainsFunc(row.Cells, creditMarkPattern.MatchString)
 	for column := range header.indexesByColumn {
-		source.cells = append(source.cells, columnCell{column: column, text: header.getCell(row, column)})
+		cell := sourceCell{text: header.getCell(row.Cells, column)}
+		if formattedText := header.getCell(row.FormattedCells, column); formattedText != cell.text {
+			cell.formattedText = strings.TrimSpace(formattedText)
+		}
+		source.cellsByColumn[column] = cell
 	}
 	if row.HasUnmatchedQuote {
 		source.addError(`A quotation mark (") in this row is not closed, or is followed by more text. Remove it.`)
@@ -105,17 +108,9 @@ func (r *sourceRow) describeErrors() api.ImportError {
 	return api.ImportError{Row: r.number, Message: strings.Join(r.messages, "\n")}
 }
 
-func (r *sourceRow) getCell(column *column) columnCell {
-	index := slices.IndexFunc(r.cells, func(cell columnCell) bool { return cell.column == column })
-	if index < 0 {
-		return columnCell{}
-	}
-	return r.cells[index]
-}
-
 // readText returns the cleaned text of a cell, or "" if it is empty or has an error.
 func (r *sourceRow) readText(column *column) string {
-	text := cleanCell(r.getCell(column).text)
+	text := cleanCell(r.cellsByColumn[column].text)
 	switch {
 	case text == "" && column.isRequired:
 		r.addError("%s is empty.", column.Title)

@@ -9,6 +9,7 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/spreadsheet"
+	"tillbook/server/internal/tempfile"
 )
 
 const (
@@ -31,78 +32,79 @@ func newColumnCountError(row spreadsheet.Row) error {
 	return newFileError(row.Number, "This row has more than %d cells. Remove the columns that aren’t needed.", maxColumnCount)
 }
 
-// table is the data rows of a file.
+// table is the sheet of a file that has the headings of layout.
 type table struct {
-	rows           []*sourceRow
-	ignoredColumns []string
+	layout layout
+	sheet  spreadsheet.Sheet
+	header header
+	merges []spreadsheet.Merge
 }
 
-// readTable returns a *fileError for a file whose content the user must correct.
-func readTable(content []byte, layout layout) (table, error) {
-	result, err := parseTable(content, layout)
+// readTable calls handleTable with the table in file. It returns a *fileError for a file whose content the user must correct.
+func readTable(file *tempfile.File, layout layout, handleTable func(table) error) error {
+	err := spreadsheet.ReadSheets(file, func(sheets []spreadsheet.Sheet) error {
+		sheet, header, err := findSheet(sheets, layout)
+		if err != nil {
+			return err
+		}
+		merges, err := sheet.ListMerges()
+		if err != nil {
+			return err
+		}
+		return handleTable(table{layout: layout, sheet: sheet, header: header, merges: merges})
+	})
 	switch {
 	case errors.Is(err, spreadsheet.ErrTooLarge):
-		err = apperror.TooLarge(fmt.Sprintf("the workbook must unpack to at most %d bytes", spreadsheet.MaxUnpackedBytes))
+		return apperror.TooLarge(err.Error())
+	case errors.Is(err, spreadsheet.ErrRowTooLong):
+		return newFileError(0, "A row of this file is too long to read. Remove the columns that aren’t needed, and save it as .xlsx or .csv.")
 	case errors.Is(err, spreadsheet.ErrLegacyWorkbook):
-		err = newFileError(0, "This is an old .xls workbook, or it has a password. Save it as .xlsx without a password.")
+		return newFileError(0, "This is an old .xls workbook, or it has a password. Save it as .xlsx without a password.")
 	case errors.Is(err, spreadsheet.ErrUnreadable):
-		err = newFileError(0, "This file is damaged or isn’t an Excel workbook. Save it again as .xlsx or .csv.")
+		return newFileError(0, "This file is damaged or isn’t an Excel workbook. Save it again as .xlsx or .csv.")
 	}
-	return result, err
+	return err
 }
 
-func parseTable(content []byte, layout layout) (table, error) {
-	sheets, err := spreadsheet.Open(content)
-	if err != nil {
-		return table{}, err
-	}
-	sheet, header, err := findSheet(sheets, layout)
-	if err != nil {
-		return table{}, err
-	}
-
-	result := table{ignoredColumns: header.listIgnoredHeadings()}
-	for row, err := range sheet.Rows {
+// forEachRow calls handleRow with each data row, and stops at the first error.
+func (t table) forEachRow(handleRow func(*sourceRow) error) error {
+	merges := newMergeFiller(t.merges, t.header)
+	rowCount := 0
+	for row, err := range t.sheet.Rows {
 		switch {
 		case err != nil:
-			return table{}, err
+			return err
 		case len(row.Cells) > maxColumnCount:
-			return table{}, newColumnCountError(row)
-		case row.Number <= header.row.Number || !isDataRow(row, header, layout):
+			return newColumnCountError(row)
+		case row.Number <= t.header.row.Number || !t.isDataRow(row):
 			continue
-		case len(result.rows) == maxRowCount:
-			return table{}, apperror.TooLarge(fmt.Sprintf("the file must have at most %d rows", maxRowCount))
+		case rowCount == maxRowCount:
+			return apperror.TooLarge(fmt.Sprintf("the file must have at most %d rows", maxRowCount))
 		}
-		result.rows = append(result.rows, newSourceRow(row, header, sheet.Separator))
+		rowCount++
+		source := newSourceRow(row, t.header, t.sheet.Separator)
+		merges.fillRow(source)
+		if err := handleRow(source); err != nil {
+			return err
+		}
 	}
-	if len(result.rows) == 0 {
-		return table{}, newFileError(header.row.Number, "There are no rows below these headings.")
+	if rowCount == 0 {
+		return newFileError(t.header.row.Number, "There are no rows below these headings.")
 	}
-	if sheet.Name == "" {
-		return result, nil
-	}
-	return result, completeWorkbookRows(result.rows, sheet, header)
+	return nil
 }
 
 // isDataRow is false for an empty row, a repeated header and a row of totals.
-func isDataRow(row spreadsheet.Row, header header, layout layout) bool {
+func (t table) isDataRow(row spreadsheet.Row) bool {
 	if row.HasUnmatchedQuote {
 		return true
 	}
-	if isBlank(row.Cells) || slices.Equal(row.Cells, header.row.Cells) {
+	if isBlank(row.Cells) || slices.Equal(row.Cells, t.header.row.Cells) {
 		return false
 	}
 	label := row.Cells[slices.IndexFunc(row.Cells, hasText)]
-	name, detail := header.getCell(row, layout.columns[0]), header.getCell(row, layout.columns[1])
+	name, detail := t.header.getCell(row.Cells, t.layout.columns[0]), t.header.getCell(row.Cells, t.layout.columns[1])
 	return (hasText(name) && hasText(detail)) || !totalLabelPattern.MatchString(cleanCell(label))
-}
-
-// getCell returns an empty cell if the file has no such column, or row ends before it.
-func (h header) getCell(row spreadsheet.Row, column *column) string {
-	if indexes := h.indexesByColumn[column]; indexes != nil && indexes[0] < len(row.Cells) {
-		return row.Cells[indexes[0]]
-	}
-	return ""
 }
 
 func isBlank(cells []string) bool {

@@ -4,7 +4,9 @@ import (
 	"archive/zip"
 	"bytes"
 	"errors"
+	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -155,4 +157,30 @@ func TestAFilledTemplateImports(t *testing.T) {
 			assert.Equal(t, []string{testCase.expected}, describeRows(importFile(client, resource, content.Bytes())))
 		})
 	}
+}
+
+func TestASheetThatIsDamagedHalfwayIsRefused(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content := buildWorkbook(t, [][]any{productTitles, {"Urea", "bag", 5}, {"DAP", "bag", 6}})
+	damaged := editPart(t, content, "xl/worksheets/sheet1.xml", strings.NewReplacer(`<row r="3"`, `<<row r="3"`).Replace)
+
+	requireOneError(t, previewFile(server.Superadmin, "products", damaged), 0, "damaged")
+}
+
+func TestALongWorkbookKeepsItsMergesAndFormats(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	rows := [][]any{{"Name", "Region", "Opening balance"}}
+	for index := range 3000 {
+		rows = append(rows, []any{fmt.Sprintf("Dealer %0100d", index), "Pune"})
+	}
+	rows = append(rows, []any{"Last", nil, 500})
+	content := buildWorkbook(t, rows, mergeCells("B3001", "B3002"), setNumberFormat("C3002", `0.00" Cr"`))
+
+	require.Equal(t, 3001, importFile(server.Superadmin, "dealers", content).CreatedCount)
+
+	dealer := findDealer(server, "Last")
+	assert.Equal(t, "Pune", dealer.Region)
+	assert.Equal(t, "-500", getOutstanding(server, dealer))
 }

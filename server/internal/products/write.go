@@ -29,7 +29,7 @@ func (s *Service) Create(ctx context.Context, principal auth.Principal, request 
 	if err := s.db.WithContext(ctx).Create(&product).Error; err != nil {
 		return api.Product{}, describeWriteError(err)
 	}
-	LogPriceChange(ctx, principal, product.ID, "", product.UnitPrice)
+	logPriceChange(ctx, principal, product.ID, "", product.UnitPrice)
 	s.OnChanged(product.ID)
 	return product, nil
 }
@@ -57,13 +57,12 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 	if err != nil {
 		return api.Product{}, err
 	}
-	LogPriceChange(ctx, principal, id, before.UnitPrice, after.UnitPrice)
+	logPriceChange(ctx, principal, id, before.UnitPrice, after.UnitPrice)
 	s.OnChanged(id)
 	return after, nil
 }
 
-// LogPriceChange records in the audit trail that principal changed a product's price.
-func LogPriceChange(ctx context.Context, principal auth.Principal, productID uuid.UUID, before, after any) {
+func logPriceChange(ctx context.Context, principal auth.Principal, productID uuid.UUID, before, after any) {
 	logging.Audit{ActorID: principal.UserID, EntityType: "product", EntityID: productID}.LogChange(ctx, "unitPrice", before, after)
 }
 

@@ -1,15 +1,15 @@
 package spreadsheet
 
 import (
+	"archive/zip"
+	"cmp"
+	"encoding/xml"
 	"errors"
-	"regexp"
-	"slices"
+	"io"
+	"strings"
 
 	"github.com/xuri/excelize/v2"
 )
-
-// mergeRowsPattern captures the first and the last row of a merged range in a sheet's XML.
-var mergeRowsPattern = regexp.MustCompile(`mergeCell ref=.[A-Z]+(\d+):[A-Z]+(\d+)`)
 
 // Merge is a cell that spans several rows.
 type Merge struct {
@@ -18,37 +18,53 @@ type Merge struct {
 	FirstRowNumber, LastRowNumber int
 }
 
-func listMerges(workbook *excelize.File, sheetName string) ([]Merge, error) {
-	// GetMergeCells holds the whole sheet in memory, which most workbooks can be spared.
-	if !hasMerges(workbook) {
-		return nil, nil
+// listMerges scans the sheet's XML, because excelize's GetMergeCells holds the whole sheet in memory.
+// The scan also refuses malformed XML, at which excelize's row iterator ends without an error.
+func listMerges(archive *zip.Reader, sheetName string) ([]Merge, error) {
+	var merges []Merge
+	sheetPath, err := findSheetPath(archive, sheetName)
+	if err == nil {
+		err = readPart(archive, sheetPath, func(decoder *xml.Decoder) (err error) {
+			merges, err = scanMerges(decoder)
+			return err
+		})
 	}
-	const withoutValues = true
-	cells, err := workbook.GetMergeCells(sheetName, withoutValues)
 	if err != nil {
 		return nil, errors.Join(ErrUnreadable, err)
 	}
+	return merges, nil
+}
+
+func scanMerges(decoder *xml.Decoder) ([]Merge, error) {
+	var mergeCells struct {
+		Cells []struct {
+			Range string `xml:"ref,attr"`
+		} `xml:"mergeCell"`
+	}
+	for {
+		token, err := decoder.Token()
+		if errors.Is(err, io.EOF) {
+			break
+		}
+		if element, isStart := token.(xml.StartElement); isStart && element.Name.Local == "mergeCells" {
+			err = decoder.DecodeElement(&mergeCells, &element)
+		}
+		if err != nil {
+			return nil, err
+		}
+	}
+
 	var merges []Merge
-	for _, cell := range cells {
-		columnNumber, firstRowNumber, startErr := excelize.CellNameToCoordinates(cell.GetStartAxis())
-		_, lastRowNumber, endErr := excelize.CellNameToCoordinates(cell.GetEndAxis())
-		if err := errors.Join(startErr, endErr); err != nil {
-			return nil, errors.Join(ErrUnreadable, err)
+	for _, cell := range mergeCells.Cells {
+		firstCell, lastCell, _ := strings.Cut(cell.Range, ":")
+		columnNumber, firstRowNumber, firstErr := excelize.CellNameToCoordinates(firstCell)
+		_, lastRowNumber, lastErr := excelize.CellNameToCoordinates(cmp.Or(lastCell, firstCell))
+		if err := errors.Join(firstErr, lastErr); err != nil {
+			return nil, err
 		}
 		if lastRowNumber > firstRowNumber {
 			merges = append(merges, Merge{ColumnIndex: columnNumber - 1, FirstRowNumber: firstRowNumber, LastRowNumber: lastRowNumber})
 		}
 	}
 	return merges, nil
-}
-
-// hasMerges reports whether any sheet of workbook has a cell that spans several rows.
-func hasMerges(workbook *excelize.File) bool {
-	spansRows := func(match [][]byte) bool { return !slices.Equal(match[1], match[2]) }
-	for _, part := range workbook.Pkg.Range {
-		if content, ok := part.([]byte); ok && slices.ContainsFunc(mergeRowsPattern.FindAllSubmatch(content, -1), spansRows) {
-			return true
-		}
-	}
-	return false
 }

@@ -2,87 +2,113 @@ package spreadsheet
 
 import (
 	"archive/zip"
-	"bytes"
 	"errors"
+	"fmt"
 	"iter"
+	"os"
 	"regexp"
 	"strconv"
 
 	"github.com/xuri/excelize/v2"
+
+	"tillbook/server/internal/tempfile"
 )
 
 // MaxUnpackedBytes limits the total size of the parts of a workbook.
 const MaxUnpackedBytes = 64 << 20
 
-// significantDigits is the precision at which a spreadsheet shows a number.
-const significantDigits = 15
+const (
+	// largePartBytes is the size above which a sheet is unpacked to disk, and maxCompressionRatio applies to any part.
+	largePartBytes      = 256 << 10
+	maxCompressionRatio = 200
+	// significantDigits is the precision at which a spreadsheet shows a number.
+	significantDigits = 15
+)
 
 // inexactNumberPattern matches a number stored with an exponent or with binary rounding error, such as 1.1000000000000001.
 var inexactNumberPattern = regexp.MustCompile(`^-?(\d\.\d+[eE][+-]?\d{1,3}|\d[eE][+-]\d{1,3}|\d+\.\d{5,})$`)
 
-func openWorkbook(content []byte) ([]Sheet, error) {
-	if err := checkUnpackedSize(content); err != nil {
-		return nil, err
+func readWorkbook(file *tempfile.File, handleSheets func([]Sheet) error) error {
+	archive, err := zip.NewReader(file, file.Size())
+	if err != nil {
+		return errors.Join(ErrUnreadable, err)
 	}
-	// With both limits equal, no part goes to a temporary file, so nothing needs closing.
-	options := excelize.Options{UnzipSizeLimit: MaxUnpackedBytes, UnzipXMLSizeLimit: MaxUnpackedBytes}
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), options)
+	if err := checkUnpackedSize(archive); err != nil {
+		return err
+	}
+	// excelize leaves its temporary files behind when it fails to open a workbook.
+	directory, err := os.MkdirTemp("", "tillbook-")
+	if err != nil {
+		return fmt.Errorf("create a directory to unpack the workbook: %w", err)
+	}
+	defer os.RemoveAll(directory)
+	workbook, err := excelize.OpenFile(file.GetPath(), excelize.Options{UnzipXMLSizeLimit: largePartBytes, TmpDir: directory})
 	if err != nil || workbook.SheetCount == 0 {
-		return nil, errors.Join(ErrUnreadable, err)
+		return errors.Join(ErrUnreadable, err)
 	}
+	defer workbook.Close()
 
 	var sheets []Sheet
 	for _, name := range workbook.GetSheetList() {
 		if isVisible, err := workbook.GetSheetVisible(name); err == nil && isVisible {
 			sheets = append(sheets, Sheet{
-				Name:          name,
-				Rows:          readWorkbookRows(workbook, name, excelize.Options{RawCellValue: true}),
-				FormattedRows: readWorkbookRows(workbook, name, excelize.Options{}),
-				ListMerges:    func() ([]Merge, error) { return listMerges(workbook, name) },
+				Name:       name,
+				Rows:       readWorkbookRows(workbook, name),
+				ListMerges: func() ([]Merge, error) { return listMerges(archive, name) },
 			})
 		}
 	}
-	return sheets, nil
+	return handleSheets(sheets)
 }
 
 // checkUnpackedSize unpacks nothing. archive/zip fails on a part that outgrows its declared size.
-func checkUnpackedSize(content []byte) error {
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	if err != nil {
-		return errors.Join(ErrUnreadable, err)
-	}
+func checkUnpackedSize(archive *zip.Reader) error {
 	remainingBytes := uint64(MaxUnpackedBytes)
 	for _, part := range archive.File {
-		if part.UncompressedSize64 > remainingBytes {
+		size := part.UncompressedSize64
+		if size > remainingBytes || (size > largePartBytes && size/maxCompressionRatio > part.CompressedSize64) {
 			return ErrTooLarge
 		}
-		remainingBytes -= part.UncompressedSize64
+		remainingBytes -= size
 	}
 	return nil
 }
 
-func readWorkbookRows(workbook *excelize.File, sheetName string, options excelize.Options) iter.Seq2[Row, error] {
+// readWorkbookRows advances two iterators together, since one returns either stored or formatted values.
+func readWorkbookRows(workbook *excelize.File, sheetName string) iter.Seq2[Row, error] {
 	return func(yield func(Row, error) bool) {
-		rows, err := workbook.Rows(sheetName)
-		for rowNumber := 1; err == nil && rows.Next(); rowNumber++ {
-			var cells []string
-			if cells, err = rows.Columns(options); err != nil || len(cells) == 0 {
-				continue
+		storedRows, storedErr := workbook.Rows(sheetName)
+		formattedRows, formattedErr := workbook.Rows(sheetName)
+		if err := errors.Join(storedErr, formattedErr); err != nil {
+			yield(Row{}, errors.Join(ErrUnreadable, err))
+			return
+		}
+		defer storedRows.Close()
+		defer formattedRows.Close()
+
+		for rowNumber := 1; storedRows.Next() && formattedRows.Next(); rowNumber++ {
+			row := Row{Number: rowNumber}
+			row.Cells, storedErr = readCells(storedRows, excelize.Options{RawCellValue: true})
+			row.FormattedCells, formattedErr = readCells(formattedRows, excelize.Options{})
+			if storedErr != nil || formattedErr != nil {
+				break
 			}
-			for index, text := range cells {
-				cells[index] = roundStoredNumber(text)
-			}
-			if !yield(Row{Number: rowNumber, Cells: cells}, nil) {
+			if len(row.Cells) > 0 && !yield(row, nil) {
 				return
 			}
 		}
-		if err == nil {
-			err = rows.Error()
-		}
-		if err != nil {
+		if err := errors.Join(storedErr, formattedErr, storedRows.Error()); err != nil {
 			yield(Row{}, errors.Join(ErrUnreadable, err))
 		}
 	}
+}
+
+func readCells(rows *excelize.Rows, options excelize.Options) ([]string, error) {
+	cells, err := rows.Columns(options)
+	for index, text := range cells {
+		cells[index] = roundStoredNumber(text)
+	}
+	return cells, err
 }
 
 func roundStoredNumber(text string) string {

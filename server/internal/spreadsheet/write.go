@@ -6,9 +6,10 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"os"
 
 	"github.com/klauspost/compress/flate"
+
+	"tillbook/server/internal/tempfile"
 )
 
 // Format is the look of a column's cells. Its value is an index into cellXfs in parts/styles.xml.
@@ -54,16 +55,11 @@ type Writer struct {
 // WriteWorkbook returns the workbook that fill writes. It is complete before any of it
 // is sent, so that a failure is an error and not a truncated download.
 func WriteWorkbook(fileName string, fill func(*Writer) error) (File, error) {
-	file, err := os.CreateTemp("", "tillbook-*.xlsx")
+	file, err := tempfile.Write(func(output io.Writer) error { return writeArchive(output, fill) })
 	if err != nil {
-		return File{}, fmt.Errorf("create a temporary file for %s: %w", fileName, err)
+		return File{}, fmt.Errorf("write %s: %w", fileName, err)
 	}
-	content := temporaryFile{file}
-	size, err := writeArchive(file, fill)
-	if err != nil {
-		return File{}, errors.Join(fmt.Errorf("write %s: %w", fileName, err), content.Close())
-	}
-	return File{Name: fileName, Size: size, Content: content}, nil
+	return File{Name: fileName, Size: file.Size(), Content: file}, nil
 }
 
 // AddSheet ends the current sheet, and starts one of at most 26 columns whose frozen first row holds their titles.
@@ -93,38 +89,21 @@ func (w *Writer) AddRow(values ...any) {
 	fmt.Fprint(w.output, `</row>`)
 }
 
-// writeArchive leaves file at its start, and returns its size.
-func writeArchive(file *os.File, fill func(*Writer) error) (int64, error) {
-	writer := &Writer{archive: zip.NewWriter(file), output: bufio.NewWriter(io.Discard)}
+func writeArchive(output io.Writer, fill func(*Writer) error) error {
+	writer := &Writer{archive: zip.NewWriter(output), output: bufio.NewWriter(io.Discard)}
 	writer.archive.RegisterCompressor(zip.Deflate, func(target io.Writer) (io.WriteCloser, error) {
 		return flate.NewWriter(target, flate.DefaultCompression)
 	})
 	if err := fill(writer); err != nil {
-		return 0, err
+		return err
 	}
 	writer.endSheet()
 	writer.writePackageParts()
-	if err := errors.Join(writer.err, writer.output.Flush(), writer.archive.Close()); err != nil {
-		return 0, err
-	}
-
-	size, err := file.Seek(0, io.SeekCurrent)
-	if err == nil {
-		_, err = file.Seek(0, io.SeekStart)
-	}
-	return size, err
+	return errors.Join(writer.err, writer.output.Flush(), writer.archive.Close())
 }
 
 func (w *Writer) endSheet() {
 	if len(w.sheetNames) > 0 {
 		fmt.Fprint(w.output, `</sheetData></worksheet>`)
 	}
-}
-
-type temporaryFile struct {
-	*os.File
-}
-
-func (f temporaryFile) Close() error {
-	return errors.Join(f.File.Close(), os.Remove(f.Name()))
 }

@@ -2,7 +2,6 @@
 package storage
 
 import (
-	"bytes"
 	"context"
 	"errors"
 	"io"
@@ -64,11 +63,11 @@ func NewClient(cfg config.S3) *s3.Client {
 	})
 }
 
-// Put stores content under key.
-func (b *Bucket) Put(ctx context.Context, key, contentType string, content []byte) error {
+// Put stores content under key. The SDK seeks in it to find its length and to sign it.
+func (b *Bucket) Put(ctx context.Context, key, contentType string, content io.ReadSeeker) error {
 	ctx, cancel := context.WithTimeout(ctx, putTimeout)
 	defer cancel()
-	_, err := b.client.PutObject(ctx, &s3.PutObjectInput{Bucket: &b.name, Key: &key, ContentType: &contentType, Body: bytes.NewReader(content)})
+	_, err := b.client.PutObject(ctx, &s3.PutObjectInput{Bucket: &b.name, Key: &key, ContentType: &contentType, Body: content})
 	return describeError(err)
 }
 
