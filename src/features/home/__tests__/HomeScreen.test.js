@@ -14,8 +14,8 @@ import { press } from '../../../../test/userActions';
 const DASHBOARD = buildDashboard({
   orders: [
     { status: 'draft', count: 2, amount: 46200 },
-    { status: 'submitted', count: 4, amount: 0.1 },
-    { status: 'approved', count: 5, amount: 0.2 },
+    { status: 'submitted', count: 4, amount: 100.3 },
+    { status: 'approved', count: 5, amount: 200.3 },
   ],
 });
 
@@ -34,12 +34,12 @@ test("shows a tile's count and amount", async () => {
   expect(tile).toHaveTextContent(/₹46,200/);
 });
 
-test("adds up every open status in a dealer's tile", async () => {
+test("adds up every open status in a dealer's tile before rounding", async () => {
   await renderHome('dealer');
 
   const tile = await screen.findByRole('button', { name: 'Open orders: 9' });
 
-  expect(tile).toHaveTextContent(/₹0\.30/);
+  expect(tile).toHaveTextContent(/₹301/);
 });
 
 test('opens the list filtered by the status of the tile', async () => {
@@ -105,6 +105,22 @@ test('shows no bell to a factory manager, who is never notified', async () => {
   await screen.findByRole('button', { name: 'Approved: 5' });
 
   expect(screen.queryByRole('button', { name: 'Notifications' })).toBeNull();
+});
+
+test('shows a factory manager the largest quantity to produce', async () => {
+  const total = {
+    productId: 'urea',
+    productName: 'Urea',
+    unit: 'bag',
+    qty: 340,
+  };
+
+  await renderApp({
+    signedInAs: buildUser({ role: 'factory' }),
+    routes: { 'GET /production/totals': { items: [total] } },
+  });
+
+  expect(await screen.findByLabelText('Urea: 340 bags')).toBeOnTheScreen();
 });
 
 test('shows no amount to a factory manager', async () => {

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton, SkeletonGroup } from '../../../components';
 import { radii, spacing } from '../../../theme';
+import { SummarySkeleton } from '../../reports/components/SummarySkeleton';
 
 export function HomeSkeleton() {
   return (
     <SkeletonGroup style={styles.group}>
-      <Skeleton height={151} radius={radii.summary} />
+      <SummarySkeleton />
       <CardRowSkeleton count={4}>
         <View style={styles.action}>
           <Skeleton width={27} height={27} radius={radii.full} />

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Touchable } from '../../../components';
+import { Touchable, useIsCompact } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles, spacing } from '../../../theme';
 import { formatMonth } from '../../../utils/dates';
@@ -10,6 +10,8 @@ const MIN_BAR_HEIGHT = 4;
 /** Approved orders by month, oldest first, with the current month highlighted. */
 export function MonthBars({ months, onPress }) {
   const styles = useStyles();
+  // Large text moves the chart to a line of its own, which the bars then fill.
+  const isCompact = useIsCompact();
   const { formatTrimmedMoney } = useFormatters();
   const maxAmount = Math.max(...months.map(({ amount }) => amount), 1);
   const description = months
@@ -31,6 +33,7 @@ export function MonthBars({ months, onPress }) {
           key={month}
           style={[
             styles.bar,
+            !isCompact && styles.narrowBar,
             index === months.length - 1 && styles.currentBar,
             {
               height: Math.max(
@@ -57,9 +60,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   bar: {
     flex: 1,
-    maxWidth: 12,
     borderRadius: 3,
     backgroundColor: colors.onHeaderMuted,
   },
+  narrowBar: { maxWidth: 12 },
   currentBar: { backgroundColor: colors.onHeaderAmount },
 }));

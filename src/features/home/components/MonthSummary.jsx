@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Skeleton, SkeletonGroup, SummaryCard } from '../../../components';
+import { SkeletonGroup, SummaryCard } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { useMonthSummary } from '../../../hooks/useMonthSummary';
-import { radii } from '../../../theme';
+import { SummarySkeleton } from '../../reports/components/SummarySkeleton';
 import { MonthBars } from './MonthBars';
 
-const SUMMARY_CARD_HEIGHT = 151;
 const BALANCE_ROUTES = { dealer: 'Account', rep: 'Dealers' };
 
 const monthNameFormat = new Intl.DateTimeFormat('en', {
@@ -27,7 +26,7 @@ export function MonthSummary() {
   if (!summary) {
     return isLoading ? (
       <SkeletonGroup>
-        <Skeleton height={SUMMARY_CARD_HEIGHT} radius={radii.summary} />
+        <SummarySkeleton />
       </SkeletonGroup>
     ) : null;
   }

@@ -35,7 +35,8 @@ function WorkTile({ title, icon, count, amount, statuses, routeName }) {
   const navigation = useNavigation();
   const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { width } = useWindowDimensions();
-  const amountText = amount > 0 ? formatTrimmedMoney(amount) : undefined;
+  const amountText =
+    amount > 0 ? formatTrimmedMoney(Math.round(amount)) : undefined;
 
   return (
     <Card

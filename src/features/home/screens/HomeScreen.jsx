@@ -16,6 +16,7 @@ import { SyncBanner } from '../../sync/components/SyncBanner';
 import { AttentionSection } from '../components/AttentionSection';
 import { HomeSkeleton } from '../components/HomeSkeleton';
 import { MonthSummary } from '../components/MonthSummary';
+import { ProductionSummary } from '../components/ProductionSummary';
 import { QuickActions } from '../components/QuickActions';
 import { SetupChecklist } from '../components/SetupChecklist';
 import { WorkTiles } from '../components/WorkTiles';
@@ -65,7 +66,11 @@ function HomeContent({ user, onRetry }) {
   return (
     <>
       {isAdmin ? <SetupChecklist /> : null}
-      {canSeeAmounts ? <MonthSummary /> : null}
+      {canSeeAmounts ? (
+        <MonthSummary />
+      ) : (
+        <ProductionSummary dashboard={dashboard} />
+      )}
       <QuickActions actions={getQuickActions(user)} />
       <SectionHeader
         title="Your work"

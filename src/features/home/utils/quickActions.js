@@ -45,6 +45,11 @@ export function getQuickActions(user) {
       icon: 'construct-outline',
       route: ['Production'],
     },
+    isFactory && {
+      label: 'To produce',
+      icon: 'layers-outline',
+      route: ['ProductionTotals'],
+    },
     isDealer && {
       label: 'Statement',
       icon: 'document-text-outline',

@@ -1,6 +1,6 @@
 import { getStatusIcon, getStatusLabel } from '../../../components';
-import { sumAmounts } from '../../../utils/money';
 import { STAGES } from '../../production/utils/stages';
+import { sumStatusCounts } from './statusCounts';
 
 const ORDERS = { dashboardKey: 'orders', routeName: 'OrderList' };
 const COLLECTIONS = {
@@ -106,14 +106,8 @@ function getTilesForUser({ role, canOrder }) {
  * @param {import('../../../api/schema').components['schemas']['Dashboard']} dashboard
  */
 export function getWorkTiles(user, dashboard) {
-  return getTilesForUser(user).map(tile => {
-    const statusCounts = dashboard[tile.dashboardKey].filter(({ status }) =>
-      tile.statuses.includes(status),
-    );
-    return {
-      ...tile,
-      count: statusCounts.reduce((total, { count }) => total + count, 0),
-      amount: sumAmounts(statusCounts.map(({ amount }) => amount ?? 0)),
-    };
-  });
+  return getTilesForUser(user).map(tile => ({
+    ...tile,
+    ...sumStatusCounts(dashboard[tile.dashboardKey], tile.statuses),
+  }));
 }

@@ -100,14 +100,34 @@ test('a stage change that someone else made first is refused', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the totals to produce open from the board', async () => {
-  const total = { productName: 'Urea', unit: 'bag', qty: 1340, orderCount: 3 };
-  await openBoard({
+describe('the totals to produce', () => {
+  const total = {
+    productId: 'urea',
+    productName: 'Urea',
+    unit: 'bag',
+    qty: 1340,
+    orderCount: 3,
+  };
+  const routes = {
     'GET /orders': buildPage([buildOrder({ status: 'approved' })]),
-    'GET /production/totals': { items: [{ ...total, productId: 'urea' }] },
+    'GET /production/totals': { items: [total] },
+  };
+
+  test('open from the board', async () => {
+    await openBoard(routes);
+
+    await press('To produce, Urea: 1,340 bags');
+
+    expect(await screen.findByText('In 3 orders')).toBeOnTheScreen();
   });
 
-  await press('To produce, Urea: 1,340 bags');
+  test('open without a connection', async () => {
+    const phone = await openBoard(routes);
+    await screen.findByText('Urea: 1,340 bags');
+    await phone.setOnline(false);
 
-  expect(await screen.findByText('In 3 orders')).toBeOnTheScreen();
+    await press('To produce, Urea: 1,340 bags');
+
+    expect(await screen.findByText('In 3 orders')).toBeOnTheScreen();
+  });
 });

@@ -1,9 +1,12 @@
-import { useApiQuery } from '../../../hooks/useApiQuery';
+import { useSelector } from 'react-redux';
 
-/** The quantity still to produce per product, largest first, as `items`. */
+import { useResource } from '../../../hooks/useResource';
+import { selectResourcePages } from '../../../store/slices/resourcesSlice';
+
+/** The cached quantity still to produce per product, largest first, as `items`. */
 export function useProductionTotals() {
-  const query = useApiQuery('/production/totals', undefined, {
-    entityTypes: ['order'],
-  });
-  return { ...query, items: query.data?.items ?? [] };
+  const [page] = useSelector(state =>
+    selectResourcePages(state, 'productionTotals'),
+  );
+  return { ...useResource('productionTotals'), items: page?.data.items ?? [] };
 }

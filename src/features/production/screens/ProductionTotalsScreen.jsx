@@ -4,10 +4,12 @@ import {
   EmptyState,
   PagedList,
   Screen,
+  SkeletonList,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
+import { SyncBanner } from '../../sync/components/SyncBanner';
 import { useProductionTotals } from '../hooks/useProductionTotals';
 import { UNPRODUCED_STAGES } from '../utils/stages';
 
@@ -24,7 +26,11 @@ export function ProductionTotalsScreen({ navigation }) {
   }
 
   return (
-    <Screen title="To produce" subtitle="Approved and in production">
+    <Screen
+      title="To produce"
+      subtitle="Approved and in production"
+      banner={<SyncBanner />}
+    >
       <PagedList
         {...getPagedListProps(totals)}
         items={totals.items}
@@ -39,6 +45,7 @@ export function ProductionTotalsScreen({ navigation }) {
             />
           </Card>
         )}
+        skeleton={<SkeletonList hasFooter={false} />}
         empty={
           <EmptyState
             icon="layers-outline"

@@ -2,13 +2,11 @@ import {
   Banner,
   EmptyState,
   ErrorState,
-  Skeleton,
   SkeletonGroup,
   SummaryCard,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
-import { radii } from '../../../theme';
 import { useRecordType } from '../../records/hooks/useRecordType';
 import { useDrillDown } from '../hooks/useDrillDown';
 import { formatRange } from '../utils/periods';
@@ -17,6 +15,7 @@ import { CashToday } from './CashToday';
 import { GroupSection } from './GroupSection';
 import { MonthSection } from './MonthSection';
 import { SectionSkeleton } from './SectionSkeleton';
+import { SummarySkeleton } from './SummarySkeleton';
 
 /** One report for `range`. `totalQuery` is the `useReport` result for its total. */
 export function ReportBody({ entityType, range, totalQuery }) {
@@ -32,7 +31,7 @@ export function ReportBody({ entityType, range, totalQuery }) {
       <ErrorState error={error} onRetry={refresh} />
     ) : (
       <SkeletonGroup>
-        <Skeleton height={151} radius={radii.summary} />
+        <SummarySkeleton />
         <SectionSkeleton />
         <SectionSkeleton />
       </SkeletonGroup>
