@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { reply } from '../../../../test/createFakeApi';
+import { buildCollection, buildPage } from '../../../../test/fixtures';
 import { press } from '../../../../test/userActions';
 import { buildPendingOrder, listDecidedIds, openInbox } from './openInbox';
 
@@ -189,4 +190,33 @@ describe('deciding from a detail', () => {
       screen.getByRole('header', { name: first.number }),
     ).toBeOnTheScreen();
   });
+});
+
+test('a double tap on Compare opens the other payment once', async () => {
+  const original = buildCollection({ number: 'COL-2026-00012' });
+  const collection = buildCollection({
+    allowedActions: ['approve', 'reject'],
+    approvalHints: {
+      duplicate: {
+        id: original.id,
+        number: original.number,
+        match: 'reference',
+      },
+    },
+  });
+  await openInbox([], {
+    'GET /approvals': buildPage([{ entityType: 'collection', collection }]),
+    'GET /collections/:id': ({ params }) =>
+      params.id === original.id ? original : collection,
+  });
+  await press(/Same reference as/);
+  const compareButton = await screen.findByRole('button', { name: 'Compare' });
+
+  fireEvent.press(compareButton);
+  fireEvent.press(compareButton);
+
+  await screen.findByRole('header', { name: original.number });
+  expect(
+    screen.getAllByText(original.number, { includeHiddenElements: true }),
+  ).toHaveLength(1);
 });

@@ -54,9 +54,11 @@ export function ApprovalCard({ item, isSelected, ...cardProps }) {
       <CardRow
         icon={isCheckbox ? undefined : icon}
         leading={
-          <View style={styles.checkmark}>
-            <Checkmark isChecked={isSelected} />
-          </View>
+          isCheckbox && (
+            <View style={styles.checkmark}>
+              <Checkmark isChecked={isSelected} />
+            </View>
+          )
         }
         title={title}
         subtitle={subtitle}

@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Banner } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
+import { useOpenRecord } from '../../../navigation/useOpenRecord';
 import { getApprovalHints } from '../utils/approvalHints';
 
 /**
@@ -12,7 +10,7 @@ import { getApprovalHints } from '../utils/approvalHints';
  * @param {import('../../records/utils/recordTypes').WorkflowRecord} props.record
  */
 export function ApprovalHints({ entityType, record }) {
-  const navigation = useNavigation();
+  const openRecord = useOpenRecord();
   const hints = getApprovalHints({ entityType, record }, useFormatters());
 
   return hints
@@ -25,11 +23,7 @@ export function ApprovalHints({ entityType, record }) {
         title={hint.explanation && hint.text}
         message={hint.explanation ?? hint.text}
         actionLabel={hint.duplicateId && 'Compare'}
-        onAction={() =>
-          navigation.push(RECORD_TYPES[entityType].detailRoute, {
-            id: hint.duplicateId,
-          })
-        }
+        onAction={() => openRecord(entityType, hint.duplicateId)}
       />
     ));
 }
