@@ -265,3 +265,27 @@ describe('the statement', () => {
     expect(services.printing.documents).toEqual([]);
   });
 });
+
+test('a name too long for the header is shown in full below it', async () => {
+  const name = 'Shri Siddhivinayak Krushi Seva Kendra and General Stores Ltd';
+  await startApp({
+    routes: { 'GET /dealers': buildPage([{ ...dealer, name }]) },
+  });
+  await openTab('Dealers');
+
+  await press(/^Shri Siddhivinayak/);
+
+  expect(await screen.findByRole('header', { name })).not.toHaveProp(
+    'numberOfLines',
+  );
+});
+
+test('a balance that fails to load is named in its error', async () => {
+  await openAccount({
+    'GET /balances': reply(500, { code: 'internal_error' }),
+  });
+
+  expect(
+    await screen.findByText("Couldn't load the balance"),
+  ).toBeOnTheScreen();
+});

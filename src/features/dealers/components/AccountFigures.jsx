@@ -1,10 +1,11 @@
-import { EmptyState, IconLabel } from '../../../components';
+import { Banner, EmptyState, IconLabel } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSession } from '../../../hooks/useSession';
+import { AccountSkeleton } from './AccountSkeleton';
 import { AgeingCard } from './AgeingCard';
 import { BalanceSummary } from './BalanceSummary';
-import { ResourcePlaceholder } from './ResourcePlaceholder';
+import { SectionError } from './SectionError';
 
 /**
  * The dealer's balance and ageing, or why they are missing. `balances` is the result of `useBalances`.
@@ -50,16 +51,25 @@ function MissingBalance({ dealer, balances }) {
       />
     );
   }
-  return (
-    <ResourcePlaceholder resource={balances}>
-      <EmptyState
-        icon="time-outline"
-        tone="neutral"
-        title="The balance hasn't loaded yet"
-        actionLabel="Try again"
-        actionIcon="refresh"
-        onAction={balances.refresh}
+  if (balances.isLoading) {
+    return <AccountSkeleton />;
+  }
+  if (balances.error) {
+    return (
+      <SectionError
+        noun="balance"
+        error={balances.error}
+        onRetry={balances.refresh}
       />
-    </ResourcePlaceholder>
+    );
+  }
+  return (
+    <Banner
+      tone="neutral"
+      icon="time-outline"
+      message="The balance hasn't loaded yet."
+      actionLabel="Try again"
+      onAction={balances.refresh}
+    />
   );
 }

@@ -22,7 +22,10 @@ export function AgeingCard({ buckets }) {
     days: describeDays(bucket),
     amount: bucket.amount,
     amountText: formatTrimmedMoney(bucket.amount),
-    color: colors.tones[BUCKET_TONES[index]].text,
+    color:
+      bucket.amount > 0
+        ? colors.tones[BUCKET_TONES[index]].text
+        : colors.textSecondary,
   }));
   const largestAmount = Math.max(...buckets.map(bucket => bucket.amount));
   const isSingleRow =

@@ -5,7 +5,7 @@ import { Card, CardFooter, CardRow, IconLabel, Tag } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 
-/** Returns the one fact about `balance` that most needs attention, if any. */
+/** Returns the one fact about `balance` that most needs attention. */
 function getCreditNotice(balance, formatTrimmedMoney) {
   const { outstandingAmount, availableCredit, ageingBuckets } = balance;
   const oldestBucket = ageingBuckets.at(-1);
@@ -25,7 +25,11 @@ function getCreditNotice(balance, formatTrimmedMoney) {
     const text = `${formatTrimmedMoney(availableCredit)} credit available`;
     return { icon: 'shield-checkmark-outline', color: 'textSecondary', text };
   }
-  return null;
+  return {
+    icon: 'infinite-outline',
+    color: 'textSecondary',
+    text: 'No credit limit',
+  };
 }
 
 /** @param {import('../utils/dealerRows').DealerRow} props */
@@ -63,7 +67,11 @@ export const DealerCard = memo(function DealerCard({ dealer, balance }) {
       {(notice || !dealer.active) && (
         <CardFooter
           left={notice && <IconLabel {...notice} />}
-          right={!dealer.active && <Tag label="Deactivated" tone="neutral" />}
+          right={
+            !dealer.active && (
+              <Tag label="Deactivated" icon="ban-outline" tone="neutral" />
+            )
+          }
         />
       )}
     </Card>

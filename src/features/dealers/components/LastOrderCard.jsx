@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, CardRow } from '../../../components';
+import { Button, Card, CardRow, useIsCompact } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useRecordList } from '../../../hooks/useRecordList';
@@ -17,6 +17,7 @@ import { summarizeProducts } from '../../orders/utils/orderText';
 export function LastOrderCard({ dealer }) {
   const navigation = useNavigation();
   const { formatDay } = useFormatters();
+  const isCompact = useIsCompact();
   const { canCreateOrder } = usePermissions();
   const [order] = useRecordList('order', {
     dealerId: dealer.id,
@@ -27,8 +28,8 @@ export function LastOrderCard({ dealer }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.order}>
+    <Card style={[styles.card, !isCompact && styles.row]}>
+      <View style={!isCompact && styles.order}>
         <CardRow
           icon="receipt-outline"
           title="Last order"
@@ -52,7 +53,8 @@ export function LastOrderCard({ dealer }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   order: { flex: 1 },
   repeatButton: { paddingHorizontal: spacing.md },
 });

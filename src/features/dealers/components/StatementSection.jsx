@@ -1,7 +1,5 @@
-import { getErrorMessage } from '../../../api/errorMessages';
 import {
   AppText,
-  Banner,
   Button,
   CardList,
   DetailRow,
@@ -12,6 +10,7 @@ import {
 import { useFormatters } from '../../../hooks/useFormatters';
 import { PeriodPicker } from '../../reports/components/PeriodPicker';
 import { useShareStatement } from '../hooks/useShareStatement';
+import { SectionError } from './SectionError';
 import { StatementRow } from './StatementRow';
 
 /**
@@ -33,9 +32,15 @@ export function StatementSection({ dealer, statement }) {
         onAction={share.handlePress}
       />
       <PeriodPicker {...statement.periodPickerProps} />
-      {statement.isLoading && <SkeletonList count={2} />}
+      {statement.isLoading && <SkeletonList count={3} hasFooter={false} />}
       {data && <StatementEntries statement={statement} />}
-      {error && <StatementError error={error} onRetry={statement.refresh} />}
+      {error && (
+        <SectionError
+          noun="statement"
+          error={error}
+          onRetry={statement.refresh}
+        />
+      )}
     </>
   );
 }
@@ -77,26 +82,5 @@ function StatementEntries({ statement }) {
         />
       )}
     </>
-  );
-}
-
-function StatementError({ error, onRetry }) {
-  if (error.code === 'offline') {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-offline-outline"
-        message="Connect to the internet to load the statement."
-      />
-    );
-  }
-  return (
-    <Banner
-      tone="error"
-      title="Couldn't load the statement"
-      message={getErrorMessage(error)}
-      actionLabel="Try again"
-      onAction={onRetry}
-    />
   );
 }

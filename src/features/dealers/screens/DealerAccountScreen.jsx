@@ -1,8 +1,10 @@
 import {
+  AppText,
   Banner,
   Button,
   ButtonRow,
   EmptyState,
+  ErrorState,
   Screen,
   ScreenScroll,
 } from '../../../components';
@@ -12,12 +14,15 @@ import { useResource } from '../../../hooks/useResource';
 import { useSession } from '../../../hooks/useSession';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { AccountFigures } from '../components/AccountFigures';
+import { AccountSkeleton } from '../components/AccountSkeleton';
 import { DealerActions } from '../components/DealerActions';
 import { LastOrderCard } from '../components/LastOrderCard';
-import { ResourcePlaceholder } from '../components/ResourcePlaceholder';
 import { StatementSection } from '../components/StatementSection';
 import { useAccountActions } from '../hooks/useAccountActions';
 import { useStatement } from '../hooks/useStatement';
+
+// On the smallest phone, the header's buttons leave two lines of about 12 characters.
+const MAX_HEADER_NAME_LENGTH = 24;
 
 /** The account of the dealer named by the route param `id`, or a dealer user's own. */
 export function DealerAccountScreen({ route }) {
@@ -31,17 +36,28 @@ export function DealerAccountScreen({ route }) {
   return (
     <Screen title="Account" banner={<SyncBanner />}>
       <ScreenScroll>
-        <ResourcePlaceholder resource={dealers}>
-          <EmptyState
-            icon="storefront-outline"
-            title="Dealer not found"
-            message="It may be new, or you may not have access to it."
-            actionLabel="Try again"
-            onAction={dealers.refresh}
-          />
-        </ResourcePlaceholder>
+        <MissingDealer dealers={dealers} />
       </ScreenScroll>
     </Screen>
+  );
+}
+
+function MissingDealer({ dealers: { isLoading, error, refresh } }) {
+  if (isLoading) {
+    return <AccountSkeleton />;
+  }
+  if (error) {
+    return <ErrorState error={error} onRetry={refresh} />;
+  }
+  return (
+    <EmptyState
+      icon="storefront-outline"
+      title="Dealer not found"
+      message="It may be new, or you may not have access to it."
+      actionLabel="Try again"
+      actionIcon="refresh"
+      onAction={refresh}
+    />
   );
 }
 
@@ -51,8 +67,11 @@ function DealerAccount({ dealer }) {
   const hasBalance = balances.balancesByDealerId.has(dealer.id);
   const statement = useStatement(hasBalance ? dealer.id : null);
   const actions = useAccountActions(dealer);
+  const isNameInHeader = dealer.name.length <= MAX_HEADER_NAME_LENGTH;
 
-  const footer = actions.length > 0 && (
+  // A dealer's own account is a tab, and a footer would stack on the tab bar.
+  const isOwnAccount = user.role === 'dealer';
+  const buttons = actions.length > 0 && (
     <ButtonRow>
       {actions.map(action => (
         <Button
@@ -66,16 +85,21 @@ function DealerAccount({ dealer }) {
 
   return (
     <Screen
-      title={dealer.name}
+      title={isNameInHeader ? dealer.name : 'Account'}
       subtitle={`${dealer.region} · ${dealer.repName ? `Rep: ${dealer.repName}` : 'No rep'}`}
-      actions={user.role !== 'dealer' && <DealerActions dealer={dealer} />}
+      actions={!isOwnAccount && <DealerActions dealer={dealer} />}
       banner={<SyncBanner />}
-      footer={footer}
+      footer={!isOwnAccount && buttons}
     >
       <ScreenScroll
         isRefreshing={balances.isRefreshing}
         onRefresh={() => Promise.all([balances.refresh(), statement.refresh()])}
       >
+        {!isNameInHeader && (
+          <AppText variant="heading" accessibilityRole="header">
+            {dealer.name}
+          </AppText>
+        )}
         {!dealer.active && (
           <Banner
             tone="neutral"
@@ -83,6 +107,7 @@ function DealerAccount({ dealer }) {
           />
         )}
         <AccountFigures dealer={dealer} balances={balances} />
+        {isOwnAccount && buttons}
         <LastOrderCard dealer={dealer} />
         {hasBalance && (
           <StatementSection dealer={dealer} statement={statement} />

@@ -1,6 +1,6 @@
-import { TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
 import { useMasterDataFilter } from '../../masterData/hooks/useMasterDataFilter';
 import { ExportButton } from '../../reports/components/ExportButton';
@@ -17,36 +17,25 @@ const SORT_OPTIONS = [
   },
 ];
 
-export function DealerListScreen({ navigation }) {
+export function DealerListScreen() {
   const { isAdmin } = usePermissions();
   const { formatRelativeTime } = useFormatters();
   const filter = useMasterDataFilter(SORT_OPTIONS);
   const list = useDealerRows(filter.params);
-
-  const adminActions = (
-    <>
-      <TextButton
-        label="Import"
-        accessibilityLabel="Import dealers"
-        onPress={() => navigation.navigate('Import', { resource: 'dealers' })}
-      />
-      <ExportButton resource="balances" filters={filter.params} />
-    </>
-  );
 
   return (
     <MasterDataList
       type="dealer"
       list={list}
       filter={filter}
-      // An admin's three actions leave no room for a subtitle on a small phone.
       subtitle={
-        !isAdmin &&
-        list.updatedAt &&
-        `Updated ${formatRelativeTime(list.updatedAt)}`
+        list.updatedAt && `Updated ${formatRelativeTime(list.updatedAt)}`
       }
       canCreate={isAdmin}
-      actions={isAdmin && adminActions}
+      actions={isAdmin && <ImportButton resource="dealers" />}
+      searchAction={
+        <ExportButton resource="balances" filters={filter.params} />
+      }
       searchPlaceholder="Name or region"
       header={list.items.length > 0 && <DealerTotals list={list} />}
       emptyMessage={

@@ -9,6 +9,7 @@ import {
   SearchBar,
 } from '../../../components';
 import { spacing } from '../../../theme';
+import { PinnedBar } from '../../records/components/PinnedBar';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { MASTER_DATA_TYPES } from '../utils/masterDataTypes';
@@ -26,13 +27,16 @@ export function MasterDataList({
   subtitle,
   canCreate = true,
   actions,
+  searchAction,
   header,
+  skeleton,
   renderItem,
 }) {
   const navigation = useNavigation();
   const { noun, pluralLabel, icon, formRoute } = MASTER_DATA_TYPES[type];
   const createLabel = `New ${noun}`;
   const openForm = () => navigation.navigate(formRoute);
+  const hasChips = filter.isFiltered || list.isLoading || list.items.length > 0;
 
   const emptyState = filter.isFiltered ? (
     <EmptyState
@@ -72,20 +76,27 @@ export function MasterDataList({
         </>
       }
     >
-      <View style={styles.search}>
-        <SearchBar
-          value={filter.searchText}
-          onChangeText={filter.setSearchText}
-          placeholder={searchPlaceholder}
-        />
-      </View>
-      <ChipGroup
-        isScrollable
-        accessibilityLabel="Filter"
-        options={filter.options}
-        value={filter.value}
-        onChange={filter.setValue}
-      />
+      <PinnedBar>
+        <View style={styles.searchRow}>
+          <View style={styles.searchBar}>
+            <SearchBar
+              value={filter.searchText}
+              onChangeText={filter.setSearchText}
+              placeholder={searchPlaceholder}
+            />
+          </View>
+          {searchAction}
+        </View>
+        {hasChips && (
+          <ChipGroup
+            isScrollable
+            accessibilityLabel="Filter"
+            options={filter.options}
+            value={filter.value}
+            onChange={filter.setValue}
+          />
+        )}
+      </PinnedBar>
       <PagedList
         // A chip may reorder the rows, and recycled views would keep their old focus order.
         key={filter.value}
@@ -94,6 +105,7 @@ export function MasterDataList({
         {...getPagedListProps(list)}
         items={list.items}
         renderItem={({ item }) => renderItem(item)}
+        skeleton={skeleton}
         empty={emptyState}
       />
     </Screen>
@@ -101,9 +113,11 @@ export function MasterDataList({
 }
 
 const styles = StyleSheet.create({
-  search: {
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
   },
+  searchBar: { flex: 1 },
 });

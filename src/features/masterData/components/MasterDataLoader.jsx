@@ -1,10 +1,10 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import {
-  EmptyState,
   ErrorState,
+  NotFoundState,
   Screen,
   ScreenScroll,
-  SkeletonList,
+  SkeletonDetail,
 } from '../../../components';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useFormDraft } from '../../../hooks/useFormDraft';
@@ -40,20 +40,12 @@ export function MasterDataFormLoader({ type, children }) {
 }
 
 function Placeholder({ type, query: { error, refresh } }) {
-  const navigation = useNavigation();
   const { label, icon } = MASTER_DATA_TYPES[type];
   if (error?.code === 'not_found') {
-    return (
-      <EmptyState
-        icon={icon}
-        title={`${label} not found`}
-        actionLabel="Go back"
-        onAction={navigation.goBack}
-      />
-    );
+    return <NotFoundState icon={icon} label={label} />;
   }
   if (error) {
     return <ErrorState error={error} onRetry={refresh} />;
   }
-  return <SkeletonList count={3} />;
+  return <SkeletonDetail />;
 }

@@ -43,6 +43,14 @@ test('shows the empty state without products', async () => {
   expect(await screen.findByText('No products yet')).toBeOnTheScreen();
 });
 
+test('offers no filters while there are no products', async () => {
+  await renderProductList({ products: [] });
+
+  await screen.findByText('No products yet');
+
+  expect(screen.queryByRole('radio', { name: 'Deactivated' })).toBeNull();
+});
+
 test('filters the list to deactivated products', async () => {
   await renderProductList();
 

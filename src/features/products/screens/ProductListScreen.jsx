@@ -1,6 +1,7 @@
-import { Card, CardRow, TextButton } from '../../../components';
+import { Card, CardRow, SkeletonList } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProducts } from '../../../hooks/useMasterData';
+import { ImportButton } from '../../imports/components/ImportButton';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
 import { useMasterDataFilter } from '../../masterData/hooks/useMasterDataFilter';
 import { filterByActivity } from '../../masterData/utils/filterByActivity';
@@ -15,15 +16,8 @@ export function ProductListScreen({ navigation }) {
       type="product"
       list={filterByActivity(products, active)}
       filter={filter}
-      actions={
-        <TextButton
-          label="Import"
-          accessibilityLabel="Import products"
-          onPress={() =>
-            navigation.navigate('Import', { resource: 'products' })
-          }
-        />
-      }
+      actions={<ImportButton resource="products" />}
+      skeleton={<SkeletonList hasFooter={false} />}
       searchPlaceholder="Search products"
       emptyMessage="Add what you sell, with its price, so that your team can take orders."
       renderItem={product => (

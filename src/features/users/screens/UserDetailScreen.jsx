@@ -5,6 +5,7 @@ import { useSession } from '../../../hooks/useSession';
 import { ActivationButton } from '../../masterData/components/ActivationButton';
 import { MasterDataLoader } from '../../masterData/components/MasterDataLoader';
 import { ProfileCard } from '../../profile/components/ProfileCard';
+import { SyncBanner } from '../../sync/components/SyncBanner';
 import { DealerAccessCard } from '../components/DealerAccessCard';
 import { InviteCard } from '../components/InviteCard';
 import { RepAssignments } from '../components/RepAssignments';
@@ -31,6 +32,7 @@ function UserDetail({ user, query }) {
     <Screen
       title="User"
       subtitle={`Added ${formatDate(user.createdAt)}`}
+      banner={<SyncBanner />}
       footer={
         canManage && (
           <Button

@@ -1,4 +1,11 @@
-import { Avatar, Card, CardRow, Tag } from '../../../components';
+import {
+  Avatar,
+  Card,
+  CardFooter,
+  CardRow,
+  SkeletonList,
+  Tag,
+} from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { sizes } from '../../../theme';
 import { getRoleLabel } from '../../../utils/roles';
@@ -24,6 +31,7 @@ export function UserListScreen({ navigation }) {
       type="user"
       list={users}
       filter={filter}
+      skeleton={<SkeletonList hasFooter={false} />}
       searchPlaceholder="Name or email"
       emptyMessage="Invite your representatives, factory manager and dealers."
       renderItem={user => (
@@ -52,9 +60,9 @@ function UserCard({ user, onPress }) {
         leading={<Avatar name={user.name} size={sizes.iconSquare} />}
         title={user.name}
         subtitle={subtitle}
-        trailing={tag && <Tag {...tag} />}
-        hasChevron={!tag}
+        hasChevron
       />
+      {tag && <CardFooter text={user.email} right={<Tag {...tag} />} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import {
   Banner,
   EmptyState,
   IconButton,
+  NotFoundState,
   PagedList,
   Screen,
   SectionHeader,
@@ -20,7 +21,7 @@ import { VehicleSummary } from '../components/VehicleSummary';
 import { buildMaintenanceHistory } from '../utils/maintenanceHistory';
 
 /** An admin opens any vehicle, and a representative their own. */
-export function VehicleDetailScreen({ navigation, route }) {
+export function VehicleDetailScreen({ route }) {
   const { id } = route.params;
   const { user } = useSession();
   const vehicle =
@@ -29,13 +30,7 @@ export function VehicleDetailScreen({ navigation, route }) {
   if (!vehicle) {
     return (
       <Screen title="Vehicle">
-        <EmptyState
-          icon="car-outline"
-          title="Vehicle not found"
-          message="It may have been assigned to someone else."
-          actionLabel="Go back"
-          onAction={navigation.goBack}
-        />
+        <NotFoundState icon="car-outline" label="Vehicle" />
       </Screen>
     );
   }
