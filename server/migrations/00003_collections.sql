@@ -2,7 +2,7 @@
 
 CREATE TABLE collections (
     id                    uuid PRIMARY KEY,
-    -- Null only inside the transaction that inserts the row, which takes the number last.
+    -- Null only inside the transaction that inserts the row, whose commit assigns the number.
     number                text,
     dealer_id             uuid NOT NULL REFERENCES dealers,
     order_id              uuid REFERENCES orders,
@@ -45,5 +45,17 @@ CREATE TABLE collection_status_events (
     FOREIGN KEY (by_user_id) REFERENCES users
 );
 
+-- +goose StatementBegin
+CREATE FUNCTION assign_collection_number() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE collections SET number = take_record_number('COL', submitted_at) WHERE id = NEW.id;
+    RETURN NULL;
+END $$;
+-- +goose StatementEnd
+
+CREATE CONSTRAINT TRIGGER collections_assign_number AFTER INSERT ON collections DEFERRABLE INITIALLY DEFERRED
+    FOR EACH ROW WHEN (NEW.number IS NULL) EXECUTE FUNCTION assign_collection_number();
+
 -- +goose Down
+DROP FUNCTION assign_collection_number CASCADE;
 DROP TABLE collection_status_events, collections;

@@ -4,7 +4,7 @@ import (
 	"context"
 	"time"
 
-	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tillbook/server/internal/notifications"
 	"tillbook/server/internal/workflow"
@@ -20,11 +20,11 @@ type notifier struct {
 	since time.Time
 }
 
-func (n notifier) RecordTransition(tx *gorm.DB, change workflow.Change) error {
+func (n notifier) BuildTransitionStatements(change workflow.Change) []clause.Expr {
 	if change.At.Before(n.since) {
 		return nil
 	}
-	return notifications.RecordTransition(tx, change)
+	return notifications.BuildTransitionStatements(change)
 }
 
 // PublishChange does nothing, because nobody is connected before the server listens.

@@ -57,6 +57,11 @@ func Run(ctx context.Context, db *gorm.DB, options Options) error {
 			return err
 		}
 
+		// Records otherwise get their numbers only when the whole seed commits.
+		if err := tx.Exec("SET CONSTRAINTS ALL IMMEDIATE").Error; err != nil {
+			return err
+		}
+
 		s := &seeder{timeline: timeline{end: options.Now}, ctx: ctx, tx: tx, now: options.Now, random: rand.New(rand.NewPCG(1, 2))}
 		if err := s.createCompany(options); err != nil {
 			return fmt.Errorf("seed the company: %w", err)

@@ -3,7 +3,7 @@ package app
 import (
 	"time"
 
-	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tillbook/server/internal/approvals"
 	"tillbook/server/internal/auth"
@@ -36,8 +36,8 @@ type recordObserver struct {
 	*realtime.Hub
 }
 
-func (recordObserver) RecordTransition(tx *gorm.DB, change workflow.Change) error {
-	return notifications.RecordTransition(tx, change)
+func (recordObserver) BuildTransitionStatements(change workflow.Change) []clause.Expr {
+	return notifications.BuildTransitionStatements(change)
 }
 
 func (a *App) buildServices(cfg config.Config, now func() time.Time) httpapi.Services {

@@ -18,7 +18,6 @@ const (
 var Definition = &workflow.Definition{
 	EntityType:    api.EntityTypeCollection,
 	Table:         "collections",
-	NumberPrefix:  "COL",
 	HasDealer:     true,
 	AmountColumn:  "amount",
 	DateColumn:    "collected_on",

@@ -10,6 +10,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/database"
 	"tillbook/server/internal/workflow"
 )
 
@@ -58,14 +59,24 @@ func (store) PrepareSubmission(write *workflow.Write) error {
 }
 
 func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api.Collection, error) {
-	rows, err := workflow.LoadRows[*collection](db, Definition, principal, ids, `
-		number, amount, mode, reference, collected_on, order_id,
-		(SELECT orders.number FROM orders WHERE orders.id = order_id) AS order_number`)
+	rows, err := workflow.LoadRows[collection](db, Definition, principal, ids)
 	collections := make([]api.Collection, len(rows))
 	for index, row := range rows {
 		collections[index] = row.buildResponse()
 	}
 	return collections, err
+}
+
+func (c *collection) GetContentColumns() database.Columns {
+	return database.Columns{
+		"number":       &c.Number,
+		"amount":       &c.Amount,
+		"mode":         &c.Mode,
+		"reference":    &c.Reference,
+		"collected_on": &c.CollectedOn,
+		"order_id":     &c.OrderID,
+		"(SELECT orders.number FROM orders WHERE orders.id = order_id)": &c.OrderNumber,
+	}
 }
 
 func (c *collection) buildResponse() api.Collection {

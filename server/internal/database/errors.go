@@ -22,8 +22,15 @@ const (
 
 // IsUniqueViolation reports whether err is a violation of the unique constraint or index constraintName.
 func IsUniqueViolation(err error, constraintName string) bool {
-	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.Code == uniqueViolation && postgresError.ConstraintName == constraintName
+	return GetViolatedUniqueKey(err) == constraintName
+}
+
+// GetViolatedUniqueKey returns the name of the unique constraint or index that err violates, or "" for any other error.
+func GetViolatedUniqueKey(err error) string {
+	if postgresError, ok := errors.AsType[*pgconn.PgError](err); ok && postgresError.Code == uniqueViolation {
+		return postgresError.ConstraintName
+	}
+	return ""
 }
 
 // IsUnavailable reports whether err means that PostgreSQL is unreachable, restarting or overloaded,

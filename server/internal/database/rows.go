@@ -1,6 +1,10 @@
 package database
 
 import (
+	"maps"
+	"slices"
+	"strings"
+
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
@@ -36,4 +40,16 @@ func ScanRows(query *gorm.DB, targets []any, handleRow func()) error {
 		handleRow()
 	}
 	return rows.Err()
+}
+
+// Columns maps each expression of a select list to the target that it is scanned into.
+type Columns map[string]any
+
+// Split returns the select list, which is the same on every call, and the targets in its order.
+func (c Columns) Split() (selectList string, targets []any) {
+	expressions := slices.Sorted(maps.Keys(c))
+	for _, expression := range expressions {
+		targets = append(targets, c[expression])
+	}
+	return strings.Join(expressions, ", "), targets
 }

@@ -10,6 +10,7 @@ import (
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/database"
 	"tillbook/server/internal/optional"
 	"tillbook/server/internal/workflow"
 )
@@ -49,14 +50,26 @@ func (store) PrepareSubmission(write *workflow.Write) error {
 }
 
 func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api.Expense, error) {
-	rows, err := workflow.LoadRows[*expense](db, Definition, principal, ids, `
-		category, subcategories, odometer_km, amount, spent_on, description, receipt_id, vehicle_id,
-		(SELECT registration FROM vehicles WHERE vehicles.id = vehicle_id) AS vehicle_registration`)
+	rows, err := workflow.LoadRows[expense](db, Definition, principal, ids)
 	expenses := make([]api.Expense, len(rows))
 	for index, row := range rows {
 		expenses[index] = row.buildResponse()
 	}
 	return expenses, err
+}
+
+func (e *expense) GetContentColumns() database.Columns {
+	return database.Columns{
+		"category":      &e.Category,
+		"subcategories": database.NewJSONTarget(&e.Subcategories),
+		"odometer_km":   &e.OdometerKm,
+		"amount":        &e.Amount,
+		"spent_on":      &e.SpentOn,
+		"description":   &e.Description,
+		"receipt_id":    &e.ReceiptID,
+		"vehicle_id":    &e.VehicleID,
+		"(SELECT registration FROM vehicles WHERE vehicles.id = vehicle_id)": &e.VehicleRegistration,
+	}
 }
 
 func (e *expense) buildResponse() api.Expense {

@@ -3,50 +3,47 @@
 package notifications
 
 import (
-	"fmt"
-
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
 	"tillbook/server/internal/workflow"
 )
 
-var adminRoles = []api.Role{api.RoleAdmin, api.RoleSuperadmin}
+// isAdmin has no parameters, so that PostgreSQL plans its statements once.
+const isAdmin = "role IN ('admin', 'superadmin')"
 
-// RecordTransition notifies the recipients of change, within the transaction that makes it.
-func RecordTransition(tx *gorm.DB, change workflow.Change) error {
-	recipients, argument := "id = ?", any(change.After.CreatedBy)
-	if change.Action == api.ActionSubmit {
-		recipients, argument = "role IN ?", adminRoles
+// BuildTransitionStatements returns the statements that notify the recipients of change.
+func BuildTransitionStatements(change workflow.Change) []clause.Expr {
+	isCreator := gorm.Expr("id = ?", change.After.CreatedBy)
+	switch change.Action {
+	case api.ActionSubmit:
+		return []clause.Expr{buildInsert(change, gorm.Expr(isAdmin))}
+	case api.ActionApprove, api.ActionReject:
+		return []clause.Expr{buildInsert(change, isCreator), buildSubmissionReadUpdate(change)}
+	default:
+		return []clause.Expr{buildInsert(change, isCreator)}
 	}
-	err := tx.Exec(`INSERT INTO notifications (user_id, created_at, entity_type, entity_id, status, actor_id, note)
-		SELECT id, ?, ?, ?, ?, ?, ? FROM users WHERE active AND id <> ? AND `+recipients,
+}
+
+func buildInsert(change workflow.Change, isRecipient clause.Expr) clause.Expr {
+	return gorm.Expr(`INSERT INTO notifications (user_id, created_at, entity_type, entity_id, status, actor_id, note)
+		SELECT id, ?, ?, ?, ?, ?, ? FROM users WHERE active AND id <> ? AND ?`,
 		change.At, change.EntityType, change.RecordID, change.After.Status, change.ActorID, change.Note,
-		change.ActorID, argument).Error
-	if err != nil {
-		return fmt.Errorf("create notifications: %w", err)
-	}
-	if change.Action == api.ActionApprove || change.Action == api.ActionReject {
-		return markSubmissionRead(tx, change)
-	}
-	return nil
+		change.ActorID, isRecipient)
 }
 
-// markSubmissionRead keeps a decided record out of every admin's unread count and digest.
+// buildSubmissionReadUpdate keeps a decided record out of every admin's unread count and digest.
 // The admins and the time of submission select the rows by primary key.
-func markSubmissionRead(tx *gorm.DB, change workflow.Change) error {
-	err := tx.Exec(`UPDATE notifications SET is_read = true
-		WHERE user_id = ANY (ARRAY(SELECT id FROM users WHERE role IN ?))
+func buildSubmissionReadUpdate(change workflow.Change) clause.Expr {
+	return gorm.Expr(`UPDATE notifications SET is_read = true
+		WHERE user_id = ANY (ARRAY(SELECT id FROM users WHERE `+isAdmin+`))
 			AND created_at = ? AND entity_id = ? AND status = ? AND NOT is_read`,
-		adminRoles, change.SubmittedAt, change.RecordID, change.Before.Status).Error
-	if err != nil {
-		return fmt.Errorf("mark the submission of %s as read: %w", change.RecordID, err)
-	}
-	return nil
+		change.SubmittedAt, change.RecordID, change.Before.Status)
 }
 
-// IsRecipient reports, without a query, whether RecordTransition notified principal of change.
+// IsRecipient reports, without a query, whether principal was notified of change.
 func IsRecipient(principal auth.Principal, change workflow.Change) bool {
 	switch {
 	case change.Action == "" || change.ActorID == principal.UserID:

@@ -26,7 +26,6 @@ var ApprovedStatuses = []workflow.Status{StatusApproved, StatusInProduction, Sta
 var Definition = &workflow.Definition{
 	EntityType:    api.EntityTypeOrder,
 	Table:         "orders",
-	NumberPrefix:  "ORD",
 	HasDealer:     true,
 	AmountColumn:  "subtotal",
 	InitialStatus: StatusDraft,

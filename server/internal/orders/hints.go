@@ -2,7 +2,6 @@ package orders
 
 import (
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"tillbook/server/api"
@@ -12,15 +11,15 @@ import (
 // loadApprovalHints returns by how much each order's approval would take its dealer past the credit limit.
 func loadApprovalHints(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]api.ApprovalHints, error) {
 	query := db.Raw(`
-		SELECT orders.id, greatest(0, outstanding_amount + subtotal - credit_limit)
-		FROM orders JOIN dealers ON dealers.id = orders.dealer_id JOIN dealer_balances ON dealer_balances.dealer_id = dealers.id
-		WHERE ? AND credit_limit IS NOT NULL`, database.MatchIDs("orders.id", ids))
+		SELECT id, (
+			SELECT greatest(0, outstanding_amount + subtotal - credit_limit)
+			FROM dealers JOIN dealer_balances ON dealer_balances.dealer_id = dealers.id
+			WHERE dealers.id = orders.dealer_id AND credit_limit IS NOT NULL
+		) FROM orders WHERE ?`, database.MatchIDs("id", ids))
 
 	hintsByID := map[uuid.UUID]api.ApprovalHints{}
 	var id uuid.UUID
-	var excessAmount decimal.Decimal
-	err := database.ScanRows(query, []any{&id, &excessAmount}, func() {
-		hintsByID[id] = api.ApprovalHints{OverCreditLimitAmount: new(excessAmount)}
-	})
+	var hints api.ApprovalHints
+	err := database.ScanRows(query, []any{&id, &hints.OverCreditLimitAmount}, func() { hintsByID[id] = hints })
 	return hintsByID, err
 }

@@ -14,7 +14,7 @@ import (
 )
 
 func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api.Order, error) {
-	rows, err := workflow.LoadRows[*order](db, Definition, principal, ids, "number, subtotal, note")
+	rows, err := workflow.LoadRows[order](db, Definition, principal, ids)
 	if err != nil {
 		return nil, err
 	}
@@ -29,6 +29,10 @@ func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api
 		orders[index] = row.buildResponse(linesByOrderID[row.ID], canSeeAmounts)
 	}
 	return orders, nil
+}
+
+func (o *order) GetContentColumns() database.Columns {
+	return database.Columns{"number": &o.Number, "subtotal": &o.Subtotal, "note": &o.Note}
 }
 
 func loadLines(db *gorm.DB, orderIDs []uuid.UUID, canSeeAmounts bool) (map[uuid.UUID][]api.OrderLine, error) {

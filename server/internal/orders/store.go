@@ -62,7 +62,7 @@ func (store) Save(write *workflow.Write, input api.OrderInput) error {
 	if len(lines) == 0 {
 		return nil
 	}
-	return write.Tx.Create(lines).Error
+	return write.InsertRows(lines)
 }
 
 func (store) PrepareSubmission(write *workflow.Write) error {

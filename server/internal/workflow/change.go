@@ -5,7 +5,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tillbook/server/api"
 )
@@ -28,9 +28,8 @@ type Change struct {
 
 // Observer is told of the writes to records.
 type Observer interface {
-	// RecordTransition runs in the transaction of each status change, before a first
-	// submission has its number. An error rolls the change back.
-	RecordTransition(tx *gorm.DB, change Change) error
+	// BuildTransitionStatements returns the statements to run in the transaction of a status change.
+	BuildTransitionStatements(change Change) []clause.Expr
 	// PublishChange runs after the commit of each write, and must not block.
 	PublishChange(ctx context.Context, change Change)
 }

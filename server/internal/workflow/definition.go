@@ -1,5 +1,5 @@
 // Package workflow implements what orders, collections and expenses share:
-// visibility, transitions, status events, numbering, idempotency and lists.
+// visibility, transitions, status events, idempotency and lists.
 // Each record type supplies a Definition and a Store.
 package workflow
 
@@ -37,8 +37,6 @@ type Transition struct {
 type Definition struct {
 	EntityType api.EntityType
 	Table      string
-	// NumberPrefix is empty for a type without numbers.
-	NumberPrefix string
 	// HasDealer tells whether Table has the column dealer_id.
 	HasDealer    bool
 	AmountColumn string

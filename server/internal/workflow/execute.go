@@ -35,10 +35,15 @@ func (s *Service[Input, Output]) execute(ctx context.Context, caller Caller, op 
 		if err != nil || replayedRecordID != nil {
 			return err
 		}
-		if err := op.apply(write); err != nil || write.transition == nil {
+		if err := op.apply(write); err != nil {
 			return err
 		}
-		return write.finishTransition(s.Observers)
+		if write.transition != nil {
+			if err := write.saveTransition(s.Observers); err != nil {
+				return err
+			}
+		}
+		return write.execStatements()
 	})
 	if err != nil {
 		return nil, err

@@ -2,7 +2,7 @@ package workflow
 
 import (
 	"fmt"
-	"slices"
+	"maps"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,30 +12,32 @@ import (
 	"tillbook/server/internal/database"
 )
 
+// rowPointer is the Row that points to the struct T.
+type rowPointer[T any] interface {
+	*T
+	Row
+}
+
 // LoadRows reads the records among ids that principal may see, in the order of ids, with their
-// display names, status events, allowed actions and approval hints. columns selects the other fields of R.
-func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID, columns string) ([]R, error) {
-	columns += ", " + definition.listColumns() + ", (SELECT name FROM users WHERE users.id = created_by) AS created_by_name"
-	if definition.HasDealer {
-		columns += ", (SELECT name FROM dealers WHERE dealers.id = dealer_id) AS dealer_name"
-	}
-	var storedRows []R
-	err := db.Raw("SELECT "+columns+" FROM "+definition.Table+" WHERE ?", database.MatchIDs("id", ids)).Find(&storedRows).Error
+// display names, status events, allowed actions and approval hints.
+func LoadRows[T any, R rowPointer[T]](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID) ([]R, error) {
+	rowsByID, err := scanRowsByID[T, R](db, definition, ids)
 	if err != nil {
 		return nil, fmt.Errorf("load %s: %w", definition.Table, err)
 	}
 
-	rows := slices.DeleteFunc(storedRows, func(row R) bool {
-		return !definition.IsVisible(principal, row.getRecord().Subject)
-	})
-	recordsByID := make(map[uuid.UUID]*Record, len(rows))
-	for _, row := range rows {
+	rows := make([]R, 0, len(ids))
+	recordsByID := make(map[uuid.UUID]*Record, len(ids))
+	for _, id := range ids {
+		row, ok := rowsByID[id]
+		if !ok || !definition.IsVisible(principal, row.getRecord().Subject) {
+			continue
+		}
 		record := row.getRecord()
 		record.StatusEvents = []api.StatusEvent{}
 		record.AllowedActions = definition.listAllowedActions(principal, record)
-		recordsByID[record.ID] = record
+		rows, recordsByID[id] = append(rows, row), record
 	}
-	sortRows(rows, ids)
 
 	if err := definition.loadStatusEvents(db, principal, ids, recordsByID); err != nil {
 		return nil, fmt.Errorf("load %s: %w", definition.getEventTable(), err)
@@ -44,6 +46,23 @@ func LoadRows[R Row](db *gorm.DB, definition *Definition, principal auth.Princip
 		return nil, fmt.Errorf("load the approval hints of %s: %w", definition.Table, err)
 	}
 	return rows, nil
+}
+
+func scanRowsByID[T any, R rowPointer[T]](db *gorm.DB, definition *Definition, ids []uuid.UUID) (map[uuid.UUID]R, error) {
+	var row R = new(T)
+	record := row.getRecord()
+	columns := definition.getColumns(record)
+	maps.Copy(columns, row.GetContentColumns())
+	columns["(SELECT name FROM users WHERE users.id = created_by)"] = &record.CreatedByName
+	if definition.HasDealer {
+		columns["(SELECT name FROM dealers WHERE dealers.id = dealer_id)"] = &record.DealerName
+	}
+
+	selectList, targets := columns.Split()
+	query := db.Raw("SELECT "+selectList+" FROM "+definition.Table+" WHERE ?", database.MatchIDs("id", ids))
+	rowsByID := make(map[uuid.UUID]R, len(ids))
+	err := database.ScanRows(query, targets, func() { rowsByID[record.ID] = new(*row) })
+	return rowsByID, err
 }
 
 // loadApprovalHints gives an admin the hints of the pending records.
@@ -62,16 +81,6 @@ func (d *Definition) loadApprovalHints(db *gorm.DB, principal auth.Principal, re
 		recordsByID[id].ApprovalHints = new(hintsByID[id])
 	}
 	return err
-}
-
-func sortRows[R Row](rows []R, ids []uuid.UUID) {
-	indexByID := make(map[uuid.UUID]int, len(ids))
-	for index, id := range ids {
-		indexByID[id] = index
-	}
-	slices.SortFunc(rows, func(first, second R) int {
-		return indexByID[first.getRecord().ID] - indexByID[second.getRecord().ID]
-	})
 }
 
 // loadStatusEvents leaves out the events to a status that principal may not see,

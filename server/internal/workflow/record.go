@@ -1,6 +1,8 @@
 package workflow
 
 import (
+	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -10,6 +12,7 @@ import (
 	"tillbook/server/api"
 	"tillbook/server/internal/apperror"
 	"tillbook/server/internal/auth"
+	"tillbook/server/internal/database"
 )
 
 // Record holds the columns that all record types have. Each type's row embeds it.
@@ -35,29 +38,45 @@ type Record struct {
 
 // Row is a pointer to a struct that embeds Record.
 type Row interface {
+	// GetContentColumns returns what LoadRows reads into the fields that are not Record's.
+	GetContentColumns() database.Columns
 	getRecord() *Record
 }
 
 func (r *Record) getRecord() *Record { return r }
 
-// listColumns returns the select list for Record, up to its display names. It looks the dealer up rather than join it:
+// getColumns returns the columns of record, without its display names. It looks the dealer up rather than join it:
 // for a page, a join reads every dealer, and under a lock, it drops a row whose dealer changed during the wait.
-func (d *Definition) listColumns() string {
-	const columns = "id, created_by, status, version, rejection_reason, decided_by, decided_at, submitted_at, created_at, updated_at"
-	if !d.HasDealer {
-		return columns
+func (d *Definition) getColumns(record *Record) database.Columns {
+	columns := database.Columns{
+		"id":               &record.ID,
+		"created_by":       &record.CreatedBy,
+		"status":           &record.Status,
+		"version":          &record.Version,
+		"rejection_reason": &record.RejectionReason,
+		"decided_by":       &record.DecidedBy,
+		"decided_at":       &record.DecidedAt,
+		"submitted_at":     &record.SubmittedAt,
+		"created_at":       &record.CreatedAt,
+		"updated_at":       &record.UpdatedAt,
 	}
-	return columns + ", dealer_id, (SELECT rep_id FROM dealers WHERE dealers.id = dealer_id) AS dealer_rep_id"
+	if d.HasDealer {
+		columns["dealer_id"] = &record.DealerID
+		columns["(SELECT rep_id FROM dealers WHERE dealers.id = dealer_id)"] = &record.DealerRepID
+	}
+	return columns
 }
 
-// LockRecord reads a record that principal may see, and locks it until tx ends.
-func (d *Definition) LockRecord(tx *gorm.DB, principal auth.Principal, id uuid.UUID) (*Record, error) {
+// lockRecord reads a record that principal may see, and locks it until tx ends.
+func (d *Definition) lockRecord(tx *gorm.DB, principal auth.Principal, id uuid.UUID) (*Record, error) {
 	var record Record
-	result := tx.Raw("SELECT "+d.listColumns()+" FROM "+d.Table+" WHERE id = ? FOR NO KEY UPDATE", id).Find(&record)
-	if result.Error != nil {
-		return nil, fmt.Errorf("lock %s %s: %w", d.EntityType, id, result.Error)
+	selectList, targets := d.getColumns(&record).Split()
+	err := tx.Raw("SELECT "+selectList+" FROM "+d.Table+" WHERE id = ? FOR NO KEY UPDATE", id).Row().Scan(targets...)
+	isMissing := errors.Is(err, sql.ErrNoRows)
+	if err != nil && !isMissing {
+		return nil, fmt.Errorf("lock %s %s: %w", d.EntityType, id, err)
 	}
-	if result.RowsAffected == 0 || !d.IsVisible(principal, record.Subject) {
+	if isMissing || !d.IsVisible(principal, record.Subject) {
 		return nil, apperror.NotFound(string(d.EntityType))
 	}
 	return &record, nil

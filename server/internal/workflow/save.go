@@ -70,7 +70,8 @@ func (s *Service[Input, Output]) Delete(ctx context.Context, caller Caller, id u
 				return err
 			}
 		}
-		return write.Tx.Exec("DELETE FROM "+s.Definition.Table+" WHERE id = ?", id).Error
+		write.deleteRecord()
+		return nil
 	}})
 	return err
 }
@@ -79,7 +80,7 @@ func (s *Service[Input, Output]) Delete(ctx context.Context, caller Caller, id u
 // request identifies the change among those with the same idempotency key.
 func (s *Service[Input, Output]) Amend(ctx context.Context, caller Caller, id uuid.UUID, request any, apply func(*Write) error) (*Output, error) {
 	return s.execute(ctx, caller, operation{id, []any{"amend", id, request}, func(write *Write) error {
-		record, err := s.Definition.LockRecord(write.Tx, write.Principal, id)
+		record, err := s.Definition.lockRecord(write.Tx, write.Principal, id)
 		if err != nil {
 			return err
 		}
@@ -87,10 +88,8 @@ func (s *Service[Input, Output]) Amend(ctx context.Context, caller Caller, id uu
 			return apperror.Forbidden(fmt.Sprintf("only its creator may change this %s", s.Definition.EntityType))
 		}
 		write.beginChange(record)
-		if err := apply(write); err != nil {
-			return err
-		}
-		return write.saveRecord()
+		write.saveRecord()
+		return apply(write)
 	}})
 }
 
@@ -103,7 +102,7 @@ func (s *Service[Input, Output]) saveContent(write *Write, input Input) error {
 }
 
 func (s *Service[Input, Output]) lockForAction(write *Write, id uuid.UUID, action api.Action) (*Record, error) {
-	record, err := s.Definition.LockRecord(write.Tx, write.Principal, id)
+	record, err := s.Definition.lockRecord(write.Tx, write.Principal, id)
 	if err != nil {
 		return nil, err
 	}

@@ -21,7 +21,7 @@ const (
 // Transition changes the status of a record.
 func (s *Service[Input, Output]) Transition(ctx context.Context, caller Caller, id uuid.UUID, request api.TransitionRequest) (*Output, error) {
 	return s.execute(ctx, caller, operation{id, []any{"transition", id, request}, func(write *Write) error {
-		record, err := s.Definition.LockRecord(write.Tx, write.Principal, id)
+		record, err := s.Definition.lockRecord(write.Tx, write.Principal, id)
 		if err != nil {
 			return err
 		}
@@ -36,12 +36,11 @@ func (s *Service[Input, Output]) Transition(ctx context.Context, caller Caller, 
 
 		write.beginChange(record)
 		write.applyTransition(transition, note)
+		write.saveRecord()
 		if write.IsSubmitting() {
-			if err := s.Store.PrepareSubmission(write); err != nil {
-				return err
-			}
+			return s.Store.PrepareSubmission(write)
 		}
-		return write.saveRecord()
+		return nil
 	}})
 }
 
