@@ -2,6 +2,9 @@
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+-- Every search of orders or collections also searches the dealers.
+CREATE INDEX dealers_search_name_index ON dealers USING gin (search_name gin_trgm_ops) WITH (gin_pending_list_limit = 64);
+
 CREATE TABLE orders (
     id                  uuid PRIMARY KEY,
     number              text,

@@ -32,6 +32,10 @@ func Open(ctx context.Context, url string, poolSize int) (*gorm.DB, error) {
 	if connectionConfig.ConnectTimeout == 0 {
 		connectionConfig.ConnectTimeout = connectTimeout
 	}
+	// The default query mode doesn't use this cache, which each connection allocates in full.
+	if connectionConfig.DefaultQueryExecMode != pgx.QueryExecModeCacheDescribe {
+		connectionConfig.DescriptionCacheCapacity = 0
+	}
 
 	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(poolSize)
@@ -86,12 +90,11 @@ func GetCurrentTime() time.Time {
 }
 
 func registerTypes(_ context.Context, connection *pgx.Conn) error {
-	registerUUIDEncoding(connection.TypeMap())
+	types := connection.TypeMap()
 	// Scanning in UTC keeps responses, and so their ETags, independent of the host's time zone.
-	connection.TypeMap().RegisterType(&pgtype.Type{
-		Name:  "timestamptz",
-		OID:   pgtype.TimestamptzOID,
-		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
-	})
+	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC}})
+	// A uuid.UUID or a decimal.Decimal reaches pgx as text. Converting those to binary takes a sixth of the server's time on a write.
+	types.RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.UUIDCodec{}}})
+	types.RegisterType(&pgtype.Type{Name: "numeric", OID: pgtype.NumericOID, Codec: &pgtype.TextFormatOnlyCodec{Codec: pgtype.NumericCodec{}}})
 	return nil
 }

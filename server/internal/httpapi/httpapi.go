@@ -9,6 +9,7 @@ import (
 	"net/netip"
 
 	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 
@@ -52,7 +53,8 @@ func NewHandler(cfg config.Config, services Services, logger *slog.Logger) (http
 	router.POST("/cache/validate", validateCache)
 
 	// Compression wraps Echo as a whole, so that it also covers the error handler's responses.
-	compress, err := gzhttp.NewWrapper(gzhttp.ContentTypes([]string{echo.MIMEApplicationJSON}), gzhttp.EnableZstd(false))
+	compress, err := gzhttp.NewWrapper(
+		gzhttp.ContentTypes([]string{echo.MIMEApplicationJSON}), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
 	if err != nil {
 		return nil, fmt.Errorf("configure compression: %w", err)
 	}

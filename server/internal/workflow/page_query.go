@@ -40,6 +40,15 @@ func (q pageQuery) selectFirstRows() *gorm.DB {
 	return q.selectRows().Order(q.getOrder("created_at")).Limit(q.rowLimit)
 }
 
+// scanWindows scans the first smallSize rows, then the first largeSize if the rate of matches would fill the page there.
+func (q pageQuery) scanWindows(scan func(size int) ([]position, error), smallSize, largeSize int) ([]position, error) {
+	positions, err := scan(smallSize)
+	if err == nil && len(positions) < q.rowLimit && len(positions)*largeSize >= q.rowLimit*smallSize {
+		return scan(largeSize)
+	}
+	return positions, err
+}
+
 // sortAllRows fetches every row of query and sorts them. Sorting by an expression rules out
 // a walk along the created_at index, which is the slowest plan when few rows match.
 func (q pageQuery) sortAllRows(query *gorm.DB) ([]position, error) {

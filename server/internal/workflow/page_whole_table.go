@@ -16,10 +16,7 @@ func (q pageQuery) hasUnorderedFilter() bool {
 // too rare does it fetch and sort all of them. PostgreSQL can't choose well, since it can't estimate a search
 // and assumes that matches are spread evenly over time.
 func (q pageQuery) filterWholeTable() ([]position, error) {
-	positions, err := q.filterWindow(smallWindow)
-	if err == nil && len(positions) < q.rowLimit && len(positions)*largeWindow >= q.rowLimit*smallWindow {
-		positions, err = q.filterWindow(largeWindow)
-	}
+	positions, err := q.scanWindows(q.filterWindow, smallWindow, largeWindow)
 	if err != nil || len(positions) == q.rowLimit {
 		return positions, err
 	}
