@@ -46,6 +46,7 @@ func NewHandler(cfg config.Config, services Services, logger *slog.Logger) (http
 		validateRequest,
 		omitKnownItems,
 		addETag,
+		queueLargePages(),
 	)
 	allHandlers := &handlers{Services: services}
 	RegisterHandlers(router, NewStrictHandler(allHandlers, nil))

@@ -63,16 +63,6 @@ func getKnownHashes(c echo.Context) (hashes []string, isRequested bool) {
 	return strings.Split(value, ","), true
 }
 
-// captureResponse runs next, and returns its status and body instead of sending them.
-func captureResponse(c echo.Context, next echo.HandlerFunc) (int, []byte, error) {
-	response := c.Response()
-	buffer := &bufferedWriter{ResponseWriter: response.Writer}
-	c.SetResponse(echo.NewResponse(buffer, c.Echo()))
-	defer c.SetResponse(response)
-	err := next(c)
-	return c.Response().Status, buffer.body, err
-}
-
 func subtractItems(page encodedPage, knownHashes []string) encodedPage {
 	result := encodedPage{
 		Items:      []json.RawMessage{},
