@@ -5,6 +5,8 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 -- Every search of orders or collections also searches the dealers.
 CREATE INDEX dealers_search_name_index ON dealers USING gin (search_name gin_trgm_ops) WITH (gin_pending_list_limit = 64);
 
+-- The dashboard counts open records from an index alone only once a vacuum has visited their rows. Those are
+-- the newest rows, so the record tables are vacuumed after 1% of their rows change, not the default 20%.
 CREATE TABLE orders (
     id                  uuid PRIMARY KEY,
     number              text,
@@ -28,7 +30,7 @@ CREATE TABLE orders (
     ) STORED,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-);
+) WITH (autovacuum_vacuum_scale_factor = 0.01);
 CREATE UNIQUE INDEX orders_number_key ON orders (number) WHERE number IS NOT NULL;
 CREATE INDEX orders_created_at_index ON orders (created_at, id);
 CREATE INDEX orders_created_by_index ON orders (created_by, created_at, id) INCLUDE (status, dealer_id);

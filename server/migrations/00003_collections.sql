@@ -25,7 +25,7 @@ CREATE TABLE collections (
     ) STORED,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-);
+) WITH (autovacuum_vacuum_scale_factor = 0.01);
 CREATE UNIQUE INDEX collections_number_key ON collections (number) WHERE number IS NOT NULL;
 CREATE INDEX collections_created_at_index ON collections (created_at, id);
 CREATE INDEX collections_created_by_index ON collections (created_by, created_at, id) INCLUDE (status, dealer_id);

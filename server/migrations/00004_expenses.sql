@@ -25,7 +25,7 @@ CREATE TABLE expenses (
     CHECK (status = 'draft' OR (category = 'vehicle_maintenance') = (vehicle_id IS NOT NULL AND odometer_km IS NOT NULL)),
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-);
+) WITH (autovacuum_vacuum_scale_factor = 0.01);
 CREATE INDEX expenses_created_at_index ON expenses (created_at, id);
 CREATE INDEX expenses_created_by_index ON expenses (created_by, created_at, id);
 CREATE INDEX expenses_vehicle_id_index ON expenses (vehicle_id, created_at, id) WHERE vehicle_id IS NOT NULL;

@@ -32,7 +32,7 @@ type Config struct {
 // Database locates PostgreSQL.
 type Database struct {
 	URL      string `env:"DATABASE_URL,notEmpty"`
-	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	PoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"8"`
 }
 
 // S3 locates the bucket that holds receipts.

@@ -13,6 +13,8 @@ import (
 const (
 	maxBatchSize       = 256
 	publishRetryPeriod = time.Second
+	// minBatchInterval lets a busy instance send many events in one message.
+	minBatchInterval = 10 * time.Millisecond
 )
 
 // batch is one Redis message.
@@ -56,6 +58,7 @@ func (r *relay) sendEvents(ctx context.Context) {
 				r.logger.Warn("live events don't reach other instances until Redis is back", "error", err)
 				r.sendResync(ctx)
 			}
+			time.Sleep(minBatchInterval)
 		}
 	}
 }
