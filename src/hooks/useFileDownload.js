@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { downloadFile } from '../store/requestThunks';
+import { downloadFile } from '../store/downloadThunks';
 
 /** Returns a function that downloads `{path, params?, name, type, onProgress?, signal?}` to a temporary file. */
 export function useFileDownload() {

@@ -12,7 +12,7 @@ import { createNodeServices } from '../createNodeServices';
 const STORAGE_WRITES = ['setItem', 'multiSet', 'removeItem', 'multiRemove'];
 const POLL_INTERVAL_MS = 1;
 
-export class TerminatedError extends Error {}
+class TerminatedError extends Error {}
 
 function waitForever() {
   return new Promise(() => {});

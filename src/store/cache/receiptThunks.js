@@ -1,5 +1,5 @@
 // The receipts that this phone uploaded or showed stay readable offline.
-import { downloadFile } from '../requestThunks';
+import { downloadFile } from '../downloadThunks';
 
 // A replaced receipt has another URL, and so another file.
 function getFileName(receiptUrl) {

@@ -13,8 +13,8 @@
  * @property {object | null} body
  * @property {object} preview The record as it is shown until the server answers.
  * @property {'pending' | 'sending' | 'failed'} status `sending` lasts from the
- *   first attempt until a definite answer. The server may already have such an
- *   entry, so it is never changed or discarded.
+ *   first attempt until a definite answer or `suspendEntry`. The server may
+ *   already have such an entry, so it is never changed or discarded.
  * @property {object | null} error The error of the last attempt.
  * @property {number} serverErrorCount Consecutive responses with status 500.
  * @property {boolean} hasEarlierSave Whether it took over an earlier save of the record.
@@ -32,6 +32,11 @@ export const UNSENT_STATE = {
 /** Returns `entry` with `changes` to its request, to be sent under the new key `id`. */
 export function reviseEntry(entry, id, changes) {
   return { ...entry, ...changes, ...UNSENT_STATE, id };
+}
+
+/** Reports whether `entry` failed without a refusal of its content: after server errors, or by being suspended. */
+export function hasInconclusiveFailure({ error }) {
+  return error?.status === 500 || error?.code === 'suspended';
 }
 
 export function findRecordEntries(entries, recordId, kind = 'record') {
