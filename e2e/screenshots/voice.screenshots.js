@@ -37,6 +37,11 @@ captureVoiceSearch(
   { errorCode: 'network_required' },
   'needs a connection',
 );
+captureVoiceSearch(
+  'language unavailable',
+  { errorCode: 'language_unavailable' },
+  'Choose another',
+);
 
 captureScreen('playing a summary', { as: 'rep' }, async ({ app }) => {
   await app.openTab('Orders');

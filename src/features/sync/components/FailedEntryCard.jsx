@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, Button, ButtonRow, Card } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
+import { hasInconclusiveFailure } from '../../../store/queue/entries';
 import { spacing } from '../../../theme';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { getFailureText } from '../utils/entryText';
@@ -17,6 +18,8 @@ export function FailedEntryCard({ entry }) {
     entry.kind === 'record' &&
     entry.method !== 'DELETE' &&
     entry.error.code !== 'stale_record';
+  const isEditNeeded =
+    canEdit && !hasPriceChanges && !hasInconclusiveFailure(entry);
 
   return (
     <Card style={styles.card}>
@@ -45,14 +48,14 @@ export function FailedEntryCard({ entry }) {
         {hasPriceChanges ? null : (
           <Button
             label="Retry"
-            variant={canEdit ? 'secondary' : 'primary'}
+            variant={isEditNeeded ? 'secondary' : 'primary'}
             onPress={actions.retryEntry}
           />
         )}
         {canEdit ? (
           <Button
             label="Edit"
-            variant={hasPriceChanges ? 'secondary' : 'primary'}
+            variant={isEditNeeded ? 'primary' : 'secondary'}
             onPress={actions.editRecord}
           />
         ) : null}

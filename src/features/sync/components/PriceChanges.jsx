@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon } from '../../../components';
+import { AppText, Divider, Icon } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { applyCurrentPrices, calculateSubtotal } from '../../../utils/money';
@@ -24,6 +24,7 @@ export function PriceChanges({ lines, priceChanges }) {
           currentAmount={change.currentPrice}
         />
       ))}
+      <Divider style={styles.divider} />
       <PriceRow
         label="Subtotal"
         previousAmount={calculateSubtotal(lines)}
@@ -52,7 +53,7 @@ function PriceRow({ label, previousAmount, currentAmount }) {
         >
           {previousText}
         </AppText>
-        <Icon name="arrow-forward" size={14} color="textSecondary" />
+        <Icon isInline name="arrow-forward" size={14} color="textSecondary" />
         <AppText variant="bodyStrong" isTabular>
           {currentText}
         </AppText>
@@ -63,6 +64,7 @@ function PriceRow({ label, previousAmount, currentAmount }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm },
+  divider: { marginVertical: 0 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
+  AppText,
   Button,
   Card,
   CardFooter,
   ProgressBar,
   TextButton,
+  useIsCompact,
 } from '../../../components';
 import { useSession } from '../../../hooks/useSession';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -18,6 +20,7 @@ import { EntryRow } from './EntryRow';
 /** @param {{entry: import('../../../store/queue/entries').QueueEntry}} props */
 export function WaitingEntryCard({ entry }) {
   const { user } = useSession();
+  const isCompact = useIsCompact();
   const entries = useEntries();
   const isOnline = useIsOnline();
   const progress = useUploadProgress(entry.id);
@@ -31,14 +34,18 @@ export function WaitingEntryCard({ entry }) {
       <EntryRow entry={entry} user={user} onPress={openRecord} />
       {progress === null ? (
         <CardFooter
-          text={getWaitingText(entry, entries, isOnline)}
+          left={
+            <AppText variant="caption" color="textSecondary">
+              {getWaitingText(entry, entries, isOnline)}
+            </AppText>
+          }
           right={
             canDiscard ? (
               <TextButton
                 label="Discard"
                 color="error"
                 onPress={confirmDiscard}
-                style={styles.discard}
+                style={!isCompact && styles.discard}
               />
             ) : null
           }
@@ -51,8 +58,8 @@ export function WaitingEntryCard({ entry }) {
       {canSuspend ? (
         <Button
           label="Set aside"
-          icon="pause-outline"
-          variant="secondary"
+          icon="pause-circle-outline"
+          variant="tonal"
           onPress={suspendEntry}
           style={styles.section}
         />

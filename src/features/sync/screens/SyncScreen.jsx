@@ -73,7 +73,7 @@ export function SyncScreen() {
           <Banner
             isFullWidth
             icon="cloud-offline-outline"
-            message="You're offline. Your work is safe on this phone."
+            message="You're offline · Your work is saved"
           />
         )
       }
@@ -95,7 +95,7 @@ export function SyncScreen() {
             icon="cloud-done-outline"
             tone="success"
             title="Everything is sent"
-            message="What you save without a connection waits here, and is sent by itself."
+            message="Anything you save offline waits here until you're back online."
           />
         }
       />

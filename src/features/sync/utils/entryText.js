@@ -80,7 +80,7 @@ export function getWaitingText(entry, entries, isOnline) {
     return "Sends when you're online";
   }
   if (entry.error) {
-    return 'No answer yet. Trying again';
+    return 'No answer yet. Tillbook keeps trying, or you can set this aside to send the rest.';
   }
   return entry.status === 'sending' ? 'Sending…' : 'Next in line';
 }

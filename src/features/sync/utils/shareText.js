@@ -1,11 +1,13 @@
+import { hasInconclusiveFailure } from '../../../store/queue/entries';
 import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { describeQuantity } from '../../orders/utils/orderText';
 import { describeEntry } from './entryText';
 
 const detailBuilders = {
   order: (order, { formatMoney, formatQuantity }) => [
     ...order.lines.map(
-      ({ productName, qty, unit, unitPrice }) =>
-        `${productName}: ${formatQuantity(qty)} ${unit} × ${formatMoney(unitPrice)}`,
+      line =>
+        `${line.productName}: ${describeQuantity(line, formatQuantity)} × ${formatMoney(line.unitPrice)}`,
     ),
     order.note,
   ],
@@ -36,13 +38,15 @@ export function listEntryDetails(entry, formatters) {
 
 function buildEntryText(entry, role, formatters) {
   const { title, actionLabel, amount } = describeEntry(entry, role);
+  const mayBeOnServer =
+    entry.status === 'sending' || hasInconclusiveFailure(entry);
   return [
     `${actionLabel}: ${title}`,
     ...listEntryDetails(entry, formatters),
     amount && `Total ${formatters.formatMoney(amount)}`,
     `Saved ${formatters.formatDateTime(entry.queuedAt)}`,
     // The office must not enter it a second time unchecked.
-    entry.status === 'sending' && 'May already have reached head office',
+    mayBeOnServer && 'May already have reached head office',
   ]
     .filter(Boolean)
     .join('\n');
