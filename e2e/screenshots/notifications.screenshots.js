@@ -2,8 +2,7 @@ import {
   buildNotification,
   buildNotificationPage,
 } from '../../test/fixtures/notifications';
-import { demoUsers } from '../support/demoUsers';
-import { captureScreen } from './captureScreen';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
 import { DEVANAGARI_NAME, LONG_NAME } from './extremeContent';
 
 const MINUTE_MS = 60_000;
@@ -42,12 +41,14 @@ function buildSamplePage() {
   );
 }
 
+function openList({ app }) {
+  return app.press('Notifications');
+}
+
 function captureList(title, stub, arrange) {
-  captureScreen(title, {}, async ({ page, app }) => {
-    await stub(app);
-    await app.signIn(demoUsers.rep);
-    await app.press('Notifications');
-    await arrange?.({ page, app });
+  captureScreen(title, { as: 'rep', stub }, async context => {
+    await openList(context);
+    await arrange?.(context);
   });
 }
 
@@ -55,14 +56,19 @@ function stubSamples(app) {
   return app.stubResponse('/notifications', buildSamplePage());
 }
 
-captureScreen('list for an admin', { as: 'admin' }, ({ app }) =>
-  app.press('Notifications'),
+captureScreen('list for an admin', { as: 'admin' }, openList);
+captureScreen(
+  'loading more rows',
+  {
+    as: 'admin',
+    stub: app => app.holdNextPage('/notifications'),
+    scrollTo: page => page.getByLabel('Loading more'),
+  },
+  openList,
 );
 captureList('list', stubSamples);
-captureList('offline', stubSamples, async ({ page, app }) => {
-  await page.getByText('Order rejected').waitFor();
-  await app.goOffline();
-});
+captureList('refreshing', stubSamples, pullToRefresh);
+captureList('offline', stubSamples, disconnect);
 captureList('empty', app =>
   app.stubResponse('/notifications', buildNotificationPage([])),
 );

@@ -3,19 +3,23 @@ import { View } from 'react-native';
 import {
   AppText,
   Card,
+  CardFooter,
+  CardRow,
   getStatusColors,
   getStatusIcon,
   IconSquare,
+  useIsCompact,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
-import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
+import { createThemedStyles, radii, useTheme } from '../../../theme';
 import { getNotificationText } from '../../../utils/notificationText';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 
 /** @param {{notification: import('../../../api/schema').components['schemas']['Notification']}} props */
 export function NotificationCard({ notification }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { user } = useSession();
   const { colors } = useTheme();
   const { formatRelativeTime } = useFormatters();
@@ -33,41 +37,36 @@ export function NotificationCard({ notification }) {
         .filter(Boolean)
         .join(', ')}
       onPress={() => openNotification(notification)}
-      style={styles.card}
     >
-      <IconSquare
-        icon={getStatusIcon(status)}
-        colors={getStatusColors(colors, status)}
+      <CardRow
+        leading={
+          isCompact ? null : (
+            <IconSquare
+              icon={getStatusIcon(status)}
+              colors={getStatusColors(colors, status)}
+            />
+          )
+        }
+        title={title}
+        subtitle={subject}
+        trailing={isRead ? null : <View style={styles.unreadDot} />}
       />
-      <View style={styles.text}>
-        <View style={styles.titleRow}>
-          <AppText
-            variant={isRead ? 'body' : 'bodyStrong'}
-            style={styles.title}
-          >
-            {title}
+      <CardFooter
+        text={detail}
+        right={
+          <AppText variant="caption" color={isRead ? 'textSecondary' : 'brand'}>
+            {time}
           </AppText>
-          {isRead ? null : <View style={styles.unreadDot} />}
-        </View>
-        <AppText variant="caption" numberOfLines={2}>
-          {subject}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={3}>
-          {time} · {detail}
-        </AppText>
-      </View>
+        }
+      />
     </Card>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
   unreadDot: {
-    width: 8,
-    height: 8,
+    width: 10,
+    height: 10,
     borderRadius: radii.full,
     backgroundColor: colors.brand,
   },

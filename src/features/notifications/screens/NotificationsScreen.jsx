@@ -1,7 +1,8 @@
-import { EmptyState, PagedList, Screen, TextButton } from '../../../components';
+import { EmptyState, PagedList, Screen } from '../../../components';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { getPagedListProps } from '../../records/utils/pagedListProps';
 import { SyncBanner } from '../../sync/components/SyncBanner';
+import { MarkAllReadButton } from '../components/MarkAllReadButton';
 import { NotificationCard } from '../components/NotificationCard';
 import { useNotifications } from '../hooks/useNotifications';
 
@@ -19,11 +20,7 @@ export function NotificationsScreen() {
     <Screen
       title="Notifications"
       subtitle={hasUnread ? `${unreadCount} unread` : undefined}
-      actions={
-        hasUnread ? (
-          <TextButton label="Mark all read" onPress={markAllRead} />
-        ) : null
-      }
+      actions={hasUnread ? <MarkAllReadButton onPress={markAllRead} /> : null}
       banner={<SyncBanner />}
     >
       <PagedList
@@ -36,8 +33,8 @@ export function NotificationsScreen() {
             title="No notifications yet"
             message={
               isAdmin
-                ? "You'll hear here when something is submitted for approval."
-                : "You'll hear here when something you submitted is decided or moves on."
+                ? 'New submissions for your approval will appear here.'
+                : 'Approvals, rejections and order progress will appear here.'
             }
           />
         }
