@@ -67,10 +67,10 @@ func TestSearchFindsTheSameOrdersAsASubstringMatch(t *testing.T) {
 		INSERT INTO orders (id, number, dealer_id, created_by, status, version, subtotal, note, created_at, updated_at, product_search_text)
 		SELECT gen_random_uuid(), concat('ORD-', 2025 + age % 2, '-', 10000 + age / 2), CASE WHEN age % 1500 = 7 THEN ?::uuid ELSE ? END, ?,
 			'submitted', 1, 0, '', now() - age * interval '1 minute', now(),
-			CASE WHEN age % 200 = 0 THEN 'gypsum' WHEN age > 3900 THEN 'boron' ELSE 'urea' END
+			CASE WHEN age % 200 = 0 THEN 'gypsum' WHEN age % 100 = 50 THEN 'potash' WHEN age > 3900 THEN 'boron' ELSE 'urea' END
 		FROM generate_series(1, 4000) age`, s.OtherDealer.ID, s.Dealer.ID, s.Rep.ID).Error)
 
-	for _, query := range []string{"urea", "gypsum", "boron", "bo", "sunrise", "ord-2026-11900", "11900", "quinoa"} {
+	for _, query := range []string{"urea", "potash", "gypsum", "boron", "bo", "sunrise", "ord-2026-11900", "11900", "quinoa"} {
 		expected := []api.ID{}
 		require.NoError(t, s.DB.Raw(`
 			SELECT orders.id FROM orders JOIN dealers ON dealers.id = dealer_id
