@@ -37,6 +37,8 @@ CREATE INDEX orders_created_by_index ON orders (created_by, created_at, id) INCL
 CREATE INDEX orders_dealer_id_index ON orders (dealer_id, created_at, id) INCLUDE (status, created_by);
 CREATE INDEX orders_open_index ON orders (status, created_at, id) INCLUDE (dealer_id, created_by, subtotal)
     WHERE status <> 'delivered';
+CREATE INDEX orders_open_created_by_index ON orders (created_by) WHERE status <> 'delivered';
+CREATE INDEX orders_open_dealer_id_index ON orders (dealer_id) WHERE status <> 'delivered';
 CREATE INDEX orders_pending_index ON orders (submitted_at, id) WHERE status = 'submitted';
 -- Every search reads the whole pending list, so it is kept short.
 CREATE INDEX orders_search_text_index ON orders USING gin (search_text gin_trgm_ops)

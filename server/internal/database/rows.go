@@ -22,7 +22,8 @@ func MatchIDs(column string, ids []uuid.UUID) clause.Expr {
 	for _, id := range ids {
 		array.Elements = append(array.Elements, pgtype.UUID{Bytes: id, Valid: true})
 	}
-	return gorm.Expr(column+" = ANY (?)", array)
+	// The subquery hides the length from the planner, which would otherwise plan each short list anew.
+	return gorm.Expr(column+" = ANY ((SELECT ?::uuid[])::uuid[])", array)
 }
 
 // ScanRows runs query, and for each row scans it into targets and calls handleRow.
