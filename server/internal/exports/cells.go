@@ -21,11 +21,11 @@ func buildNumberColumn(title string) spreadsheet.Column {
 }
 
 func buildDateColumn(title string) spreadsheet.Column {
-	return spreadsheet.Column{Title: title, Format: spreadsheet.FormatDate, Width: 13}
+	return spreadsheet.Column{Title: title, Format: spreadsheet.FormatDate, Width: 14}
 }
 
 func buildDateTimeColumn(title string) spreadsheet.Column {
-	return spreadsheet.Column{Title: title, Format: spreadsheet.FormatDateTime, Width: 19}
+	return spreadsheet.Column{Title: title, Format: spreadsheet.FormatDateTime, Width: 20}
 }
 
 // formatEnumValue returns the app's label for a value: "In production" for in_production.

@@ -12,9 +12,9 @@ import (
 )
 
 var collectionColumns = []spreadsheet.Column{
-	buildTextColumn("Collection", 17), buildDateColumn("Date"), buildTextColumn("Status", 12),
+	buildTextColumn("Collection", 18), buildDateColumn("Date"), buildTextColumn("Status", 13),
 	buildTextColumn("Dealer", 32), buildTextColumn("Region", 16), buildTextColumn("Recorded by", 22),
-	buildTextColumn("Mode", 14), buildTextColumn("Reference", 22), buildTextColumn("Order", 17), buildAmountColumn("Amount"),
+	buildTextColumn("Mode", 15), buildTextColumn("Reference", 22), buildTextColumn("Order", 18), buildAmountColumn("Amount"),
 }
 
 // ExportCollections returns one row per collection, oldest first.

@@ -13,9 +13,9 @@ import (
 )
 
 var expenseColumns = []spreadsheet.Column{
-	buildDateColumn("Date"), buildTextColumn("Status", 12), buildTextColumn("Rep", 22), buildTextColumn("Category", 20),
-	buildTextColumn("Work done", 24), buildTextColumn("Vehicle", 16), buildNumberColumn("Odometer (km)"),
-	buildTextColumn("Description", 40), buildTextColumn("Receipt", 9), buildAmountColumn("Amount"),
+	buildDateColumn("Date"), buildTextColumn("Status", 12), buildTextColumn("Rep", 22), buildTextColumn("Category", 22),
+	buildTextColumn("Work done", 24), buildTextColumn("Vehicle", 17), buildNumberColumn("Odometer (km)"),
+	buildTextColumn("Description", 40), buildTextColumn("Receipt", 10), buildAmountColumn("Amount"),
 }
 
 // ExportExpenses returns one row per expense, oldest first.

@@ -13,9 +13,9 @@ import (
 )
 
 var orderColumns = []spreadsheet.Column{
-	buildTextColumn("Order", 17), buildDateColumn("Created"), buildDateColumn("Approved"), buildTextColumn("Status", 14),
+	buildTextColumn("Order", 18), buildDateColumn("Created"), buildDateColumn("Approved"), buildTextColumn("Status", 15),
 	buildTextColumn("Dealer", 32), buildTextColumn("Region", 16), buildTextColumn("Created by", 22),
-	buildTextColumn("Product", 32), buildNumberColumn("Quantity"), buildTextColumn("Unit", 6),
+	buildTextColumn("Product", 32), buildNumberColumn("Quantity"), buildTextColumn("Unit", 7),
 	buildAmountColumn("Unit price"), buildAmountColumn("Line total"), buildTextColumn("Note", 40),
 }
 

@@ -51,7 +51,7 @@ type export struct {
 }
 
 var summaryColumns = []spreadsheet.Column{
-	buildTextColumn("Company", 32), buildDateTimeColumn("Exported"), buildTextColumn("Exported by", 22), buildTextColumn("Currency", 10),
+	buildTextColumn("Company", 32), buildDateTimeColumn("Exported"), buildTextColumn("Exported by", 22), buildTextColumn("Currency", 11),
 	buildNumberColumn("Count"), buildAmountColumn("Total"),
 }
 

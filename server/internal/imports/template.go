@@ -7,9 +7,9 @@ import (
 
 var helpColumns = []spreadsheet.Column{
 	{Title: "Column", Format: spreadsheet.FormatText, Width: 18},
-	{Title: "Needed", Format: spreadsheet.FormatText, Width: 10},
+	{Title: "Required", Format: spreadsheet.FormatText, Width: 11},
 	{Title: "Example", Format: spreadsheet.FormatText, Width: 22},
-	{Title: "Notes", Format: spreadsheet.FormatText, Width: 95},
+	{Title: "Notes", Format: spreadsheet.FormatText, Width: 106},
 }
 
 // BuildDealerTemplate returns an empty dealer file.
@@ -35,7 +35,7 @@ func buildTemplate(principal auth.Principal, layout layout) (spreadsheet.File, e
 		writer.AddSheet(layout.sheetName, columns)
 		writer.AddSheet("Help", helpColumns)
 		for _, column := range layout.columns {
-			requirement := "Optional"
+			requirement := "No"
 			if column.isRequired {
 				requirement = "Yes"
 			}

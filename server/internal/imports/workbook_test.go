@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"os"
 	"strings"
 	"testing"
 
@@ -183,4 +184,20 @@ func TestALongWorkbookKeepsItsMergesAndFormats(t *testing.T) {
 	dealer := findDealer(server, "Last")
 	assert.Equal(t, "Pune", dealer.Region)
 	assert.Equal(t, "-500", getOutstanding(server, dealer))
+}
+
+// The file has a merged title, a merged region, a formula, and amounts shown in whole rupees.
+func TestAWorkbookSavedByLibreOfficeImports(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	content, err := os.ReadFile("testdata/libreoffice-dealers.xlsx")
+	require.NoError(t, err)
+
+	actual := describeRows(importFile(server.Superadmin, "dealers", content))
+
+	expected := []string{
+		"राम एग्रो / Pune creditLimit=125000.5 openingBalance=12500.05",
+		"Om Traders / Pune creditLimit=50000 openingBalance=-1500.75",
+	}
+	assert.Equal(t, expected, actual)
 }

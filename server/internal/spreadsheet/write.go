@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 
 	"github.com/klauspost/compress/flate"
 
@@ -23,7 +24,16 @@ const (
 	FormatDate
 	FormatDateTime
 	formatTitle
+	formatRightAlignedTitle
 )
+
+// getTitleFormat returns the format of a heading that is aligned like the cells below it.
+func (f Format) getTitleFormat() Format {
+	if f == FormatNumber || f == FormatAmount {
+		return formatRightAlignedTitle
+	}
+	return formatTitle
+}
 
 // Column is a heading and the look of the cells below it.
 type Column struct {
@@ -69,10 +79,10 @@ func (w *Writer) AddSheet(name string, columns []Column) {
 	w.startPart(fmt.Sprintf("xl/worksheets/sheet%d.xml", len(w.sheetNames)))
 	w.writeTemplate("sheet-start.xml", columns)
 
-	w.columns, w.rowCount = make([]Column, len(columns)), 0
+	w.columns, w.rowCount = slices.Clone(columns), 0
 	titles := make([]any, len(columns))
 	for index, column := range columns {
-		w.columns[index].Format, titles[index] = formatTitle, column.Title
+		w.columns[index].Format, titles[index] = column.Format.getTitleFormat(), column.Title
 	}
 	w.AddRow(titles...)
 	w.columns = columns
@@ -82,7 +92,12 @@ func (w *Writer) AddSheet(name string, columns []Column) {
 // A time.Time is written as its wall clock, and a nil pointer as an empty cell.
 func (w *Writer) AddRow(values ...any) {
 	w.rowCount++
-	fmt.Fprintf(w.output, `<row r="%d">`, w.rowCount)
+	// LibreOffice doesn't fit a row to its wrapped text when it opens a file.
+	if lineCount := estimateLineCount(w.columns, values); lineCount > 1 {
+		fmt.Fprintf(w.output, `<row r="%d" ht="%d">`, w.rowCount, lineCount*lineHeightPoints)
+	} else {
+		fmt.Fprintf(w.output, `<row r="%d">`, w.rowCount)
+	}
 	for index, value := range values {
 		w.writeCell(index, value)
 	}
@@ -104,6 +119,6 @@ func writeArchive(output io.Writer, fill func(*Writer) error) error {
 
 func (w *Writer) endSheet() {
 	if len(w.sheetNames) > 0 {
-		fmt.Fprint(w.output, `</sheetData></worksheet>`)
+		w.writeTemplate("sheet-end.xml", nil)
 	}
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
 
+	"tillbook/server/internal/optional"
 	"tillbook/server/internal/spreadsheet"
 )
 
@@ -19,6 +20,23 @@ func writeCell(format spreadsheet.Format, value any) (spreadsheet.File, error) {
 		writer.AddRow(value)
 		return nil
 	})
+}
+
+func writeAndOpenCell(t *testing.T, format spreadsheet.Format, value any) *excelize.File {
+	file, err := writeCell(format, value)
+	require.NoError(t, err)
+	defer file.Content.Close()
+	workbook, err := excelize.OpenReader(file.Content)
+	require.NoError(t, err)
+	return workbook
+}
+
+func getAlignment(t *testing.T, workbook *excelize.File, cell string) excelize.Alignment {
+	styleID, err := workbook.GetCellStyle("Values", cell)
+	require.NoError(t, err)
+	style, err := workbook.GetStyle(styleID)
+	require.NoError(t, err)
+	return optional.GetValue(style.Alignment)
 }
 
 func TestWrittenCellsReadBack(t *testing.T) {
@@ -34,11 +52,7 @@ func TestWrittenCellsReadBack(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			file, err := writeCell(testCase.format, testCase.value)
-			require.NoError(t, err)
-			defer file.Content.Close()
-			workbook, err := excelize.OpenReader(file.Content)
-			require.NoError(t, err)
+			workbook := writeAndOpenCell(t, testCase.format, testCase.value)
 
 			actual, err := workbook.GetCellValue("Values", "A2")
 
@@ -46,6 +60,37 @@ func TestWrittenCellsReadBack(t *testing.T) {
 			assert.Equal(t, testCase.expected, actual)
 		})
 	}
+}
+
+func TestHeadingOfAnAmountIsRightAligned(t *testing.T) {
+	assert.Equal(t, "right", getAlignment(t, writeAndOpenCell(t, spreadsheet.FormatAmount, 1), "A1").Horizontal)
+}
+
+func TestLongTextWrapsInATallerRow(t *testing.T) {
+	workbook := writeAndOpenCell(t, spreadsheet.FormatText, "Dindori Growers\nNashik")
+
+	height, err := workbook.GetRowHeight("Values", 2)
+
+	require.NoError(t, err)
+	assert.EqualValues(t, 45, height)
+	assert.True(t, getAlignment(t, workbook, "A2").WrapText)
+}
+
+func TestSheetPrintsOnePageWide(t *testing.T) {
+	workbook := writeAndOpenCell(t, spreadsheet.FormatNumber, 1)
+
+	properties, propertiesErr := workbook.GetSheetProps("Values")
+	layout, layoutErr := workbook.GetPageLayout("Values")
+
+	require.NoError(t, errors.Join(propertiesErr, layoutErr))
+	assert.Equal(t, new(true), properties.FitToPage)
+	assert.Equal(t, new(0), layout.FitToHeight)
+}
+
+func TestHeadingsPrintOnEveryPage(t *testing.T) {
+	expected := []excelize.DefinedName{{Name: "_xlnm.Print_Titles", RefersTo: "'Values'!$1:$1", Scope: "Values"}}
+
+	assert.Equal(t, expected, writeAndOpenCell(t, spreadsheet.FormatNumber, 1).GetDefinedName())
 }
 
 func TestNoTemporaryFileRemains(t *testing.T) {

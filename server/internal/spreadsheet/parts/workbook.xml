@@ -6,4 +6,9 @@
     <sheet name="{{html $name}}" sheetId="{{increment $index}}" r:id="rId{{increment $index}}"/>
     {{- end}}
   </sheets>
+  <definedNames>
+    {{- range $index, $name := .}}
+    <definedName name="_xlnm.Print_Titles" localSheetId="{{$index}}">'{{html $name}}'!$1:$1</definedName>
+    {{- end}}
+  </definedNames>
 </workbook>
