@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { reply } from '../../../../test/createFakeApi';
 import { buildUser } from '../../../../test/fixtures';
@@ -59,6 +60,18 @@ test('the month chart can be shown as exact figures', async () => {
   await press('Show figures');
 
   expect(await screen.findByText('₹1,25,000.50')).toBeOnTheScreen();
+});
+
+test('the figures stay on screen while a pull reloads them', async () => {
+  const { api } = await openReports();
+  await screen.findByText('Om Agro');
+  const holdRequest = jest.fn(() => new Promise(() => {}));
+  api.on('GET /reports/(orders|collections|expenses)', holdRequest);
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  await waitFor(() => expect(holdRequest).toHaveBeenCalled());
+  expect(screen.getByText('Om Agro')).toBeOnTheScreen();
 });
 
 test('a row opens the list of its group and period', async () => {

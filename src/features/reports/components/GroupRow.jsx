@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../../../components';
+import { AppText, Icon, Touchable, useIsCompact } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles, fonts, radii, spacing } from '../../../theme';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
@@ -18,6 +18,7 @@ export function GroupRow({
   onPress,
 }) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const { formatTrimmedMoney } = useFormatters();
   const formatRecordCount = useRecordCountFormatter(entityType);
   const formatLineQuantity = useQuantityFormatter();
@@ -43,20 +44,22 @@ export function GroupRow({
       style={styles.row}
     >
       <View style={styles.content}>
-        <View style={styles.heading}>
-          <AppText variant="bodyStrong" numberOfLines={3} style={styles.label}>
+        <View style={!isCompact && styles.heading}>
+          <AppText variant="bodyStrong" style={!isCompact && styles.label}>
             {label}
           </AppText>
           <AppText variant="bodyStrong" isTabular style={styles.amount}>
             {amount}
           </AppText>
         </View>
-        <View
-          style={[
-            styles.bar,
-            { width: `${getBarPercent(group.amount, maxAmount)}%` },
-          ]}
-        />
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.bar,
+              { width: `${getBarPercent(group.amount, maxAmount)}%` },
+            ]}
+          />
+        </View>
         <View style={styles.captions}>
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
             {caption}
@@ -75,8 +78,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   content: { flex: 1, gap: 5 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, flexBasis: 105 },
   amount: { fontFamily: fonts.bold },
+  track: { borderRadius: radii.full, backgroundColor: colors.divider },
   bar: {
     minWidth: 2,
     height: 8,

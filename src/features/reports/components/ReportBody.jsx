@@ -9,6 +9,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { useRecordType } from '../../records/hooks/useRecordType';
 import { useDrillDown } from '../hooks/useDrillDown';
+import { useReport } from '../hooks/useReport';
 import { formatRange } from '../utils/periods';
 import { listGroupBys, REPORT_TYPES } from '../utils/reportTypes';
 import { CashToday } from './CashToday';
@@ -17,13 +18,15 @@ import { MonthSection } from './MonthSection';
 import { SectionSkeleton } from './SectionSkeleton';
 import { SummarySkeleton } from './SummarySkeleton';
 
-/** One report for `range`. `totalQuery` is the `useReport` result for its total. */
-export function ReportBody({ entityType, range, totalQuery }) {
+/** One report for `range`. */
+export function ReportBody({ entityType, range }) {
   const { user } = useSession();
   const { formatQuantity, formatTrimmedMoney } = useFormatters();
   const { icon, pluralLabel } = useRecordType(entityType);
   const { openList } = useDrillDown(entityType);
-  const { data: total, error, refresh } = totalQuery;
+  const { statusLabel, buildFilters } = REPORT_TYPES[entityType];
+  const filters = buildFilters(range);
+  const { data: total, error, refresh } = useReport(entityType, filters);
   const isOffline = error?.code === 'offline';
 
   if (!total) {
@@ -38,8 +41,6 @@ export function ReportBody({ entityType, range, totalQuery }) {
     );
   }
 
-  const { statusLabel, buildFilters } = REPORT_TYPES[entityType];
-  const filters = buildFilters(range);
   const label = `${statusLabel} ${pluralLabel.toLowerCase()}`;
   const hasCashToday = entityType === 'collection' && user.role !== 'dealer';
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { AppText, Touchable } from '../../../components';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
@@ -7,7 +7,13 @@ import { createThemedStyles, sizes, spacing } from '../../../theme';
 export function ReportTabs({ options, value, onChange }) {
   const styles = useStyles();
   return (
-    <View accessibilityRole="tablist" style={styles.tabs}>
+    <ScrollView
+      horizontal
+      accessibilityRole="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -20,6 +26,7 @@ export function ReportTabs({ options, value, onChange }) {
           >
             <AppText
               variant="bodyStrong"
+              maxFontSizeMultiplier={1.5}
               color={isSelected ? 'brand' : 'textSecondary'}
             >
               {option.label}
@@ -27,15 +34,15 @@ export function ReportTabs({ options, value, onChange }) {
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tabs: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: spacing.gutter,
+  tabs: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.surface,

@@ -48,7 +48,11 @@ export function TransferSheet({ title, name, transfer, onRetry, onCancel }) {
       </Card>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <ButtonRow>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        <Button
+          label={errorMessage ? 'Close' : 'Cancel'}
+          variant="secondary"
+          onPress={onCancel}
+        />
         {canRetry && <Button label="Try again" onPress={onRetry} />}
       </ButtonRow>
     </Sheet>

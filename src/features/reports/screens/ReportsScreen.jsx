@@ -6,11 +6,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { SyncBanner } from '../../sync/components/SyncBanner';
+import { useSyncNow } from '../../sync/hooks/useSyncNow';
 import { ExportButton } from '../components/ExportButton';
 import { PeriodPicker } from '../components/PeriodPicker';
 import { ReportBody } from '../components/ReportBody';
 import { ReportTabs } from '../components/ReportTabs';
-import { useReport } from '../hooks/useReport';
 import { formatRange, listPeriods } from '../utils/periods';
 import { getReportLabel, REPORT_TYPES } from '../utils/reportTypes';
 
@@ -22,20 +22,15 @@ export function ReportsScreen() {
   const periods = listPeriods(getToday(), currency);
   const [period, setPeriod] = useState(periods[0]);
   const [entityType, setEntityType] = useState('order');
-  // Each section loads its own figures, and does so again when it is remounted.
-  const [refreshCount, setRefreshCount] = useState(0);
+  // Each section loads its own figures, and a sync reloads them all.
+  const { syncNow, isSyncing } = useSyncNow();
 
   const { resource, buildFilters } = REPORT_TYPES[entityType];
   const filters = buildFilters(period.range);
-  const totalQuery = useReport(entityType, filters);
+
   const tabs = Object.keys(REPORT_TYPES)
     .filter(value => value !== 'expense' || canSeeExpenses)
     .map(value => ({ value, label: getReportLabel(value, user.role) }));
-
-  function refreshReport() {
-    setRefreshCount(refreshCount + 1);
-    return totalQuery.refresh();
-  }
 
   return (
     <Screen
@@ -45,17 +40,9 @@ export function ReportsScreen() {
       banner={<SyncBanner />}
     >
       <ReportTabs options={tabs} value={entityType} onChange={setEntityType} />
-      <ScreenScroll
-        isRefreshing={totalQuery.isRefreshing}
-        onRefresh={refreshReport}
-      >
+      <ScreenScroll isRefreshing={isSyncing} onRefresh={syncNow}>
         <PeriodPicker periods={periods} period={period} onChange={setPeriod} />
-        <ReportBody
-          key={refreshCount}
-          entityType={entityType}
-          range={period.range}
-          totalQuery={totalQuery}
-        />
+        <ReportBody entityType={entityType} range={period.range} />
       </ScreenScroll>
     </Screen>
   );
