@@ -220,3 +220,11 @@ test('a double tap on Compare opens the other payment once', async () => {
     screen.getAllByText(original.number, { includeHiddenElements: true }),
   ).toHaveLength(1);
 });
+
+test('an empty inbox offers no filter', async () => {
+  await openInbox([]);
+
+  await screen.findByText('Nothing waiting');
+
+  expect(screen.queryByRole('radio')).toBeNull();
+});

@@ -6,6 +6,7 @@ import {
   CardFooter,
   CardRow,
   IconLabel,
+  useIsCompact,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { sizes, spacing } from '../../../theme';
@@ -28,6 +29,7 @@ const OWN_RECORD_HINT = {
  */
 export function ApprovalCard({ item, isSelected, ...cardProps }) {
   const formatters = useFormatters();
+  const isCompact = useIsCompact();
   const { icon, title, subtitle, value } = describeItem(item, formatters);
   const hints = canDecide(item)
     ? getApprovalHints(item, formatters)
@@ -79,7 +81,7 @@ export function ApprovalCard({ item, isSelected, ...cardProps }) {
         }
         right={
           <AppText variant="caption" color="textSecondary">
-            {waitingTime}
+            {isCompact ? `Waiting ${waitingTime}` : waitingTime}
           </AppText>
         }
       />

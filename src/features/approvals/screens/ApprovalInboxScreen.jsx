@@ -1,30 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  ChipGroup,
-  Screen,
-  TextButton,
-  useAndroidBack,
-} from '../../../components';
-import { PinnedBar } from '../../records/components/PinnedBar';
+import { Screen, TextButton, useAndroidBack } from '../../../components';
 import { useRemainingPages } from '../../records/hooks/useRemainingPages';
-import { RECORD_TYPES } from '../../records/utils/recordTypes';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { ApprovalList } from '../components/ApprovalList';
 import { BulkResultSheet } from '../components/BulkResultSheet';
 import { SelectionBar } from '../components/SelectionBar';
+import { TypeChips } from '../components/TypeChips';
 import { useApprovalCounts } from '../hooks/useApprovalCounts';
 import { useApprovalInbox } from '../hooks/useApprovalInbox';
 import { useBulkApproval } from '../hooks/useBulkApproval';
 import { useSelection } from '../hooks/useSelection';
 import { canDecide } from '../utils/pendingItems';
-
-const TYPE_LABELS = [
-  ['all', 'All'],
-  ...Object.entries(RECORD_TYPES).map(([entityType, { pluralLabel }]) => [
-    entityType,
-    pluralLabel,
-  ]),
-];
 
 /** The route param `entityType` limits the inbox to one type. */
 export function ApprovalInboxScreen({ navigation, route }) {
@@ -68,22 +54,13 @@ export function ApprovalInboxScreen({ navigation, route }) {
         )
       }
     >
-      <PinnedBar>
-        <ChipGroup
-          isScrollable
-          accessibilityLabel="Type"
-          options={TYPE_LABELS.map(([value, label]) => ({
-            value,
-            label: `${label} ${counts[value] ?? ''}`.trim(),
-          }))}
-          value={entityType ?? 'all'}
-          onChange={value =>
-            navigation.setParams({
-              entityType: value === 'all' ? undefined : value,
-            })
-          }
+      {counts.all !== 0 && (
+        <TypeChips
+          counts={counts}
+          entityType={entityType}
+          onChange={nextType => navigation.setParams({ entityType: nextType })}
         />
-      </PinnedBar>
+      )}
       <ApprovalList
         inbox={inbox}
         entityType={entityType}

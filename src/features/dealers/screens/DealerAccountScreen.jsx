@@ -102,7 +102,7 @@ function DealerAccount({ dealer }) {
         )}
         {!dealer.active && (
           <Banner
-            tone="neutral"
+            icon="ban-outline"
             message="This account is deactivated, so it takes no new orders or payments."
           />
         )}

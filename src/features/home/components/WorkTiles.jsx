@@ -49,7 +49,7 @@ function WorkTile({ title, icon, count, amount, statuses, routeName }) {
     >
       <HeaderGradient style={styles.header}>
         {width >= MIN_WIDTH_FOR_ICON ? (
-          <Icon name={icon} size={16} color="onHeader" />
+          <Icon name={icon} size={16} color="onHeader" isInline />
         ) : null}
         <AppText variant="label" color="onHeader" style={styles.title}>
           {title}

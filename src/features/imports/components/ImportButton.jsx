@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../../components';
+import { spacing } from '../../../theme';
 
 /** @param {{resource: 'dealers'|'products'}} props */
 export function ImportButton({ resource }) {
@@ -10,6 +12,11 @@ export function ImportButton({ resource }) {
       label="Import"
       accessibilityLabel={`Import ${resource}`}
       onPress={() => navigation.navigate('Import', { resource })}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  button: { marginRight: spacing.sm },
+});

@@ -9,9 +9,15 @@ import {
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { MASTER_DATA_TYPES } from '../utils/masterDataTypes';
+import { FormSkeleton } from './FormSkeleton';
 
 /** Loads the item that the route param `id` names, and renders `children(item, query)`. */
-export function MasterDataLoader({ type, backIcon, children }) {
+export function MasterDataLoader({
+  type,
+  backIcon,
+  skeleton = <SkeletonDetail />,
+  children,
+}) {
   const id = useRoute().params?.id;
   const { path, label } = MASTER_DATA_TYPES[type];
   const query = useApiQuery(id ? `${path}/${id}` : null);
@@ -22,7 +28,7 @@ export function MasterDataLoader({ type, backIcon, children }) {
   return (
     <Screen title={label} backIcon={backIcon}>
       <ScreenScroll>
-        <Placeholder type={type} query={query} />
+        <Placeholder type={type} query={query} skeleton={skeleton} />
       </ScreenScroll>
     </Screen>
   );
@@ -33,13 +39,13 @@ export function MasterDataFormLoader({ type, children }) {
   const id = useRoute().params?.id;
   const draft = useFormDraft(`${type}:${id ?? 'new'}`);
   return (
-    <MasterDataLoader type={type} backIcon="close">
+    <MasterDataLoader type={type} backIcon="close" skeleton={<FormSkeleton />}>
       {item => (draft.isRestoring ? null : children({ item, draft }))}
     </MasterDataLoader>
   );
 }
 
-function Placeholder({ type, query: { error, refresh } }) {
+function Placeholder({ type, query: { error, refresh }, skeleton }) {
   const { label, icon } = MASTER_DATA_TYPES[type];
   if (error?.code === 'not_found') {
     return <NotFoundState icon={icon} label={label} />;
@@ -47,5 +53,5 @@ function Placeholder({ type, query: { error, refresh } }) {
   if (error) {
     return <ErrorState error={error} onRetry={refresh} />;
   }
-  return <SkeletonDetail />;
+  return skeleton;
 }

@@ -21,7 +21,8 @@ export function ProductionCard({ order }) {
   const navigation = useNavigation();
   const { formatElapsedTime } = useFormatters();
   const stageStart = order.statusEvents.at(-1)?.at ?? order.updatedAt;
-  const subtitle = `${order.number} · waiting ${formatElapsedTime(stageStart)}`;
+  const waitingText = `waiting ${formatElapsedTime(stageStart)}`;
+  const subtitle = `${order.number} · ${waitingText.replaceAll(' ', '\u00A0')}`;
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../components';
+import { AppText, useIsCompact } from '../../../components';
 import { spacing } from '../../../theme';
 import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
 
@@ -10,13 +10,16 @@ import { useQuantityFormatter } from '../../orders/hooks/useQuantityFormatter';
  */
 export function QuantityRows({ lines, maxRowCount = lines.length }) {
   const formatLineQuantity = useQuantityFormatter();
+  const isCompact = useIsCompact();
   const hiddenCount = lines.length - maxRowCount;
 
   return (
-    <View style={styles.rows}>
+    <View style={isCompact ? styles.stackedRows : styles.rows}>
       {lines.slice(0, maxRowCount).map((line, index) => (
-        <View key={index} style={styles.row}>
-          <AppText style={styles.name}>{line.productName}</AppText>
+        <View key={index} style={!isCompact && styles.row}>
+          <AppText style={!isCompact && styles.name}>
+            {line.productName}
+          </AppText>
           <AppText variant="bodyStrong" isTabular>
             {formatLineQuantity(line)}
           </AppText>
@@ -33,6 +36,7 @@ export function QuantityRows({ lines, maxRowCount = lines.length }) {
 
 const styles = StyleSheet.create({
   rows: { gap: spacing.xs },
+  stackedRows: { gap: spacing.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -38,10 +38,10 @@ export function ProductionTotalsScreen({ navigation }) {
         renderItem={({ item }) => (
           <Card onPress={() => openOrders(item)}>
             <CardRow
+              icon="cube-outline"
               title={item.productName}
               subtitle={`In ${formatCount(item.orderCount, 'order')}`}
               value={formatLineQuantity(item)}
-              hasChevron
             />
           </Card>
         )}

@@ -76,7 +76,12 @@ export function StageChangeScreen({ route }) {
           <AppText variant="heading">{order.dealerName}</AppText>
           <View style={styles.stages}>
             <StatusChip status={stage} />
-            <Icon name="arrow-forward" size={16} color="textSecondary" />
+            <Icon
+              name="arrow-forward"
+              size={16}
+              color="textSecondary"
+              isInline
+            />
             <StatusChip status={nextStage} />
           </View>
           <Divider />

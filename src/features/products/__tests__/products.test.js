@@ -51,6 +51,12 @@ test('offers no filters while there are no products', async () => {
   expect(screen.queryByRole('radio', { name: 'Deactivated' })).toBeNull();
 });
 
+test('lists a whole price without decimal places', async () => {
+  await renderProductList({ products: [buildProduct({ unitPrice: 295 })] });
+
+  expect(await screen.findByText('₹295')).toBeOnTheScreen();
+});
+
 test('filters the list to deactivated products', async () => {
   await renderProductList();
 

@@ -58,7 +58,7 @@ function ProductForm({ item: product, draft }) {
       <FormTextField
         name="name"
         label="Product name"
-        placeholder="Urea 50 kg bag"
+        placeholder="e.g. Urea 50 kg bag"
         rules={createTextRules("Enter the product's name")}
         nextField="unitPrice"
       />

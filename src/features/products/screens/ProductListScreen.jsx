@@ -31,8 +31,8 @@ export function ProductListScreen({ navigation }) {
 }
 
 function ProductCard({ product, onPress }) {
-  const { formatMoney } = useFormatters();
-  const price = formatMoney(product.unitPrice);
+  const { formatTrimmedMoney } = useFormatters();
+  const price = formatTrimmedMoney(product.unitPrice);
   const subtitle = `Per ${product.unit}${product.active ? '' : ' · Deactivated'}`;
   return (
     <Card

@@ -16,7 +16,7 @@ export function RepPickerScreen() {
       onSearchTextChange={setSearchText}
       list={reps}
       title="Choose a representative"
-      searchPlaceholder="Search representatives"
+      searchPlaceholder="Search by name"
       clearLabel="Remove representative"
       getOption={rep => ({
         icon: 'person-outline',

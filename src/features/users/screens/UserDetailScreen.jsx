@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner, Button, Screen, ScreenScroll } from '../../../components';
+import { Banner, IconButton, Screen, ScreenScroll } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { ActivationButton } from '../../masterData/components/ActivationButton';
@@ -33,10 +33,11 @@ function UserDetail({ user, query }) {
       title="User"
       subtitle={`Added ${formatDate(user.createdAt)}`}
       banner={<SyncBanner />}
-      footer={
+      actions={
         canManage && (
-          <Button
-            label="Edit user"
+          <IconButton
+            icon="create-outline"
+            accessibilityLabel="Edit user"
             onPress={() => navigation.navigate('UserForm', { id: user.id })}
           />
         )

@@ -5,6 +5,7 @@ import {
   CardRow,
   SkeletonList,
   Tag,
+  useIsCompact,
 } from '../../../components';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { sizes } from '../../../theme';
@@ -45,6 +46,7 @@ export function UserListScreen({ navigation }) {
 }
 
 function UserCard({ user, onPress }) {
+  const isCompact = useIsCompact();
   const tag = getUserTag(user);
   const subtitle = [getRoleLabel(user.role), user.dealerName]
     .filter(Boolean)
@@ -57,7 +59,9 @@ function UserCard({ user, onPress }) {
       onPress={onPress}
     >
       <CardRow
-        leading={<Avatar name={user.name} size={sizes.iconSquare} />}
+        leading={
+          !isCompact && <Avatar name={user.name} size={sizes.iconSquare} />
+        }
         title={user.name}
         subtitle={subtitle}
         hasChevron

@@ -21,7 +21,7 @@ export function VehicleRow({ vehicle }) {
     );
   }
 
-  const subtitle = `${vehicle.model} · ${formatQuantity(vehicle.lastOdometerKm)} km`;
+  const subtitle = `${vehicle.model} · ${formatQuantity(vehicle.lastOdometerKm)}\u00A0km`;
   return (
     <CardRow
       icon="car-outline"

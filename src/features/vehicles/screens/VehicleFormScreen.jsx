@@ -59,7 +59,7 @@ function VehicleForm({ item: vehicle, draft }) {
       <FormTextField
         name="registration"
         label="Registration"
-        placeholder="MH 15 AB 1234"
+        placeholder="e.g. MH 15 AB 1234"
         rules={REGISTRATION_RULES}
         autoCapitalize="characters"
         autoCorrect={false}

@@ -1,4 +1,11 @@
-import { Card, CardFooter, CardRow, IconLabel, Tag } from '../../../components';
+import {
+  AppText,
+  Card,
+  CardFooter,
+  CardRow,
+  IconLabel,
+  Tag,
+} from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useVehicles } from '../../../hooks/useMasterData';
 import { MasterDataList } from '../../masterData/components/MasterDataList';
@@ -51,15 +58,17 @@ function VehicleCard({ vehicle, onPress }) {
         tone={vehicle.active ? 'brand' : 'neutral'}
         title={vehicle.registration}
         subtitle={vehicle.model}
-        value={reading}
+        hasChevron
       />
       <CardFooter
         left={
           <IconLabel icon="person-outline" variant="caption" text={driver} />
         }
         right={
-          statusText && (
+          statusText ? (
             <Tag label={statusText} icon="ban-outline" tone="neutral" />
+          ) : (
+            <AppText variant="label">{reading}</AppText>
           )
         }
       />
