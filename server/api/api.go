@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/oapi-codegen/runtime"
 	"github.com/shopspring/decimal"
 )
 
@@ -23,8 +24,9 @@ var LoadSpec = sync.OnceValues(func() (*openapi3.T, error) {
 	return openapi3.NewLoader().LoadFromData(document)
 })
 
-// Both libraries take these settings per process.
+// The libraries take these settings per process.
 func init() {
+	runtime.SetJSONCodec(jsonCodec{})
 	decimal.MarshalJSONWithoutQuotes = true
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(`^(?i)[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`))
 	openapi3.DefineStringFormatValidator("date", openapi3.NewCallbackValidator(validateDate))

@@ -38,5 +38,5 @@ var Definition = &workflow.Definition{
 	CanCreate: func(principal auth.Principal) bool {
 		return principal.Role == api.RoleRep || (principal.Role == api.RoleDealer && principal.CanCollect)
 	},
-	LoadApprovalHints: loadApprovalHints,
+	ApprovalHints: approvalHints,
 }

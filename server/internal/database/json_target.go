@@ -2,15 +2,21 @@ package database
 
 import (
 	"database/sql"
-	"encoding/json"
 	"fmt"
+
+	"github.com/goccy/go-json"
 )
+
+// SelectJSONArray returns an SQL expression for the rows of query, in order, as a JSON array of objects.
+func SelectJSONArray(query string) string {
+	return "to_json(ARRAY(SELECT item FROM (" + query + ") item))"
+}
 
 type jsonTarget[T any] struct {
 	value *T
 }
 
-// NewJSONTarget returns a scan target that decodes a jsonb column into value.
+// NewJSONTarget returns a scan target that decodes a JSON column into value.
 func NewJSONTarget[T any](value *T) sql.Scanner {
 	return jsonTarget[T]{value}
 }

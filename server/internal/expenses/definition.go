@@ -33,6 +33,6 @@ var Definition = &workflow.Definition{
 		api.RoleAdmin:      {Extent: workflow.ExtentAll},
 		api.RoleRep:        {Extent: workflow.ExtentOwn},
 	},
-	CanCreate:         func(principal auth.Principal) bool { return principal.Role == api.RoleRep },
-	LoadApprovalHints: loadApprovalHints,
+	CanCreate:     func(principal auth.Principal) bool { return principal.Role == api.RoleRep },
+	ApprovalHints: approvalHints,
 }

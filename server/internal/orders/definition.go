@@ -49,7 +49,7 @@ var Definition = &workflow.Definition{
 		api.RoleRep:        {Extent: workflow.ExtentRep},
 		api.RoleDealer:     {Extent: workflow.ExtentDealer},
 	},
-	LoadApprovalHints: loadApprovalHints,
+	ApprovalHints: approvalHints,
 	CanCreate: func(principal auth.Principal) bool {
 		return principal.IsAdmin() || principal.Role == api.RoleRep || (principal.Role == api.RoleDealer && principal.CanOrder)
 	},

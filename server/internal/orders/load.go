@@ -1,10 +1,7 @@
 package orders
 
 import (
-	"fmt"
-
 	"github.com/google/uuid"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
 	"tillbook/server/api"
@@ -15,46 +12,24 @@ import (
 
 func (store) Load(db *gorm.DB, principal auth.Principal, ids []uuid.UUID) ([]api.Order, error) {
 	rows, err := workflow.LoadRows[order](db, Definition, principal, ids)
-	if err != nil {
-		return nil, err
-	}
-	canSeeAmounts := workflow.CanSeeAmounts(principal)
-	linesByOrderID, err := loadLines(db, ids, canSeeAmounts)
-	if err != nil {
-		return nil, fmt.Errorf("load order lines: %w", err)
-	}
-
 	orders := make([]api.Order, len(rows))
 	for index, row := range rows {
-		orders[index] = row.buildResponse(linesByOrderID[row.ID], canSeeAmounts)
+		orders[index] = row.buildResponse()
+		if !workflow.CanSeeAmounts(principal) {
+			removeAmounts(&orders[index])
+		}
 	}
-	return orders, nil
+	return orders, err
 }
 
 func (o *order) GetContentColumns() database.Columns {
-	return database.Columns{"number": &o.Number, "subtotal": &o.Subtotal, "note": &o.Note}
+	lines := database.SelectJSONArray(`
+		SELECT product_id AS "productId", product_name AS "productName", unit, qty, unit_price AS "unitPrice", line_total AS "lineTotal"
+		FROM order_lines WHERE order_id = orders.id ORDER BY position`)
+	return database.Columns{"number": &o.Number, "subtotal": &o.Subtotal, "note": &o.Note, lines: database.NewJSONTarget(&o.Lines)}
 }
 
-func loadLines(db *gorm.DB, orderIDs []uuid.UUID, canSeeAmounts bool) (map[uuid.UUID][]api.OrderLine, error) {
-	query := db.Raw(`
-		SELECT order_id, product_id, product_name, unit, qty, unit_price, line_total
-		FROM order_lines WHERE ? ORDER BY order_id, position`, database.MatchIDs("order_id", orderIDs))
-
-	linesByOrderID := make(map[uuid.UUID][]api.OrderLine, len(orderIDs))
-	var orderID uuid.UUID
-	var line api.OrderLine
-	var unitPrice, lineTotal decimal.Decimal
-	targets := []any{&orderID, &line.ProductID, &line.ProductName, &line.Unit, &line.Qty, &unitPrice, &lineTotal}
-	err := database.ScanRows(query, targets, func() {
-		if canSeeAmounts {
-			line.UnitPrice, line.LineTotal = new(unitPrice), new(lineTotal)
-		}
-		linesByOrderID[orderID] = append(linesByOrderID[orderID], line)
-	})
-	return linesByOrderID, err
-}
-
-func (o *order) buildResponse(lines []api.OrderLine, canSeeAmounts bool) api.Order {
+func (o *order) buildResponse() api.Order {
 	response := api.Order{
 		ID:              o.ID,
 		Number:          o.Number,
@@ -62,7 +37,8 @@ func (o *order) buildResponse(lines []api.OrderLine, canSeeAmounts bool) api.Ord
 		DealerName:      o.DealerName,
 		CreatedBy:       o.CreatedBy,
 		CreatedByName:   o.CreatedByName,
-		Lines:           lines,
+		Lines:           o.Lines,
+		Subtotal:        &o.Subtotal,
 		Status:          api.OrderStatus(o.Status),
 		RejectionReason: o.RejectionReason,
 		Note:            o.Note,
@@ -74,14 +50,15 @@ func (o *order) buildResponse(lines []api.OrderLine, canSeeAmounts bool) api.Ord
 		AllowedActions:  o.AllowedActions,
 		ApprovalHints:   o.ApprovalHints,
 	}
-	if lines == nil {
-		response.Lines = []api.OrderLine{}
-	}
 	if o.Status != StatusRejected {
 		response.ApprovedBy, response.ApprovedAt = o.DecidedBy, o.DecidedAt
 	}
-	if canSeeAmounts {
-		response.Subtotal = &o.Subtotal
-	}
 	return response
+}
+
+func removeAmounts(order *api.Order) {
+	order.Subtotal = nil
+	for index := range order.Lines {
+		order.Lines[index].UnitPrice, order.Lines[index].LineTotal = nil, nil
+	}
 }

@@ -21,6 +21,7 @@ type order struct {
 	Subtotal          decimal.Decimal
 	Note              string
 	ProductSearchText string
+	Lines             []api.OrderLine `gorm:"-"`
 }
 
 type orderLine struct {

@@ -6,9 +6,6 @@ package workflow
 import (
 	"slices"
 
-	"github.com/google/uuid"
-	"gorm.io/gorm"
-
 	"tillbook/server/api"
 	"tillbook/server/internal/auth"
 )
@@ -51,8 +48,8 @@ type Definition struct {
 	Visibility map[api.Role]Scope
 	// CanCreate also governs editing and submitting.
 	CanCreate func(principal auth.Principal) bool
-	// LoadApprovalHints returns what an admin needs to decide the pending records ids.
-	LoadApprovalHints func(db *gorm.DB, ids []uuid.UUID) (map[uuid.UUID]api.ApprovalHints, error)
+	// ApprovalHints is an SQL expression on a pending row of Table, whose value is its api.ApprovalHints as JSON.
+	ApprovalHints string
 }
 
 // GetPendingStatus returns the status in which a record awaits a decision.

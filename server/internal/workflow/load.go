@@ -18,86 +18,67 @@ type rowPointer[T any] interface {
 	Row
 }
 
-// LoadRows reads the records among ids that principal may see, in the order of ids, with their
-// display names, status events, allowed actions and approval hints.
+// LoadRows reads the records among ids that principal may see, in the order of ids, with their display names,
+// status events, allowed actions and approval hints. It is one statement, so all parts of a record have one version.
 func LoadRows[T any, R rowPointer[T]](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID) ([]R, error) {
-	rowsByID, err := scanRowsByID[T, R](db, definition, ids)
+	var row R = new(T)
+	record := row.getRecord()
+	columns := definition.getDisplayColumns(principal, record)
+	maps.Copy(columns, row.GetContentColumns())
+	selectList, targets := columns.Split()
+
+	rowsByID := make(map[uuid.UUID]R, len(ids))
+	query := db.Raw("SELECT "+selectList+" FROM "+definition.Table+" WHERE ?", database.MatchIDs("id", ids))
+	err := database.ScanRows(query, targets, func() {
+		if definition.IsVisible(principal, record.Subject) {
+			record.StatusEvents = definition.filterVisibleEvents(principal, record.StatusEvents)
+			record.AllowedActions = definition.listAllowedActions(principal, record)
+			rowsByID[record.ID] = new(*row)
+		}
+	})
 	if err != nil {
 		return nil, fmt.Errorf("load %s: %w", definition.Table, err)
 	}
 
-	rows := make([]R, 0, len(ids))
-	recordsByID := make(map[uuid.UUID]*Record, len(ids))
+	rows := make([]R, 0, len(rowsByID))
 	for _, id := range ids {
-		row, ok := rowsByID[id]
-		if !ok || !definition.IsVisible(principal, row.getRecord().Subject) {
-			continue
+		if row, ok := rowsByID[id]; ok {
+			rows = append(rows, row)
 		}
-		record := row.getRecord()
-		record.StatusEvents = []api.StatusEvent{}
-		record.AllowedActions = definition.listAllowedActions(principal, record)
-		rows, recordsByID[id] = append(rows, row), record
-	}
-
-	if err := definition.loadStatusEvents(db, principal, ids, recordsByID); err != nil {
-		return nil, fmt.Errorf("load %s: %w", definition.getEventTable(), err)
-	}
-	if err := definition.loadApprovalHints(db, principal, recordsByID); err != nil {
-		return nil, fmt.Errorf("load the approval hints of %s: %w", definition.Table, err)
 	}
 	return rows, nil
 }
 
-func scanRowsByID[T any, R rowPointer[T]](db *gorm.DB, definition *Definition, ids []uuid.UUID) (map[uuid.UUID]R, error) {
-	var row R = new(T)
-	record := row.getRecord()
-	columns := definition.getColumns(record)
-	maps.Copy(columns, row.GetContentColumns())
+// getDisplayColumns returns the columns of record, and those that other tables add to its response.
+func (d *Definition) getDisplayColumns(principal auth.Principal, record *Record) database.Columns {
+	columns := d.getColumns(record)
 	columns["(SELECT name FROM users WHERE users.id = created_by)"] = &record.CreatedByName
-	if definition.HasDealer {
+	if d.HasDealer {
 		columns["(SELECT name FROM dealers WHERE dealers.id = dealer_id)"] = &record.DealerName
 	}
 
-	selectList, targets := columns.Split()
-	query := db.Raw("SELECT "+selectList+" FROM "+definition.Table+" WHERE ?", database.MatchIDs("id", ids))
-	rowsByID := make(map[uuid.UUID]R, len(ids))
-	err := database.ScanRows(query, targets, func() { rowsByID[record.ID] = new(*row) })
-	return rowsByID, err
+	statusEvents := database.SelectJSONArray(`
+		SELECT from_status AS "from", to_status AS "to", by_user_id AS "byUserId",
+			(SELECT name FROM users WHERE users.id = by_user_id) AS "byUserName", at, note
+		FROM ` + d.getEventTable() + ` WHERE record_id = ` + d.qualifyColumn("id") + ` ORDER BY version`)
+	columns[statusEvents] = database.NewJSONTarget(&record.StatusEvents)
+
+	if principal.IsAdmin() {
+		hints := fmt.Sprintf("CASE status WHEN '%s' THEN %s ELSE 'null' END", d.GetPendingStatus(), d.ApprovalHints)
+		columns[hints] = database.NewJSONTarget(&record.ApprovalHints)
+	}
+	return columns
 }
 
-// loadApprovalHints gives an admin the hints of the pending records.
-func (d *Definition) loadApprovalHints(db *gorm.DB, principal auth.Principal, recordsByID map[uuid.UUID]*Record) error {
-	var pendingIDs []uuid.UUID
-	for id, record := range recordsByID {
-		if principal.IsAdmin() && record.Status == d.GetPendingStatus() {
-			pendingIDs = append(pendingIDs, id)
+// filterVisibleEvents leaves out the events to a status that principal may not see.
+func (d *Definition) filterVisibleEvents(principal auth.Principal, events []api.StatusEvent) []api.StatusEvent {
+	visibleEvents := events[:0]
+	for _, event := range events {
+		if d.Visibility[principal.Role].includesStatus(Status(event.To)) {
+			// PostgreSQL writes JSON times in the connection's time zone.
+			event.At = event.At.UTC()
+			visibleEvents = append(visibleEvents, event)
 		}
 	}
-	if len(pendingIDs) == 0 {
-		return nil
-	}
-	hintsByID, err := d.LoadApprovalHints(db, pendingIDs)
-	for _, id := range pendingIDs {
-		recordsByID[id].ApprovalHints = new(hintsByID[id])
-	}
-	return err
-}
-
-// loadStatusEvents leaves out the events to a status that principal may not see,
-// and those committed after their record was read.
-func (d *Definition) loadStatusEvents(db *gorm.DB, principal auth.Principal, ids []uuid.UUID, recordsByID map[uuid.UUID]*Record) error {
-	scope := d.Visibility[principal.Role]
-	query := db.Raw(`
-		SELECT record_id, version, from_status, to_status, by_user_id, (SELECT name FROM users WHERE id = by_user_id), at, note
-		FROM `+d.getEventTable()+` WHERE ? ORDER BY record_id, version`, database.MatchIDs("record_id", ids))
-
-	var recordID uuid.UUID
-	var version int
-	var event api.StatusEvent
-	targets := []any{&recordID, &version, &event.From, &event.To, &event.ByUserID, &event.ByUserName, &event.At, &event.Note}
-	return database.ScanRows(query, targets, func() {
-		if record, ok := recordsByID[recordID]; ok && version <= record.Version && scope.includesStatus(Status(event.To)) {
-			record.StatusEvents = append(record.StatusEvents, event)
-		}
-	})
+	return visibleEvents
 }
