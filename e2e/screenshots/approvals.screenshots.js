@@ -1,6 +1,7 @@
 import { swipeRow } from '../support/swipeRow';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
 import { LARGE_AMOUNT, withExtremeContent } from './extremeContent';
-import { captureStubbedScreen, stubItems } from './listScenarios';
+import { stubItems } from './listScenarios';
 
 const TRANSITION_PATH = /\/transition$/;
 
@@ -9,15 +10,11 @@ function findRows(page, name = /, waiting /) {
 }
 
 /** Captures the admin's inbox. `stub` runs before the first request, `arrange` after. */
-function captureInbox(title, { stub = () => {}, arrange } = {}) {
-  captureStubbedScreen(
-    title,
-    { stub, user: 'admin' },
-    async ({ page, app }) => {
-      await app.openTab('Approvals');
-      await arrange?.({ page, app });
-    },
-  );
+function captureInbox(title, { arrange, ...options } = {}) {
+  captureScreen(title, { as: 'admin', ...options }, async ({ page, app }) => {
+    await app.openTab('Approvals');
+    await arrange?.({ page, app });
+  });
 }
 
 async function emptyRecordLists(app) {
@@ -44,7 +41,14 @@ async function selectSeveral({ page, app }) {
   }
 }
 
+async function approveSeveral({ page, app }) {
+  await selectSeveral({ page, app });
+  await app.press('Approve 3');
+  await app.press('Approve 3 items');
+}
+
 captureInbox('inbox');
+captureInbox('inbox for a superadmin', { as: 'superadmin' });
 captureInbox('inbox of expenses', {
   arrange: ({ page }) => page.getByRole('radio', { name: 'Expenses' }).click(),
 });
@@ -70,11 +74,11 @@ captureInbox('inbox error', {
     await app.failRequests('/approvals');
   },
 });
-captureInbox('inbox offline', {
-  arrange: async ({ page, app }) => {
-    await findRows(page).first().waitFor();
-    await app.goOffline();
-  },
+captureInbox('inbox offline', { arrange: disconnect });
+captureInbox('inbox refreshing', { arrange: pullToRefresh });
+captureInbox('inbox loading more', {
+  stub: app => app.holdNextPage('/approvals'),
+  scrollTo: page => page.getByLabel('Loading more'),
 });
 captureInbox('inbox with extreme content', {
   stub: app => stubItems(app, '/approvals', withExtremeOrder),
@@ -94,6 +98,10 @@ captureInbox('selection confirmation', {
     await context.app.press('Approve 3');
   },
 });
+captureInbox('selection in progress', {
+  stub: app => app.holdRequests(TRANSITION_PATH),
+  arrange: approveSeveral,
+});
 captureInbox('selection results', {
   stub: app =>
     app.stubResponse(
@@ -102,9 +110,7 @@ captureInbox('selection results', {
       409,
     ),
   arrange: async context => {
-    await selectSeveral(context);
-    await context.app.press('Approve 3');
-    await context.app.press('Approve 3 items');
+    await approveSeveral(context);
     await context.page.getByText('0 of 3 approved').waitFor();
   },
 });

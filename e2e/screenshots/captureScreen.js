@@ -77,6 +77,18 @@ async function applyVariant(page, { viewport, colorScheme, fontScale = 1 }) {
   await drawScreen(page);
 }
 
+async function scrollToTop(page, locator) {
+  await locator
+    .filter({ visible: true })
+    .last()
+    .evaluate(element => {
+      element.style.scrollMarginTop = '12px';
+      element.scrollIntoView({ container: 'nearest' });
+    });
+  await waitForRender(page);
+  await drawScreen(page);
+}
+
 /** Runs in the page. A held request then stays pending however slow the capture is. */
 function disableRequestTimeout() {
   Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
@@ -85,9 +97,10 @@ function disableRequestTimeout() {
 /**
  * Registers one scenario, captured in each of `VARIANTS`. `stub` changes what the
  * server answers, `as` is a key of `demoUsers` to sign in with after that, and
- * `arrange` takes the app to the state to capture.
+ * `arrange` takes the app to the state to capture. `scrollTo(page)` returns a
+ * locator to bring to the top in each variant.
  */
-export function captureScreen(title, { as, stub }, arrange) {
+export function captureScreen(title, { as, stub, scrollTo }, arrange) {
   previewTest(title, async ({ page }, testInfo) => {
     await page.addInitScript(installNativeRendering);
     await page.addInitScript(disableRequestTimeout);
@@ -101,6 +114,9 @@ export function captureScreen(title, { as, stub }, arrange) {
 
     for (const variant of VARIANTS) {
       await applyVariant(page, variant);
+      if (scrollTo) {
+        await scrollToTop(page, scrollTo(page));
+      }
       await page.screenshot({
         path: getOutputPath(testInfo, variant.name),
         animations: 'disabled',
@@ -117,4 +133,10 @@ export async function pullToRefresh({ page, app }) {
   await waitForScenario({ page, app });
   await app.holdRequests(/^\/(?!healthz)/);
   await page.evaluate(() => globalThis.nativeRendering.pullToRefresh());
+}
+
+/** Goes offline once the screen has loaded. */
+export async function disconnect({ page, app }) {
+  await waitForScenario({ page, app });
+  await app.goOffline();
 }

@@ -1,17 +1,13 @@
-import { captureScreen } from './captureScreen';
-import { DEVANAGARI_NAME, LARGE_AMOUNT, LONG_NAME } from './extremeContent';
-import {
-  captureListStates,
-  captureStubbedScreen,
-  stubItems,
-} from './listScenarios';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
+import { getExtremeName, LARGE_AMOUNT } from './extremeContent';
+import { captureListStates, stubItems } from './listScenarios';
 
 const STATEMENT_PATH = /^\/dealers\/[\w-]+\/statement$/;
 
 async function stubExtremeContent(app) {
   await stubItems(app, '/dealers', (dealer, index) => ({
     ...dealer,
-    name: index % 2 === 0 ? LONG_NAME : DEVANAGARI_NAME,
+    name: getExtremeName(index),
     creditLimit: LARGE_AMOUNT,
   }));
   await stubItems(app, '/balances', balance => ({
@@ -45,15 +41,18 @@ async function openExtremeAccount({ page, app }) {
     .click();
 }
 
-async function openListAsAdmin({ app }) {
-  await app.openTab('More');
-  await app.press(/^Dealers/);
-}
-
 async function openAccountAsAdmin({ page, app }) {
-  await openListAsAdmin({ app });
+  await app.openFromMore(/^Dealers/);
   await page.getByLabel('Search', { exact: true }).fill('Green Valley');
   await app.press('Green Valley Agro');
+}
+
+function openOwnAccount({ app }) {
+  return app.openTab('Account');
+}
+
+function findStatement(page) {
+  return page.getByRole('heading', { name: 'Statement' });
 }
 
 async function fillAdjustment({ page, app }) {
@@ -71,69 +70,108 @@ captureListStates({
   isPaged: false,
   stubExtremeContent,
 });
+captureScreen('list offline', { as: 'rep' }, async context => {
+  await context.app.openTab('Dealers');
+  await disconnect(context);
+});
 captureScreen('list for an admin', { as: 'admin' }, async ({ page, app }) => {
-  await openListAsAdmin({ app });
+  await app.openFromMore(/^Dealers/);
   await page.getByRole('radio', { name: 'Highest outstanding' }).click();
 });
+captureScreen(
+  'list empty for a superadmin',
+  { as: 'superadmin', stub: app => app.emptyList('/dealers') },
+  ({ app }) => app.openFromMore(/^Dealers/),
+);
 
 captureScreen('account', { as: 'rep' }, openAccount);
+captureScreen(
+  'account ageing',
+  { as: 'rep', scrollTo: page => page.getByText('Age of dues') },
+  openAccount,
+);
 captureScreen('account for an admin', { as: 'admin' }, openAccountAsAdmin);
-captureScreen('account for a dealer', { as: 'dealer' }, ({ app }) =>
-  app.openTab('Account'),
-);
-captureScreen('account read only', { as: 'restrictedDealer' }, ({ app }) =>
-  app.openTab('Account'),
-);
+captureScreen('account for a dealer', { as: 'dealer' }, openOwnAccount);
+captureScreen('account read only', { as: 'restrictedDealer' }, openOwnAccount);
 captureScreen('account of another rep', { as: 'secondRep' }, openAccount);
 captureScreen('account menu', { as: 'admin' }, async context => {
   await openAccountAsAdmin(context);
   await context.app.press('More actions');
 });
 captureScreen('account offline', { as: 'rep' }, async context => {
-  await context.app.openTab('Dealers');
-  await context.page.getByRole('radio', { name: 'By name' }).waitFor();
-  await context.app.goOffline();
+  await disconnect(context);
   await openAccount(context);
 });
-captureStubbedScreen(
-  'account loading',
-  { user: 'dealer', stub: app => app.holdRequests('/balances') },
-  ({ app }) => app.openTab('Account'),
-);
-captureStubbedScreen(
-  'account error',
-  { user: 'dealer', stub: app => app.failRequests('/balances') },
-  ({ app }) => app.openTab('Account'),
-);
-captureStubbedScreen(
+captureScreen('account refreshing', { as: 'dealer' }, async context => {
+  await openOwnAccount(context);
+  await pullToRefresh(context);
+});
+for (const [state, stub] of Object.entries({
+  loading: app => app.holdRequests('/balances'),
+  error: app => app.failRequests('/balances'),
+  'not found': app => app.emptyList('/dealers'),
+  deactivated: app =>
+    stubItems(app, '/dealers', dealer => ({ ...dealer, active: false })),
+})) {
+  captureScreen(`account ${state}`, { as: 'dealer', stub }, openOwnAccount);
+}
+captureScreen(
   'account with extreme content',
-  { stub: stubExtremeContent },
+  { as: 'rep', stub: stubExtremeContent },
   openExtremeAccount,
 );
 
-captureStubbedScreen(
-  'statement with extreme content',
-  { stub: stubExtremeContent },
+for (const [state, stub] of Object.entries({
+  loading: app => app.holdRequests(STATEMENT_PATH),
+  empty: app => app.emptyList(STATEMENT_PATH),
+  error: app => app.failRequests(STATEMENT_PATH),
+  'with extreme content': stubExtremeContent,
+})) {
+  captureScreen(
+    `statement ${state}`,
+    { as: 'dealer', stub, scrollTo: findStatement },
+    openOwnAccount,
+  );
+}
+captureScreen(
+  'statement loading more',
+  {
+    as: 'dealer',
+    stub: app => app.holdNextPage(STATEMENT_PATH),
+    scrollTo: findStatement,
+  },
   async context => {
-    await openExtremeAccount(context);
-    await context.page.getByText('Share PDF').waitFor();
-    await context.app.scrollToEnd();
+    await openOwnAccount(context);
+    await context.app.press('Show earlier entries');
   },
 );
-captureScreen('statement of last month', { as: 'rep' }, async context => {
-  await openAccount(context);
-  await context.page.getByRole('radio', { name: 'Last month' }).click();
-  await context.page.getByText(/^Balance on/).waitFor();
-  await context.app.scrollToEnd();
-});
+captureScreen(
+  'statement of last month',
+  { as: 'rep', scrollTo: findStatement },
+  async context => {
+    await openAccount(context);
+    await context.page.getByRole('radio', { name: 'Last month' }).click();
+  },
+);
 captureScreen('statement date sheet', { as: 'rep' }, async context => {
   await openAccount(context);
   await context.page.getByRole('radio', { name: 'Dates' }).click();
 });
-captureScreen('statement error', { as: 'rep' }, async context => {
-  await context.app.failRequests(STATEMENT_PATH);
-  await openAccount(context);
+
+captureScreen('form', { as: 'admin' }, ({ app }) =>
+  app.openFromMore(/^Dealers/, 'New dealer'),
+);
+captureScreen('form errors', { as: 'admin' }, ({ app }) =>
+  app.openFromMore(/^Dealers/, 'New dealer', 'Add dealer'),
+);
+captureScreen('form to edit', { as: 'superadmin' }, async context => {
+  await openAccountAsAdmin(context);
+  await context.app.press('More actions');
+  await context.app.press('Edit dealer');
 });
+captureScreen('rep picker', { as: 'admin' }, ({ app }) =>
+  app.openFromMore(/^Dealers/, 'New dealer', 'Sales representative'),
+);
 
 captureScreen('adjustment form', { as: 'admin' }, fillAdjustment);
 captureScreen('adjustment errors', { as: 'admin' }, async context => {
@@ -146,3 +184,12 @@ captureScreen('adjustment confirmation', { as: 'admin' }, async context => {
   await fillAdjustment(context);
   await context.app.press('Add adjustment');
 });
+captureScreen(
+  'adjustment saving',
+  { as: 'admin', stub: app => app.holdRequests(/\/adjustments$/) },
+  async context => {
+    await fillAdjustment(context);
+    await context.app.press('Add adjustment');
+    await context.app.press(/^Confirm$/);
+  },
+);

@@ -1,46 +1,34 @@
 import { demoUsers } from '../support/demoUsers';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
 import { DEVANAGARI_NAME, LARGE_AMOUNT, LONG_NAME } from './extremeContent';
-import { captureScreen } from './captureScreen';
 
-['rep', 'admin', 'superadmin', 'factory', 'dealer', 'restrictedDealer'].forEach(
-  role =>
-    captureScreen(role, { as: role }, ({ page }) =>
-      page.getByText('Your work').waitFor(),
-    ),
-);
+const USERS = [
+  'rep',
+  'admin',
+  'superadmin',
+  'factory',
+  'dealer',
+  'restrictedDealer',
+];
 
-captureScreen('loading', {}, async ({ app }) => {
-  await app.holdRequests('/dashboard');
-  await app.signIn(demoUsers.rep);
-});
-
-captureScreen('error', {}, async ({ page, app }) => {
-  await app.failRequests('/dashboard');
-  await app.signIn(demoUsers.rep);
-  await page.getByRole('button', { name: 'Try again' }).waitFor();
-});
-
-captureScreen('offline', { as: 'rep' }, async ({ page, app }) => {
-  await page.getByText('Your work').waitFor();
-  await app.goOffline();
-});
-
-captureScreen('rep scrolled', { as: 'rep' }, async ({ page, app }) => {
-  await page.getByText('Your work').waitFor();
-  await app.scrollToEnd();
-});
-
-captureScreen('attention list', { as: 'rep' }, ({ app }) =>
-  app.press('View all'),
-);
-
-captureScreen('new company', {}, async ({ page, app }) => {
+async function stubNewCompany(app) {
   await app.emptyList(/^\/(dealers|users|orders|collections|expenses)$/);
-  await app.signIn(demoUsers.superadmin);
-  await page.getByText('Get started').waitFor();
-});
+  await app.stubResponse('/dashboard', {
+    orders: [],
+    collections: [],
+    expenses: [],
+  });
+  await app.stubResponse('/reports/summary', summary => ({
+    ...summary,
+    approvedCount: 0,
+    approvedAmount: 0,
+    collectedAmount: 0,
+    outstandingAmount: 0,
+    months: summary.months.map(month => ({ ...month, amount: 0 })),
+  }));
+}
 
-captureScreen('extreme content', {}, async ({ page, app }) => {
+async function stubExtremeContent(app) {
   await app.stubResponse('/me', user => ({
     ...user,
     name: DEVANAGARI_NAME,
@@ -60,9 +48,41 @@ captureScreen('extreme content', {}, async ({ page, app }) => {
     collectedAmount: LARGE_AMOUNT,
     outstandingAmount: LARGE_AMOUNT,
   }));
-  await app.signIn(demoUsers.dealer);
-  await page.getByText('Your work').waitFor();
+}
+
+const findTiles = page => page.getByText('Your work');
+const findAttentionSection = page => page.getByText('Needs your attention');
+
+for (const user of USERS) {
+  captureScreen(user, { as: user });
+}
+captureScreen('loading', {
+  as: 'rep',
+  stub: app => app.holdRequests('/dashboard'),
 });
+captureScreen('error', {
+  as: 'rep',
+  stub: app => app.failRequests('/dashboard'),
+});
+captureScreen('offline', { as: 'rep' }, disconnect);
+captureScreen('refreshing', { as: 'rep' }, pullToRefresh);
+captureScreen('new company', { as: 'superadmin', stub: stubNewCompany });
+captureScreen('extreme content', { as: 'dealer', stub: stubExtremeContent });
+captureScreen('tiles with extreme content', {
+  as: 'dealer',
+  stub: stubExtremeContent,
+  scrollTo: findTiles,
+});
+
+captureScreen('attention', { as: 'rep', scrollTo: findAttentionSection });
+captureScreen('attention empty', {
+  as: 'admin',
+  stub: stubNewCompany,
+  scrollTo: findAttentionSection,
+});
+captureScreen('attention list', { as: 'rep' }, ({ app }) =>
+  app.press('View all'),
+);
 
 captureScreen('more', { as: 'superadmin' }, ({ app }) => app.openTab('More'));
 captureScreen('more for an admin', { as: 'admin' }, ({ app }) =>

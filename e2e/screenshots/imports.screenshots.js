@@ -1,5 +1,5 @@
 import { chooseCsvFile, openImport } from '../support/importSteps';
-import { captureScreen } from './captureScreen';
+import { captureScreen, disconnect } from './captureScreen';
 import { DEVANAGARI_NAME, LARGE_AMOUNT, LONG_NAME } from './extremeContent';
 
 const PATH = '/imports/dealers';
@@ -13,9 +13,8 @@ const VALID_LINES = [
   'Nirmal Beej Bhandar,Latur,,,,,',
 ];
 
-function captureImport(title, { lines, name, stub }, arrange) {
-  captureScreen(title, { as: 'admin' }, async ({ page, app }) => {
-    await stub?.(app);
+function captureImport(title, { lines, name, ...options }, arrange) {
+  captureScreen(title, { as: 'admin', ...options }, async ({ page, app }) => {
     await openImport(app, 'dealers');
     if (lines) {
       await chooseCsvFile({ page, app }, lines, { name });
@@ -32,7 +31,23 @@ captureImport('checking', {
   lines: VALID_LINES,
   stub: app => app.holdRequests(PATH),
 });
+captureImport('columns', {
+  scrollTo: page => page.getByText('Columns, in any order'),
+});
 captureImport('preview', { lines: VALID_LINES });
+captureImport('preview rows', {
+  lines: VALID_LINES,
+  scrollTo: page => page.getByRole('tablist'),
+});
+captureImport('saving', { lines: VALID_LINES }, async ({ page, app }) => {
+  await page.getByText('not saved yet').waitFor();
+  await app.holdRequests(PATH);
+  await app.press(/^Import \d/);
+});
+captureImport('offline', {}, async context => {
+  await disconnect(context);
+  await chooseCsvFile(context, VALID_LINES);
+});
 captureImport('extreme', {
   name: `${LONG_NAME}.csv`,
   lines: [

@@ -1,10 +1,5 @@
 import { captureScreen, pullToRefresh } from './captureScreen';
 
-/** Signs the rep in only after `stub` has changed what the server answers. */
-export function captureStubbedScreen(title, { stub, user = 'rep' }, arrange) {
-  captureScreen(title, { as: user, stub }, arrange);
-}
-
 /** Replaces each item of the list at `path` with the result of `mapItem`. */
 export function stubItems(app, path, mapItem) {
   return app.stubResponse(path, page => ({
@@ -48,10 +43,8 @@ export function captureListStates({
   });
   if (isPaged) {
     const stub = app => app.holdNextPage(path);
-    captureScreen(`${title} loading more rows`, { as, stub }, async context => {
-      await open(context);
-      await context.page.getByLabel('Loading more').scrollIntoViewIfNeeded();
-    });
+    const scrollTo = page => page.getByLabel('Loading more');
+    captureScreen(`${title} loading more rows`, { as, stub, scrollTo }, open);
   }
 }
 

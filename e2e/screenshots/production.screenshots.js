@@ -1,45 +1,77 @@
-import { captureScreen } from './captureScreen';
-import { withExtremeContent } from './extremeContent';
-import { captureStubbedScreen, stubItems } from './listScenarios';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
+import { getExtremeName, withExtremeContent } from './extremeContent';
+import { stubItems } from './listScenarios';
 
-function captureStubbedBoard(title, stub) {
-  captureStubbedScreen(title, { stub, user: 'factory' }, ({ app }) =>
-    app.openTab(/^Production/),
-  );
+const TOTALS_PATH = '/production/totals';
+
+function captureBoard(title, options, arrange) {
+  captureScreen(title, { as: 'factory', ...options }, async context => {
+    await context.app.openTab(/^Production/);
+    await arrange?.(context);
+  });
 }
 
-captureScreen('board', { as: 'factory' }, ({ app }) =>
-  app.openTab(/^Production/),
-);
-captureStubbedBoard('board loading', app => app.holdRequests('/orders'));
-captureStubbedBoard('board empty', app => app.emptyList('/orders'));
-captureStubbedBoard('board error', app => app.failRequests('/orders'));
-captureStubbedBoard('board with extreme content', app =>
-  stubItems(app, '/orders', withExtremeContent),
-);
+async function stubExtremeContent(app) {
+  await stubItems(app, '/orders', withExtremeContent);
+  await stubItems(app, TOTALS_PATH, (total, index) => ({
+    ...total,
+    productName: getExtremeName(index),
+    qty: 999_999.999,
+  }));
+}
 
-captureScreen('stage change', { as: 'factory' }, async ({ page, app }) => {
-  await app.openTab(/^Production/);
+async function openStageChange({ app }) {
   await app.openTab(/^Ready/);
-  await page.getByRole('button', { name: 'Mark dispatched' }).first().click();
-});
+  await app.press('Mark dispatched');
+}
 
-captureScreen('totals', { as: 'factory' }, async ({ app }) => {
-  await app.openTab(/^Production/);
-  await app.press('To produce');
-});
+function openTotals({ app }) {
+  return app.press('To produce');
+}
 
-captureScreen('board offline', { as: 'factory' }, async ({ page, app }) => {
-  await app.openTab(/^Production/);
-  await page.getByText('To produce').waitFor();
-  await app.goOffline();
+captureBoard('board');
+captureBoard('board loading', { stub: app => app.holdRequests('/orders') });
+captureBoard('board empty', {
+  stub: async app => {
+    await app.emptyList('/orders');
+    await app.stubResponse('/dashboard', dashboard => ({
+      ...dashboard,
+      orders: dashboard.orders.map(({ status }) => ({ status, count: 0 })),
+    }));
+  },
 });
+captureBoard('board error', { stub: app => app.failRequests('/orders') });
+captureBoard('board offline', {}, disconnect);
+captureBoard('board refreshing', {}, pullToRefresh);
+captureBoard('board loading more', {
+  stub: app => app.holdNextPage('/orders'),
+  scrollTo: page => page.getByLabel('Loading more'),
+});
+captureBoard('board with extreme content', { stub: stubExtremeContent });
+captureScreen('board for a superadmin', { as: 'superadmin' }, ({ app }) =>
+  app.openFromMore(/^Production/),
+);
 
-captureScreen(
-  'board for a superadmin',
-  { as: 'superadmin' },
-  async ({ app }) => {
-    await app.openTab('More');
-    await app.press(/^Production/);
+captureBoard('stage change', {}, openStageChange);
+captureBoard(
+  'stage change saving',
+  { stub: app => app.holdRequests(/\/transition$/) },
+  async context => {
+    await openStageChange(context);
+    await context.app.press(/^Mark dispatched$/);
   },
 );
+
+captureBoard('totals', {}, openTotals);
+for (const [state, stub] of Object.entries({
+  loading: app => app.holdRequests(TOTALS_PATH),
+  empty: app => app.emptyList(TOTALS_PATH),
+  error: app => app.failRequests(TOTALS_PATH),
+  'with extreme content': stubExtremeContent,
+})) {
+  captureBoard(`totals ${state}`, { stub }, openTotals);
+}
+captureBoard('totals offline', {}, async context => {
+  await disconnect(context);
+  await openTotals(context);
+});

@@ -1,5 +1,6 @@
-import { captureScreen } from './captureScreen';
-import { DEVANAGARI_NAME, LARGE_AMOUNT, LONG_NAME } from './extremeContent';
+import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
+import { getExtremeName, LARGE_AMOUNT } from './extremeContent';
+import { stubItems } from './listScenarios';
 
 const REPORT_PATHS = /^\/reports\/(orders|collections|expenses)$/;
 const EMPTY_REPORT = { count: 0, amount: 0, items: [], nextCursor: null };
@@ -11,35 +12,49 @@ function withExtremeContent(report) {
     amount: LARGE_AMOUNT,
     items: report.items.map((group, index) => ({
       ...group,
-      name: index % 2 === 0 ? LONG_NAME : DEVANAGARI_NAME,
+      name: getExtremeName(index),
       amount: LARGE_AMOUNT / (index + 1),
     })),
   };
 }
 
-function captureReport(title, { as = 'admin', stub }, arrange) {
-  captureScreen(title, { as }, async ({ page, app }) => {
-    await stub?.(app);
+/** The server omits `qty` for a product whose unit changed between orders. */
+function stubMixedUnits(app) {
+  return stubItems(app, '/reports/orders', (group, index) =>
+    index === 0 ? { ...group, qty: undefined } : group,
+  );
+}
+
+function captureReport(title, options, arrange) {
+  captureScreen(title, { as: 'admin', ...options }, async ({ page, app }) => {
     await app.press(/^Approved orders by month/);
     await arrange?.({ page, app });
   });
 }
 
-async function scrollToHeading(page, name) {
+function findHeading(name) {
+  return page => page.getByRole('heading', { name });
+}
+
+async function openAllGroups({ page }) {
   await page
-    .getByRole('button', { name: /of the total/ })
-    .first()
-    .waitFor();
-  await page
-    .getByRole('heading', { name })
-    .evaluate(heading => heading.scrollIntoView());
+    .getByRole('heading', { name: 'By dealer' })
+    .locator('..')
+    .getByRole('button', { name: 'View all' })
+    .click();
 }
 
 captureReport('sales', {});
-captureReport('sales breakdown', {}, ({ page }) =>
-  scrollToHeading(page, 'By dealer'),
+captureReport('sales breakdown', { scrollTo: findHeading('By dealer') });
+captureReport('product in different units', {
+  stub: stubMixedUnits,
+  scrollTo: findHeading('By product'),
+});
+captureReport(
+  'month figures',
+  { scrollTo: findHeading('By month') },
+  ({ app }) => app.press('Show figures'),
 );
-captureReport('month figures', {}, ({ app }) => app.press('Show figures'));
 captureReport('financial year', {}, ({ page }) =>
   page.getByRole('radio', { name: 'Financial year' }).click(),
 );
@@ -49,15 +64,18 @@ captureReport('dates', {}, ({ page }) =>
 captureReport('collections', { as: 'rep' }, ({ app }) =>
   app.openTab('Collections'),
 );
-captureReport('expenses', {}, async ({ page, app }) => {
-  await app.openTab('Expenses');
-  await scrollToHeading(page, 'By category');
-});
+captureReport(
+  'expenses',
+  { as: 'superadmin', scrollTo: findHeading('By category') },
+  ({ app }) => app.openTab('Expenses'),
+);
 captureReport('dealer', { as: 'dealer' });
-captureReport('all groups', {}, async ({ page, app }) => {
-  await scrollToHeading(page, 'By product');
-  await app.press('View all');
-});
+captureReport('all groups', {}, openAllGroups);
+captureReport(
+  'all groups loading more',
+  { stub: app => app.holdNextPage('/reports/orders') },
+  openAllGroups,
+);
 captureReport('list behind a product', {}, async ({ app }) => {
   await app.press(/of the total, [\d,.]+ (kg|L|bags?)$/);
 });
@@ -65,18 +83,20 @@ captureReport('list behind a product', {}, async ({ app }) => {
 const stubExtremeContent = app =>
   app.stubResponse(REPORT_PATHS, withExtremeContent);
 captureReport('extreme', { stub: stubExtremeContent });
-captureReport('extreme breakdown', { stub: stubExtremeContent }, ({ page }) =>
-  scrollToHeading(page, 'By dealer'),
-);
+captureReport('extreme breakdown', {
+  stub: stubExtremeContent,
+  scrollTo: findHeading('By dealer'),
+});
 
+captureReport('refreshing', {}, pullToRefresh);
 captureReport('loading', { stub: app => app.holdRequests(REPORT_PATHS) });
 captureReport('empty', {
   stub: app => app.stubResponse(REPORT_PATHS, EMPTY_REPORT),
 });
 captureReport('error', { stub: app => app.failRequests(REPORT_PATHS) });
-captureReport('offline', {}, async ({ app }) => {
-  await app.goOffline();
-  await app.openTab('Expenses');
+captureReport('offline', {}, async context => {
+  await disconnect(context);
+  await context.app.openTab('Expenses');
 });
 
 captureReport(

@@ -1,87 +1,65 @@
 import { demoUsers } from '../support/demoUsers';
-import { captureScreen } from './captureScreen';
-import { DEVANAGARI_NAME, LONG_NAME } from './extremeContent';
+import { captureScreen, disconnect } from './captureScreen';
+import { getExtremeName, LONG_NAME } from './extremeContent';
+import { captureListStates, stubItems } from './listScenarios';
 
 const USER_PATH = /^\/users\/[^/]+$/;
+const REP_ROW = /^Asha Rao, Sales/;
+const DEALER_ROW = /^Suresh.*Dealer/;
 
-async function openUsers(app, ...buttonNames) {
-  await app.openTab('More');
-  for (const name of [/^Users$/, ...buttonNames]) {
-    await app.press(name);
-  }
+function captureUsers(title, buttonNames, options) {
+  captureScreen(title, { as: 'admin', ...options }, ({ app }) =>
+    app.openFromMore(/^Users$/, ...buttonNames),
+  );
 }
 
-captureScreen('list', { as: 'superadmin' }, ({ app }) => openUsers(app));
-
-captureScreen('list loading', { as: 'admin' }, async ({ app }) => {
-  await app.holdRequests('/users');
-  await openUsers(app);
-});
-
-captureScreen('list offline', { as: 'admin' }, async ({ app }) => {
-  await app.goOffline();
-  await openUsers(app);
-});
-
-captureScreen('list with extreme content', { as: 'admin' }, async ({ app }) => {
-  await app.stubResponse('/users', page => ({
-    ...page,
-    items: page.items.map((user, index) => ({
+captureListStates({
+  as: 'superadmin',
+  path: '/users',
+  open: ({ app }) => app.openFromMore(/^Users$/),
+  stubExtremeContent: app =>
+    stubItems(app, '/users', (user, index) => ({
       ...user,
-      name: index % 2 === 0 ? LONG_NAME : DEVANAGARI_NAME,
+      name: getExtremeName(index),
       hasPassword: index !== 0,
       active: index !== 1,
     })),
-  }));
-  await openUsers(app);
+});
+captureScreen('list offline', { as: 'admin' }, async context => {
+  await disconnect(context);
+  await context.app.openFromMore(/^Users$/);
 });
 
-captureScreen('rep', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Asha Rao, Sales/),
-);
-
-captureScreen('dealer', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Suresh.*Dealer/),
-);
-
-captureScreen('superadmin seen by an admin', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Meera.*Superadmin/),
-);
-
-captureScreen('disabled with a long name', { as: 'admin' }, async ({ app }) => {
-  await app.stubResponse(USER_PATH, user => ({
-    ...user,
-    name: LONG_NAME,
-    active: false,
-  }));
-  await openUsers(app, /^Asha Rao, Sales/);
+captureUsers('rep', [REP_ROW]);
+captureUsers('dealer', [DEALER_ROW]);
+captureUsers('superadmin seen by an admin', [/^Meera.*Superadmin/]);
+for (const [state, stub] of Object.entries({
+  loading: app => app.holdRequests(USER_PATH),
+  error: app => app.failRequests(USER_PATH),
+  'not found': app => app.stubNotFound(USER_PATH),
+  'disabled with a long name': app =>
+    app.stubResponse(USER_PATH, user => ({
+      ...user,
+      name: LONG_NAME,
+      active: false,
+    })),
+})) {
+  captureUsers(`detail ${state}`, [REP_ROW], { stub });
+}
+captureUsers('invite code', [REP_ROW, 'Issue a new code', 'Issue code'], {
+  stub: app =>
+    app.stubResponse(/\/invite$/, {
+      inviteCode: 'K7QM-4XTD',
+      email: demoUsers.rep.email,
+      role: 'rep',
+    }),
+  scrollTo: page => page.getByText('Invite code'),
 });
+captureUsers('dealers of a rep', [REP_ROW, /^Dealers \(/]);
 
-captureScreen('invite code', { as: 'admin' }, async ({ app }) => {
-  await app.stubResponse(/\/invite$/, {
-    inviteCode: 'K7QM-4XTD',
-    email: demoUsers.rep.email,
-    role: 'rep',
-  });
-  await openUsers(app, /^Asha Rao, Sales/, 'Issue a new code', 'Issue code');
+captureUsers('new', ['New user'], { as: 'superadmin' });
+captureUsers('new with errors', ['New user', 'Create and invite']);
+captureUsers('dealer form for an admin', [DEALER_ROW, 'Edit user'], {
+  scrollTo: page => page.getByText('Dealer account'),
 });
-
-captureScreen('dealers of a rep', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Asha Rao, Sales/, /^Dealers \(/),
-);
-
-captureScreen('new', { as: 'superadmin' }, ({ app }) =>
-  openUsers(app, 'New user'),
-);
-
-captureScreen('new with errors', { as: 'admin' }, ({ app }) =>
-  openUsers(app, 'New user', 'Create and invite'),
-);
-
-captureScreen('dealer form for an admin', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Suresh.*Dealer/, 'Edit user'),
-);
-
-captureScreen('vehicle picker', { as: 'admin' }, ({ app }) =>
-  openUsers(app, /^Asha Rao, Sales/, 'Edit user', 'Vehicle (optional)'),
-);
+captureUsers('vehicle picker', [REP_ROW, 'Edit user', 'Vehicle (optional)']);

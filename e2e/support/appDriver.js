@@ -73,6 +73,14 @@ function createAppDriver(page, apiBaseUrl) {
     );
   }
 
+  async function setOffline(isOffline) {
+    await page.context().setOffline(isOffline);
+    // NetInfo listens for this event, which Chromium's headless shell does not send.
+    await page.evaluate(() =>
+      navigator.connection.dispatchEvent(new Event('change')),
+    );
+  }
+
   // Screens lower in the stack stay in the page, so the topmost match is last.
   function findControl(role, name) {
     return page.getByRole(role, { name }).filter({ visible: true }).last();
@@ -95,7 +103,22 @@ function createAppDriver(page, apiBaseUrl) {
     },
 
     press: name => findControl('button', name).click(),
-    openTab: name => findControl('tab', name).click(),
+    waitForHeading: name => findControl('heading', name).waitFor(),
+
+    /** Waits for the switch, because two tabs can have buttons with the same name. */
+    async openTab(name) {
+      const tab = findControl('tab', name);
+      await tab.click();
+      await expect(tab).toHaveAttribute('aria-selected', 'true');
+    },
+
+    /** Opens an admin's More tab, and presses each button in turn. */
+    async openFromMore(...buttonNames) {
+      await app.openTab('More');
+      for (const name of buttonNames) {
+        await app.press(name);
+      }
+    },
 
     async scrollToEnd() {
       const { width, height } = page.viewportSize();
@@ -111,8 +134,10 @@ function createAppDriver(page, apiBaseUrl) {
     hasPendingRequests: () => pendingRequests.size > 0,
     failRequests: (path, status = 500) =>
       stubResponse(path, { code: 'internal_error', message: 'Stub' }, status),
-    goOffline: () => page.context().setOffline(true),
-    goOnline: () => page.context().setOffline(false),
+    stubNotFound: path =>
+      stubResponse(path, { code: 'not_found', message: 'Stub' }, 404),
+    goOffline: () => setOffline(true),
+    goOnline: () => setOffline(false),
   };
   return app;
 }

@@ -1,8 +1,9 @@
 /** Opens the import of `resource` ('dealers' or 'products') from an admin's More tab. */
-export async function openImport(app, resource) {
-  await app.openTab('More');
-  await app.press(new RegExp(`^${resource}`, 'i'));
-  await app.press(`Import ${resource}`);
+export function openImport(app, resource) {
+  return app.openFromMore(
+    new RegExp(`^${resource}`, 'i'),
+    `Import ${resource}`,
+  );
 }
 
 /** Presses `buttonName`, and answers the file dialog with `file`: a path or Playwright's file payload. */

@@ -51,7 +51,7 @@ export const baseConfig = {
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-quic'],
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
     },
   },
 };
