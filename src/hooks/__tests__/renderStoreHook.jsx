@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { advanceTime } from '../../../test/startStore';
+import { ServicesContext } from '../../services/ServicesContext';
 
 export function runEffects(durationMs) {
   return act(() => advanceTime(durationMs));
@@ -12,7 +13,9 @@ export function renderStoreHook(phone, useHook, initialProps) {
   return renderHook(useHook, {
     initialProps,
     wrapper: ({ children }) => (
-      <Provider store={phone.getStore()}>{children}</Provider>
+      <ServicesContext value={phone.services}>
+        <Provider store={phone.getStore()}>{children}</Provider>
+      </ServicesContext>
     ),
   });
 }

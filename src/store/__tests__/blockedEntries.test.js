@@ -75,6 +75,15 @@ test('discarding a suspended entry that the server has keeps the record', async 
   expect(phone.getOrder('a')).toEqual(order);
 });
 
+test('a suspended order that the server has does not offer deletion', async () => {
+  const { phone, entry } = await startWithBlockedOrder();
+  phone.api.on('GET /orders/a', buildOrder({ id: 'a' }));
+
+  await phone.run(suspendEntry(entry));
+
+  expect(phone.getOrder('a').allowedActions).toEqual(['edit']);
+});
+
 test('an entry is not suspended while an attempt may still store it', async () => {
   const { phone, entry } = await startWithBlockedOrder();
   phone.api.on('POST /orders', () => createDeferred().promise);

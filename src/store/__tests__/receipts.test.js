@@ -4,7 +4,7 @@ import { buildPage, buildUser } from '../../../test/fixtures';
 import { advanceTime, startStore } from '../../../test/startStore';
 import { loadReceipt } from '../cache/receiptThunks';
 import { selectRecord } from '../cache/recordSelectors';
-import { discardEntry } from '../queue/recoveryThunks';
+import { discardEntry, suspendEntry } from '../queue/recoveryThunks';
 import { saveRecord } from '../queue/writeThunks';
 import { signOut } from '../session/sessionThunks';
 import { selectUploadProgress } from '../slices/queueSlice';
@@ -177,6 +177,19 @@ test('discarding an unsent expense discards its receipt', async () => {
 
   expect(phone.getEntries()).toEqual([]);
   expect(phone.services.fileStorage.listStoredKeys()).toEqual([]);
+});
+
+test('discarding the entry of an expense that the server has still uploads its receipt', async () => {
+  const phone = await startWithExpenses({
+    'POST /expenses': createNetworkError,
+  });
+  await saveExpense(phone);
+  const [entry] = phone.getEntries();
+  await phone.run(suspendEntry(entry));
+
+  await phone.run(discardEntry(entry.id));
+
+  expect(phone.api.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
 });
 
 test('a receipt whose file is gone needs attention', async () => {

@@ -12,9 +12,10 @@ const ACTIONS_WHILE_WAITING = {
   rejected: ['edit', 'submit'],
 };
 
-function deriveActions({ status, method, preview }) {
+function deriveActions({ status, method, preview }, cachedRecord) {
   if (status === 'failed') {
-    return method === 'POST' ? ['edit', 'delete'] : ['edit'];
+    const isOnlyOnPhone = method === 'POST' && !cachedRecord;
+    return isOnlyOnPhone ? ['edit', 'delete'] : ['edit'];
   }
   return ACTIONS_WHILE_WAITING[preview.status] ?? [];
 }
@@ -28,7 +29,7 @@ const overlayEntry = weakMapMemoize((entry, cachedRecord) => {
   return {
     ...entry.preview,
     ...(cachedRecord && { createdAt: cachedRecord.createdAt }),
-    allowedActions: deriveActions(entry),
+    allowedActions: deriveActions(entry, cachedRecord),
     syncState: hasFailed ? 'failed' : 'waiting',
     syncError: hasFailed ? entry.error : null,
   };

@@ -84,10 +84,17 @@ export function enqueueSave({ entityType, id, input, file }) {
       body: input,
       preview,
     });
-    const receiptEntries = file
-      ? [buildReceiptEntry(state, createId(), { recordId: id, preview, file })]
-      : [];
-    return dispatch(addEntries([entry, ...receiptEntries]));
+    if (!file) {
+      return dispatch(addEntries([entry]));
+    }
+    const receipt = buildReceiptEntry(state, createId(), {
+      recordId: id,
+      preview,
+      file,
+    });
+    // Both were built from one state, so they can have taken the same position.
+    const position = Math.max(receipt.position, entry.position + 1);
+    return dispatch(addEntries([entry, { ...receipt, position }]));
   };
 }
 

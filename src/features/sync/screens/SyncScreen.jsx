@@ -18,10 +18,7 @@ import { useSyncNow } from '../hooks/useSyncNow';
 
 function buildSection(title, entries) {
   const header = { id: title, heading: `${title} (${entries.length})` };
-  // A receipt is uploaded after its expense, so it is listed after it.
-  const saves = entries.filter(entry => entry.kind !== 'receipt');
-  const receipts = entries.filter(entry => entry.kind === 'receipt');
-  return entries.length > 0 ? [header, ...saves, ...receipts] : [];
+  return entries.length > 0 ? [header, ...entries] : [];
 }
 
 function buildRows(entries) {
