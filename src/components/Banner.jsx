@@ -39,7 +39,11 @@ export function Banner({
       color={text}
       onPress={onAction}
       textProps={{ ...textProps, style: styles.actionLabel }}
-      style={isActionBelow ? styles.actionBelow : styles.actionBeside}
+      style={
+        isActionBelow
+          ? [styles.actionBelow, !isCompact && styles.overhanging]
+          : styles.actionBeside
+      }
     />
   ) : null;
 
@@ -86,9 +90,7 @@ const styles = StyleSheet.create({
   text: { gap: 2 },
   actionLabel: { textDecorationLine: 'underline' },
   actionBeside: { justifyContent: 'flex-end', marginVertical: -13 },
-  actionBelow: {
-    alignSelf: 'flex-start',
-    marginTop: -spacing.xs,
-    marginBottom: -spacing.md,
-  },
+  actionBelow: { alignSelf: 'flex-start' },
+  // At the default font size the touch target is much taller than its label.
+  overhanging: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

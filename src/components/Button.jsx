@@ -1,8 +1,8 @@
 import { useContext } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing, useColor } from '../theme';
 import { AppText } from './AppText';
-import { IsInButtonRowContext } from './ButtonRow';
+import { ButtonWidthContext } from './ButtonRow';
 import { Icon } from './Icon';
 import { useIsCovered } from './sheets/OverlayProvider';
 import { Touchable } from './Touchable';
@@ -18,6 +18,17 @@ const LABEL_COLORS = {
   danger: 'error',
 };
 
+const AVERAGE_CHARACTER_WIDTH = 7.5;
+const ICON_AND_PADDING_WIDTH = 46;
+
+/** False if an icon would wrap `label` onto a second line. */
+function useCanFitIcon(label, widthInRow) {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth =
+    label.length * AVERAGE_CHARACTER_WIDTH + ICON_AND_PADDING_WIDTH;
+  return contentWidth * fontScale <= (widthInRow ?? width - 2 * spacing.gutter);
+}
+
 /** When `onPress` returns a promise, the button is busy until it settles. */
 export function Button({
   label,
@@ -30,7 +41,9 @@ export function Button({
   style,
 }) {
   const styles = useStyles();
-  const isInRow = useContext(IsInButtonRowContext);
+  const widthInRow = useContext(ButtonWidthContext);
+  const isInRow = widthInRow !== null;
+  const canFitIcon = useCanFitIcon(label, widthInRow);
   const labelColor = useColor(
     isDisabled ? 'textSecondary' : LABEL_COLORS[variant],
   );
@@ -54,7 +67,9 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isWorking && styles.hidden]}>
-        {icon ? <Icon isInline name={icon} color={labelColor} /> : null}
+        {icon && canFitIcon ? (
+          <Icon isInline name={icon} color={labelColor} />
+        ) : null}
         <AppText
           variant="bodyStrong"
           color={labelColor}

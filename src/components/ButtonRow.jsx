@@ -1,20 +1,24 @@
 import { Children, createContext } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { useIsCompact } from './useIsCompact';
 
-export const IsInButtonRowContext = createContext(false);
+/** The most width that each of the buttons side by side can have, or null outside a row. */
+export const ButtonWidthContext = createContext(null);
 
 /** Equal-size buttons, stacked at large font sizes. */
 export function ButtonRow({ children }) {
   const isCompact = useIsCompact();
+  const buttons = Children.toArray(children);
+  const rowWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  const buttonWidth = (rowWidth + spacing.md) / buttons.length - spacing.md;
   return (
     <View style={isCompact ? styles.column : styles.row}>
-      {Children.toArray(children).map(button => (
+      {buttons.map(button => (
         <View key={button.key} style={!isCompact && styles.cell}>
-          <IsInButtonRowContext value={!isCompact}>
+          <ButtonWidthContext value={isCompact ? null : buttonWidth}>
             {button}
-          </IsInButtonRowContext>
+          </ButtonWidthContext>
         </View>
       ))}
     </View>

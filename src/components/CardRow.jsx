@@ -1,3 +1,4 @@
+import { isValidElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { fonts, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -79,9 +80,9 @@ function RowText({ title, subtitle, value, valueCaption, isStacked }) {
     return (
       <View style={styles.fill}>
         {titleText}
-        <Caption text={subtitle} />
+        <Caption content={subtitle} />
         {valueText}
-        <Caption text={valueCaption} />
+        <Caption content={valueCaption} />
       </View>
     );
   }
@@ -92,17 +93,21 @@ function RowText({ title, subtitle, value, valueCaption, isStacked }) {
         {valueText}
       </View>
       <View style={styles.line}>
-        <Caption text={subtitle} style={leftStyle} />
-        <Caption text={valueCaption} />
+        <Caption content={subtitle} style={leftStyle} />
+        <Caption content={valueCaption} />
       </View>
     </View>
   );
 }
 
-function Caption({ text, style }) {
-  return text ? (
+/** `content` is text, or an element such as a status chip. */
+function Caption({ content, style }) {
+  if (isValidElement(content)) {
+    return content;
+  }
+  return content ? (
     <AppText variant="caption" color="textSecondary" style={style}>
-      {text}
+      {content}
     </AppText>
   ) : null;
 }

@@ -13,6 +13,7 @@ export function Chip({
   onPress,
   onLayout,
   accessibilityRole,
+  style,
 }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'textPrimary';
@@ -29,6 +30,7 @@ export function Chip({
         styles.chip,
         isSelected && styles.selected,
         isDisabled && !isSelected && styles.disabled,
+        style,
       ]}
     >
       {icon ? <Icon isInline name={icon} size={16} color={color} /> : null}
@@ -48,7 +50,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     paddingHorizontal: spacing.cardPadding,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    // A full radius would cut into a label of two lines.
+    borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.controlOutline,
     backgroundColor: colors.surface,

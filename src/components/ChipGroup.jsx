@@ -9,13 +9,23 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '../theme';
 import { Chip, CHIP_HIT_SLOP } from './Chip';
 import { toggleValue } from './toggleValue';
+import { useIsCompact } from './useIsCompact';
 
-/** A single choice, or several when `value` is an array. */
-export function ChipGroup({ isScrollable = false, ...listProps }) {
+/** A single choice, or several when `value` is an array. `isGrid` makes two equal columns. */
+export function ChipGroup({
+  isScrollable = false,
+  isGrid = false,
+  ...listProps
+}) {
+  const isCompact = useIsCompact();
   return isScrollable ? (
     <ScrollingChipList {...listProps} />
   ) : (
-    <ChipList {...listProps} style={styles.wrapped} />
+    <ChipList
+      {...listProps}
+      style={styles.wrapped}
+      chipStyle={isGrid && [styles.gridCell, isCompact && styles.fullLine]}
+    />
   );
 }
 
@@ -63,6 +73,7 @@ function ChipList({
   isDisabled,
   accessibilityLabel,
   style,
+  chipStyle,
 }) {
   const isMultiple = Array.isArray(value);
   return (
@@ -81,6 +92,7 @@ function ChipList({
             isMultiple ? value.includes(option.value) : value === option.value
           }
           isDisabled={isDisabled}
+          style={chipStyle}
           onLayout={event =>
             onChipLayout?.(option.value, event.nativeEvent.layout)
           }
@@ -98,6 +110,8 @@ function ChipList({
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', gap: spacing.sm },
   wrapped: { flexWrap: 'wrap' },
+  gridCell: { flexGrow: 1, flexBasis: '40%', justifyContent: 'center' },
+  fullLine: { flexBasis: '100%' },
   scroll: { flexGrow: 0, flexShrink: 0, marginTop: -CHIP_HIT_SLOP },
   scrollContent: {
     paddingHorizontal: spacing.gutter,

@@ -1,31 +1,24 @@
 import { isValidElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
+import { SplitRow } from './SplitRow';
 
 /** A label with its value (text or an element). A value that doesn't fit moves to the next line. */
 export function DetailRow({ label, value }) {
   return (
-    <View style={styles.row}>
+    <SplitRow>
       <AppText color="textSecondary">{label}</AppText>
       {isValidElement(value) ? (
         value
       ) : (
-        <AppText variant="bodyStrong" style={styles.value}>
+        <AppText variant="bodyStrong" selectable style={styles.value}>
           {value}
         </AppText>
       )}
-    </View>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-  },
   value: { flexShrink: 1, maxWidth: '100%' },
 });

@@ -100,6 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     columnGap: spacing.md,
   },
   stat: {
+    maxWidth: '100%',
     flexGrow: 1,
     paddingLeft: spacing.cardGap,
     paddingRight: spacing.xs,

@@ -48,6 +48,7 @@ export { DateRangeCalendar, DateRangeSheet } from './sheets/DateRangeSheet';
 export { DateSheet } from './sheets/DateSheet';
 export { OptionSheet } from './sheets/OptionSheet';
 export { Sheet } from './sheets/Sheet';
+export { SplitRow } from './SplitRow';
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
 export { NotFoundState } from './states/NotFoundState';

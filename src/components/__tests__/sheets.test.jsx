@@ -124,3 +124,23 @@ test.each([
 
   expect(onApply).toHaveBeenCalledWith(expected);
 });
+
+test('a date sheet does not page past the month of maxDate', async () => {
+  await renderComponent(
+    <DateSheet
+      isOpen
+      title="Date"
+      today="2026-03-10"
+      maxDate="2026-03-10"
+      onClose={jest.fn()}
+      onSelect={jest.fn()}
+    />,
+  );
+
+  const nextMonthArrow = await screen.findByTestId(
+    'calendar.header.rightArrow',
+    { includeHiddenElements: true },
+  );
+
+  expect(nextMonthArrow).toBeDisabled();
+});

@@ -17,8 +17,17 @@ const SCROLL_MARGIN = spacing.xxl;
 /** Maps each field name to its mounted view. */
 const AnchorContext = createContext(null);
 
-/** A scrolling form that shows the `root` error on top, and scrolls to the first error on submit. */
-export function Form({ form, gap = spacing.lg, children, ...scrollProps }) {
+/**
+ * A scrolling form that shows the `root` error on top, and scrolls to the first error on submit.
+ * `topInset` is the height of what covers its top edge.
+ */
+export function Form({
+  form,
+  gap = spacing.lg,
+  topInset = 0,
+  children,
+  ...scrollProps
+}) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
   const [anchors] = useState(() => new Map());
@@ -34,7 +43,7 @@ export function Form({ form, gap = spacing.lg, children, ...scrollProps }) {
       invalidViews.map(view => measureOffset(view, contentRef.current)),
     );
     scrollRef.current?.scrollTo({
-      y: Math.max(Math.min(...offsets) - SCROLL_MARGIN, 0),
+      y: Math.max(Math.min(...offsets) - topInset - SCROLL_MARGIN, 0),
     });
   }
 

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.cardGap,
   },
   text: { flexShrink: 1 },
 });

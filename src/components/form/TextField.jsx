@@ -10,6 +10,7 @@ import {
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { useIsCompact } from '../useIsCompact';
 import { Field } from './Field';
 import { useInputBoxStyle } from './useInputBoxStyle';
 
@@ -34,6 +35,8 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  // At large font sizes, an icon that only repeats the label gives its width to the text.
+  const isIconHidden = useIsCompact() && Boolean(label);
   const boxStyle = useInputBoxStyle({
     isFocused,
     hasError: Boolean(error),
@@ -66,7 +69,9 @@ export function TextField({
   return (
     <Field label={label} error={error} hint={hint} style={containerStyle}>
       <View style={boxStyle}>
-        {icon ? <Icon name={icon} color="textSecondary" /> : null}
+        {icon && !isIconHidden ? (
+          <Icon name={icon} color="textSecondary" />
+        ) : null}
         {prefix ? (
           <AppText variant="input" color="textSecondary">
             {prefix}

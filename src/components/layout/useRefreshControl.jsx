@@ -12,7 +12,7 @@ export function useRefreshControl(isRefreshing, onRefresh) {
       onRefresh={() => onRefresh()}
       tintColor={colors.brand}
       colors={[colors.brand]}
-      progressBackgroundColor={colors.surface}
+      progressBackgroundColor={colors.inputFill}
     />
   );
 }

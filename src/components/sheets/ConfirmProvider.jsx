@@ -1,4 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -49,7 +51,11 @@ function ConfirmSheet({ request, onAnswer }) {
   } = request;
   return (
     <Sheet isOpen={isOpen} title={title} onClose={() => onAnswer(false)}>
-      {message ? <AppText color="textSecondary">{message}</AppText> : null}
+      {message ? (
+        <AppText color="textSecondary" style={styles.message}>
+          {message}
+        </AppText>
+      ) : null}
       <ButtonRow>
         <Button
           label={cancelLabel}
@@ -65,3 +71,7 @@ function ConfirmSheet({ request, onAnswer }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.sm },
+});

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 import { formatDate } from '../../utils/dates';
@@ -7,6 +8,10 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 
 const MONDAY = 1;
+
+function getMonth(date) {
+  return date?.slice(0, 'YYYY-MM'.length);
+}
 
 /**
  * A month calendar that highlights the dates from `from` to `to`. `today` is the company's date,
@@ -21,6 +26,11 @@ export function ThemedCalendar({
   onDatePress,
 }) {
   const { colors, isDark } = useTheme();
+  const [visibleDate, setVisibleDate] = useState(from ?? today);
+  const isArrowDisabled = {
+    left: getMonth(visibleDate) <= getMonth(minDate),
+    right: getMonth(visibleDate) >= getMonth(maxDate),
+  };
 
   function renderDay({ date: { dateString, day } }) {
     return (
@@ -40,7 +50,11 @@ export function ThemedCalendar({
     <Calendar
       // The library reads `theme` only when it mounts.
       key={isDark ? 'dark' : 'light'}
-      current={from ?? today}
+      testID="calendar"
+      current={visibleDate}
+      onMonthChange={({ dateString }) => setVisibleDate(dateString)}
+      disableArrowLeft={isArrowDisabled.left}
+      disableArrowRight={isArrowDisabled.right}
       firstDay={MONDAY}
       hideExtraDays
       dayComponent={renderDay}
@@ -48,6 +62,7 @@ export function ThemedCalendar({
         <Icon
           name={direction === 'left' ? 'chevron-back' : 'chevron-forward'}
           size={24}
+          color={isArrowDisabled[direction] ? 'skeleton' : 'textPrimary'}
         />
       )}
       theme={{

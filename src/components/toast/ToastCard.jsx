@@ -13,7 +13,7 @@ export function ToastCard({ type, text1, text2, isVisible }) {
   const styles = useStyles();
   return (
     <View aria-hidden={!isVisible} style={styles.toast}>
-      <Icon {...ICONS[type]} size={22} />
+      <Icon {...ICONS[type]} isInline size={22} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{text1}</AppText>
         {text2 ? (
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.onHeaderMuted,
+    borderColor: colors.controlOutline,
     backgroundColor: colors.surfaceVariant,
     boxShadow: `0 3px 12px ${colors.shadow}`,
   },
