@@ -24,8 +24,8 @@ async function openCollection(collection, { user = buildUser(), routes } = {}) {
   return phone;
 }
 
-async function shareReceipt({ services }) {
-  await press('Share as PDF');
+async function shareReceipt({ services }, buttonName = 'Share as PDF') {
+  await press(buttonName);
   await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   return services.printing.documents[0].html;
 }
@@ -88,4 +88,25 @@ test('the receipt of a confirmed payment is made offline', async () => {
 
   expect(html).toContain('Amount received');
   expect(html).toContain('₹5,000.00');
+});
+
+test("a pending collection's main action shares its receipt", async () => {
+  const phone = await openCollection(buildCollection());
+
+  const html = await shareReceipt(phone, 'Share receipt');
+
+  expect(html).toContain('Amount to be confirmed');
+});
+
+test('the status history names the first step Submitted', async () => {
+  const event = {
+    to: 'pending',
+    byUserName: 'Asha Rao',
+    at: '2026-03-09T05:00:00Z',
+    note: '',
+  };
+
+  await openCollection(buildCollection({ statusEvents: [event] }));
+
+  expect(screen.getByLabelText(/^Submitted, Asha Rao/)).toBeOnTheScreen();
 });

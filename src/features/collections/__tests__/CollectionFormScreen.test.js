@@ -48,8 +48,8 @@ async function openFilledForm(routes) {
   return phone;
 }
 
-async function submitAndGetBody(api) {
-  await press('Submit collection');
+async function submitAndGetBody(api, buttonName = 'Submit collection') {
+  await press(buttonName);
   await screen.findByRole('header', { name: 'COL-2026-00017' });
   return api.getRequests('POST /collections').at(-1).body;
 }
@@ -98,6 +98,14 @@ test.each([
   await fillField('Amount', text);
 
   expect((await submitAndGetBody(api)).amount).toBe(expected);
+});
+
+test('a long amount is repeated with digit grouping', async () => {
+  await openForm();
+
+  await fillField('Amount', '1250000');
+
+  expect(await screen.findByText('That is ₹12,50,000')).toBeOnTheScreen();
 });
 
 test('the amount 12,50 gets an error that names the comma', async () => {
@@ -201,7 +209,9 @@ test('a likely duplicate can still be submitted', async () => {
   });
   await screen.findByText(/Same amount and date as COL-2026-00012/);
 
-  expect((await submitAndGetBody(api)).amount).toBe(5000);
+  const body = await submitAndGetBody(api, 'Submit possible duplicate');
+
+  expect(body.amount).toBe(5000);
 });
 
 test("the server's refusal of the order shows at its field, and keeps the input", async () => {

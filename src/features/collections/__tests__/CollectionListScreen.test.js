@@ -59,6 +59,20 @@ test('a dealer sees each payment as Pending, Confirmed or Rejected', async () =>
   ).toBeOnTheScreen();
 });
 
+test("a dealer's card leads with the payment mode", async () => {
+  const collection = buildCollection({ mode: 'cheque', reference: '004512' });
+  await renderApp({
+    signedInAs: buildDealerUser(),
+    routes: { 'GET /collections': buildPage([collection]) },
+  });
+
+  await openTab('Payments');
+
+  expect(
+    await screen.findByLabelText(/^Cheque, COL-.*, Ref\. 004512$/),
+  ).toBeOnTheScreen();
+});
+
 test('offline, a search finds a collection by its reference', async () => {
   const phone = await renderApp({
     signedInAs: buildUser(),

@@ -1,25 +1,46 @@
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useSession } from '../../../hooks/useSession';
 import { RecordCard } from '../../records/components/RecordCard';
-import { getRecordName } from '../../records/utils/recordTypes';
+import {
+  describeCreator,
+  getRecordName,
+} from '../../records/utils/recordTypes';
 import { PAYMENT_MODES } from '../utils/paymentModes';
 
-/** @param {{collection: import('../../../api/schema').components['schemas']['Collection']}} props */
-export function CollectionCard({ collection }) {
+/**
+ * Leads with the dealer, or with the payment mode where every collection is the same
+ * dealer's: for a dealer user, and in a list filtered by `dealerId`.
+ *
+ * @param {object} props
+ * @param {import('../../../api/schema').components['schemas']['Collection']} props.collection
+ * @param {{dealerId?: string}} [props.filters] The fixed filters of the list.
+ */
+export function CollectionCard({ collection, filters = {} }) {
   const { user } = useSession();
   const { formatDay } = useFormatters();
   const { mode, reference, collectedOn } = collection;
+  const { label, icon } = PAYMENT_MODES[mode];
+  const isSingleDealer = Boolean(user.dealerId ?? filters.dealerId);
+  const content = isSingleDealer
+    ? {
+        icon,
+        title: label,
+        summary: reference
+          ? `Ref. ${reference}`
+          : describeCreator(collection, user),
+      }
+    : {
+        title: collection.dealerName,
+        summary: reference ? `${label} · ${reference}` : label,
+      };
 
   return (
     <RecordCard
       entityType="collection"
       record={collection}
-      title={collection.dealerName}
       subtitle={`${getRecordName('collection', collection, user.role)} · ${formatDay(collectedOn)}`}
       amount={collection.amount}
-      summary={[PAYMENT_MODES[mode].label, reference]
-        .filter(Boolean)
-        .join(' · ')}
+      {...content}
     />
   );
 }

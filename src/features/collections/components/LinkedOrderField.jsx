@@ -1,6 +1,8 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button, Card, FormField, IconButton } from '../../../components';
+import { spacing } from '../../../theme';
 import { useOpenModal } from '../../records/hooks/useModalResult';
 import { LinkedOrderRow } from './LinkedOrderRow';
 
@@ -29,6 +31,7 @@ export function LinkedOrderField() {
                   color="textSecondary"
                   accessibilityLabel="Unlink order"
                   onPress={() => field.onChange(null)}
+                  style={styles.unlinkButton}
                 />
               }
             />
@@ -45,3 +48,7 @@ export function LinkedOrderField() {
     </FormField>
   );
 }
+
+const styles = StyleSheet.create({
+  unlinkButton: { marginRight: -spacing.md },
+});

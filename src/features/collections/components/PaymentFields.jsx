@@ -5,7 +5,7 @@ import { validateReference } from '../utils/collectionForm';
 import { PAYMENT_MODES } from '../utils/paymentModes';
 
 const MODE_OPTIONS = Object.entries(PAYMENT_MODES).map(
-  ([value, { label }]) => ({ value, label }),
+  ([value, { label, icon }]) => ({ value, label, icon }),
 );
 
 function getReferenceLabel(mode) {
@@ -23,6 +23,7 @@ export function PaymentFields() {
       <FormChipGroup
         name="mode"
         label="Paid by"
+        isGrid
         options={MODE_OPTIONS}
         rules={{ required: 'Choose how it was paid', deps: ['reference'] }}
       />

@@ -9,6 +9,7 @@ import { DuplicateWarning } from '../components/DuplicateWarning';
 import { LinkedOrderField } from '../components/LinkedOrderField';
 import { OutstandingRow } from '../components/OutstandingRow';
 import { PaymentFields } from '../components/PaymentFields';
+import { useDuplicate } from '../hooks/useDuplicate';
 import { buildCollectionInput, getFormValues } from '../utils/collectionForm';
 
 export function CollectionFormScreen({ route }) {
@@ -42,22 +43,22 @@ function CollectionForm({ record, draft, dealerId, orderId }) {
         },
     buildInput: buildCollectionInput,
   });
+  const duplicate = useDuplicate(
+    recordForm.form.control,
+    record?.id ?? draft.recordId,
+  );
 
   return (
     <RecordForm
       recordForm={recordForm}
-      footerContent={
-        <DuplicateWarning
-          control={recordForm.form.control}
-          collectionId={record?.id ?? draft.recordId}
-        />
-      }
+      submitLabel={duplicate && 'Submit possible duplicate'}
     >
       <DealerField onChange={() => recordForm.form.setValue('orderId', null)}>
         <OutstandingRow />
       </DealerField>
       <AmountAndDateFields dateName="collectedOn" />
       <PaymentFields />
+      {duplicate && <DuplicateWarning duplicate={duplicate} />}
       <LinkedOrderField />
     </RecordForm>
   );

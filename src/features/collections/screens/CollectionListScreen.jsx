@@ -8,7 +8,7 @@ const EMPTY_MESSAGES = {
   dealer: 'Your payments will appear here, each with its status.',
 };
 
-export function CollectionListScreen() {
+export function CollectionListScreen({ route }) {
   const { user } = useSession();
   const { canCreateCollection } = usePermissions();
 
@@ -23,7 +23,12 @@ export function CollectionListScreen() {
         'Payments recorded by your reps and dealers will appear here.'
       }
       canCreate={canCreateCollection}
-      renderRecord={collection => <CollectionCard collection={collection} />}
+      renderRecord={collection => (
+        <CollectionCard
+          collection={collection}
+          filters={route.params?.filters}
+        />
+      )}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { EmptyState } from '../../../components';
+import { EmptyState, SkeletonList } from '../../../components';
+import { useDealer } from '../../../hooks/useMasterData';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { OrderCard } from '../../orders/components/OrderCard';
 import { PLACED_STATUSES } from '../../orders/utils/orderStatuses';
@@ -9,10 +10,12 @@ import { useCloseModal } from '../../records/hooks/useModalResult';
 
 /** Returns the ID of one of the dealer's submitted orders, queued ones included. */
 export function OrderPickerScreen({ route }) {
+  const { dealerId } = route.params;
   const closeModal = useCloseModal();
+  const dealer = useDealer(dealerId);
   const [searchText, setSearchText] = useState('');
   const orders = useRecordList('order', {
-    dealerId: route.params.dealerId,
+    dealerId,
     status: PLACED_STATUSES,
     q: searchText,
   });
@@ -20,14 +23,20 @@ export function OrderPickerScreen({ route }) {
   return (
     <PickerScreen
       title="Link an order"
-      searchPlaceholder="Order number or product"
+      subtitle={dealer?.name}
+      searchPlaceholder="Order or product"
       searchText={searchText}
       onSearchTextChange={setSearchText}
       list={orders}
       items={orders.records}
       renderItem={({ item: order }) => (
-        <OrderCard order={order} onPress={() => closeModal(order.id)} />
+        <OrderCard
+          order={order}
+          filters={{ dealerId }}
+          onPress={() => closeModal(order.id)}
+        />
       )}
+      skeleton={<SkeletonList />}
       empty={
         <EmptyState
           icon="receipt-outline"

@@ -7,7 +7,7 @@ import { EXPENSE_CATEGORIES, getExpenseTitle } from '../utils/expenseText';
 export function ExpenseCard({ expense }) {
   const { user } = useSession();
   const { formatDay } = useFormatters();
-  const { label, icon } = EXPENSE_CATEGORIES[expense.category];
+  const { icon } = EXPENSE_CATEGORIES[expense.category];
   const subtitleParts = [
     expense.createdBy !== user.id && expense.createdByName,
     expense.spentOn ? formatDay(expense.spentOn) : 'No date yet',
@@ -22,7 +22,9 @@ export function ExpenseCard({ expense }) {
       title={getExpenseTitle(expense)}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       amount={expense.amount}
-      summary={expense.description || (expense.vehicleRegistration ?? label)}
+      summary={
+        expense.description || (expense.vehicleRegistration ?? 'No description')
+      }
     />
   );
 }

@@ -26,7 +26,7 @@ export function ReceiptCard({ uri, children }) {
         >
           <Image source={{ uri }} style={styles.preview} />
           <View style={styles.expandIcon}>
-            <Icon name="expand-outline" size={18} />
+            <Icon name="expand-outline" size={18} color="onPrimary" />
           </View>
         </Touchable>
       ) : (
@@ -44,6 +44,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   preview: {
     height: PREVIEW_HEIGHT,
     borderRadius: radii.iconSquare,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surfaceVariant,
   },
   expandIcon: {
@@ -52,6 +54,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.full,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.primary,
   },
 }));

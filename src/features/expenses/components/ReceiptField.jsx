@@ -1,10 +1,11 @@
 import { useController } from 'react-hook-form';
 
-import { Banner, Button, ButtonRow, OptionSheet } from '../../../components';
+import { Button, ButtonRow } from '../../../components';
 import { useReceiptUpload } from '../../../hooks/useReceiptUpload';
 import { useFormPhotoStorage } from '../hooks/useFormPhotoStorage';
 import { useReceiptPicker } from '../hooks/useReceiptPicker';
 import { ReceiptCard } from './ReceiptCard';
+import { ReceiptPicker } from './ReceiptPicker';
 import { UploadedReceipt } from './UploadedReceipt';
 
 /**
@@ -53,21 +54,8 @@ export function ReceiptField({ expense }) {
         </UploadedReceipt>
       );
     }
-    return (
-      <Button
-        label="Add receipt photo"
-        icon="camera-outline"
-        variant="dashed"
-        onPress={picker.openPicker}
-      />
-    );
+    return null;
   }
 
-  return (
-    <>
-      {picker.errorBannerProps && <Banner {...picker.errorBannerProps} />}
-      {renderReceipt()}
-      <OptionSheet {...picker.sheetProps} />
-    </>
-  );
+  return <ReceiptPicker picker={picker}>{renderReceipt()}</ReceiptPicker>;
 }

@@ -1,14 +1,9 @@
-import {
-  Banner,
-  Button,
-  IconLabel,
-  OptionSheet,
-  SectionHeader,
-} from '../../../components';
+import { IconLabel, SectionHeader } from '../../../components';
 import { useReceiptUpload } from '../../../hooks/useReceiptUpload';
 import { useSession } from '../../../hooks/useSession';
 import { useReceiptPicker } from '../hooks/useReceiptPicker';
 import { QueuedReceipt } from './QueuedReceipt';
+import { ReceiptPicker } from './ReceiptPicker';
 import { UploadedReceipt } from './UploadedReceipt';
 
 /**
@@ -31,14 +26,7 @@ export function ReceiptSection({ expense }) {
     if (expense.receiptUrl) {
       return <UploadedReceipt receiptUrl={expense.receiptUrl} />;
     }
-    return isCreator ? (
-      <Button
-        label="Add receipt photo"
-        icon="camera-outline"
-        variant="dashed"
-        onPress={picker.openPicker}
-      />
-    ) : (
+    return isCreator ? null : (
       <IconLabel icon="image-outline" text="No receipt attached" />
     );
   }
@@ -50,9 +38,7 @@ export function ReceiptSection({ expense }) {
         actionLabel={canReplace ? 'Replace photo' : undefined}
         onAction={picker.openPicker}
       />
-      {picker.errorBannerProps && <Banner {...picker.errorBannerProps} />}
-      {renderReceipt()}
-      <OptionSheet {...picker.sheetProps} />
+      <ReceiptPicker picker={picker}>{renderReceipt()}</ReceiptPicker>
     </>
   );
 }

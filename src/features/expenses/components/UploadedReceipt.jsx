@@ -1,5 +1,5 @@
 import { Banner } from '../../../components';
-import { useReceiptDownload } from '../hooks/useReceiptDownload';
+import { useReceiptDownload } from '../../../hooks/useReceiptDownload';
 import { ReceiptCard } from './ReceiptCard';
 
 /** A receipt that the server holds. */

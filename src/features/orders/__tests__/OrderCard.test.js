@@ -36,3 +36,19 @@ test("in a product's list, a card shows that product's share of the order", asyn
     }),
   ).toBeOnTheScreen();
 });
+
+test("a dealer's card leads with the products, and names who placed the order", async () => {
+  const order = buildOrder();
+  await renderApp({
+    signedInAs: buildUser({ role: 'dealer', dealerId: order.dealerId }),
+    routes: { 'GET /orders': buildPage([order]) },
+  });
+
+  await openTab('Orders');
+
+  expect(
+    await screen.findByRole('button', {
+      name: /^Zinc sulphate, ORD-2026-00042 .*, Submitted, By Asha Rao$/,
+    }),
+  ).toBeOnTheScreen();
+});

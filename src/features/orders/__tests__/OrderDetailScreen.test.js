@@ -239,3 +239,15 @@ describe('an admin deciding', () => {
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Wrong shop');
   });
 });
+
+test('Reject is disabled while an approval is in flight', async () => {
+  const { api } = await openDetail(
+    buildOrder({ allowedActions: ['approve', 'reject'] }),
+    'admin',
+  );
+  api.on(TRANSITION, () => new Promise(() => {}));
+
+  await press('Approve');
+
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
+});

@@ -269,15 +269,57 @@ test('the form stays, with its input, when the phone cannot store the order', as
   expect(screen.getByLabelText('Subtotal ₹250.50')).toBeOnTheScreen();
 });
 
-test('the form says so when its input cannot be autosaved', async () => {
+async function openFormWithFailedAutosave() {
   const { services } = await openForm();
   jest
     .spyOn(services.storage, 'setItem')
     .mockRejectedValue(new Error('database or disk is full'));
-
   await chooseDealer(dealer.name);
+  await screen.findByText('Not saved on this phone');
+}
 
-  expect(await screen.findByText('Not saved on this phone')).toBeOnTheScreen();
+test('going back asks first when the input could not be autosaved', async () => {
+  await openFormWithFailedAutosave();
+
+  await press('Back');
+
+  expect(await screen.findByText(/so it will be lost/)).toBeOnTheScreen();
+});
+
+test('a submitted form closes without a question after a failed autosave', async () => {
+  await openFormWithFailedAutosave();
+  await addProducts(zinc.name);
+
+  await press('Submit order');
+
+  expect(
+    await screen.findByRole('header', { name: 'ORD-2026-00042' }),
+  ).toBeOnTheScreen();
+});
+
+test('an admin without dealers can add one from the picker', async () => {
+  await openForm({
+    user: buildUser({ role: 'admin' }),
+    routes: { 'GET /dealers': buildPage() },
+  });
+  await press('Choose a dealer');
+
+  await press('New dealer');
+
+  expect(
+    await screen.findByRole('header', { name: 'New dealer' }),
+  ).toBeOnTheScreen();
+});
+
+test("the quantity limit is shown with the company's digit grouping", async () => {
+  await openFormWithZinc();
+  await fillField('Quantity of Zinc sulphate', '1000001');
+
+  await press('Submit order');
+
+  expect(
+    await screen.findByText('Enter a quantity of 10,00,000 or less'),
+  ).toBeOnTheScreen();
 });
 
 test('an order refused after the user has left the form needs attention', async () => {

@@ -122,3 +122,11 @@ test('a factory manager is offered no status from before approval', async () => 
 
   expect(screen.queryByRole('radio', { name: 'Submitted' })).toBeNull();
 });
+
+test('a dealer without canOrder is offered no Draft filter', async () => {
+  await openList(buildPage([buildOrder()]), 'dealer');
+
+  await screen.findByRole('radio', { name: 'Submitted' });
+
+  expect(screen.queryByRole('radio', { name: 'Draft' })).toBeNull();
+});

@@ -19,9 +19,9 @@ function buildPayment(status, amount) {
   return buildCollection({ orderId: order.id, status, amount });
 }
 
-async function openDetail(collectionResponse) {
+async function openDetail(collectionResponse, role = 'rep') {
   await renderApp({
-    signedInAs: buildUser(),
+    signedInAs: buildUser({ role }),
     routes: {
       'GET /orders': buildPage([order]),
       'GET /orders/:id': order,
@@ -64,4 +64,10 @@ test('the collected amount covers every page', async () => {
   expect(
     await screen.findByText('₹1,400 of ₹18,400 collected'),
   ).toBeOnTheScreen();
+});
+
+test('a dealer sees the collected amount as paid', async () => {
+  await openDetail(buildPage([buildPayment('confirmed', 400)]), 'dealer');
+
+  expect(await screen.findByText('₹400 of ₹18,400 paid')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Divider, ProgressBar } from '../../../components';
+import { AppText, Divider, ProgressBar, SplitRow } from '../../../components';
 import { useBalance } from '../../../hooks/useBalances';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useDealer } from '../../../hooks/useMasterData';
@@ -29,14 +29,14 @@ export function CreditSummary() {
   return (
     <>
       <Divider />
-      <View style={styles.row}>
+      <SplitRow style={styles.row}>
         <AppText variant="caption" color="textSecondary">
           {label}
         </AppText>
         <AppText variant="label" color={isOverLimit ? 'error' : 'textPrimary'}>
           {value}
         </AppText>
-      </View>
+      </SplitRow>
       <ProgressBar
         progress={usedShare}
         color={isOverLimit ? 'error' : 'brand'}
@@ -47,12 +47,5 @@ export function CreditSummary() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    marginBottom: spacing.sm,
-  },
+  row: { marginBottom: spacing.sm },
 });

@@ -28,23 +28,30 @@ export const OrderLineField = memo(function OrderLineField({
   canEditPrice,
   onRemove,
 }) {
-  const { formatMoney, currencySymbol } = useFormatters();
+  const { currencySymbol, formatMoney, formatQuantity, formatTrimmedMoney } =
+    useFormatters();
   const name = `lines.${index}`;
   const product = useController({ name: `${name}.productId` });
   const qty = useController({
     name: `${name}.qty`,
-    rules: { validate: validateQuantity },
+    rules: {
+      validate: (text, values) =>
+        validateQuantity(text, values, formatQuantity),
+    },
   });
   const price = useController({
     name: `${name}.unitPrice`,
-    rules: { validate: validateUnitPrice },
+    rules: { validate: text => validateUnitPrice(text, formatTrimmedMoney) },
   });
   const lineTotal = getLineTotal({
     qty: qty.field.value,
     unitPrice: price.field.value,
   });
+  const priceError = price.fieldState.error;
   const error =
-    product.fieldState.error ?? qty.fieldState.error ?? price.fieldState.error;
+    product.fieldState.error ??
+    qty.fieldState.error ??
+    (canEditPrice ? undefined : priceError);
 
   return (
     <FieldAnchor name={name}>
@@ -77,6 +84,7 @@ export const OrderLineField = memo(function OrderLineField({
             returnKeyType="done"
             selectTextOnFocus
             value={price.field.value}
+            error={priceError?.message}
             onChangeText={price.field.onChange}
           />
         )}

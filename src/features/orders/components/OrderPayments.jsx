@@ -7,12 +7,13 @@ import {
   Banner,
   CardList,
   CardRow,
-  getStatusLabel,
   ProgressBar,
   SectionHeader,
+  StatusChip,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecordList } from '../../../hooks/useRecordList';
+import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 import { sumAmounts } from '../../../utils/money';
 import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
@@ -60,12 +61,14 @@ export function OrderPayments({ order }) {
           {collections.map(collection => (
             <CardRow
               key={collection.id}
-              title={PAYMENT_MODES[collection.mode].description}
+              title={PAYMENT_MODES[collection.mode].label}
               subtitle={[collection.number, formatDay(collection.collectedOn)]
                 .filter(Boolean)
                 .join(' · ')}
               value={formatMoney(collection.amount)}
-              valueCaption={getStatusLabel(getDisplayStatus(collection))}
+              valueCaption={
+                <StatusChip status={getDisplayStatus(collection)} />
+              }
               onPress={() =>
                 navigation.navigate('CollectionDetail', { id: collection.id })
               }
@@ -78,6 +81,7 @@ export function OrderPayments({ order }) {
 }
 
 function CollectedAmount({ order, collections }) {
+  const { user } = useSession();
   const { formatTrimmedMoney } = useFormatters();
   const sumByStatus = status =>
     sumAmounts(
@@ -87,7 +91,8 @@ function CollectedAmount({ order, collections }) {
     );
   const collectedAmount = sumByStatus('confirmed');
   const pendingAmount = sumByStatus('pending');
-  const text = `${formatTrimmedMoney(collectedAmount)} of ${formatTrimmedMoney(order.subtotal)} collected`;
+  const verb = user.role === 'dealer' ? 'paid' : 'collected';
+  const text = `${formatTrimmedMoney(collectedAmount)} of ${formatTrimmedMoney(order.subtotal)} ${verb}`;
 
   return (
     <View style={styles.summary}>

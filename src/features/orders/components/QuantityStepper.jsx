@@ -8,6 +8,7 @@ import {
   fonts,
   MAX_FONT_SCALE,
   sizes,
+  spacing,
   typography,
   useTheme,
 } from '../../../theme';
@@ -70,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.semiBold,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
     outlineStyle: 'solid',
     outlineWidth: 0,
     textAlign: 'center',

@@ -1,8 +1,8 @@
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getUnitLabel } from '../utils/orderText';
+import { describeQuantity } from '../utils/orderText';
 
 /** Returns a function that formats `{qty, unit}` as "1,200 bags". */
 export function useQuantityFormatter() {
   const { formatQuantity } = useFormatters();
-  return ({ qty, unit }) => `${formatQuantity(qty)} ${getUnitLabel(unit, qty)}`;
+  return line => describeQuantity(line, formatQuantity);
 }

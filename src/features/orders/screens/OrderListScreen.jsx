@@ -2,7 +2,7 @@ import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { RecordList } from '../../records/components/RecordList';
 import { OrderCard } from '../components/OrderCard';
-import { APPROVED_STATUSES } from '../utils/orderStatuses';
+import { getVisibleStatuses } from '../utils/orderStatuses';
 
 const EMPTY_MESSAGES = {
   rep: 'Orders you place for your dealers will appear here.',
@@ -17,15 +17,17 @@ export function OrderListScreen({ route }) {
   return (
     <RecordList
       entityType="order"
-      statuses={user.role === 'factory' ? APPROVED_STATUSES : undefined}
-      searchPlaceholder="Order, dealer or product"
+      statuses={getVisibleStatuses({ role: user.role, canCreateOrder })}
+      searchPlaceholder={
+        user.role === 'dealer' ? 'Order or product' : 'Order, dealer or product'
+      }
       emptyMessage={
         EMPTY_MESSAGES[user.role] ??
         'Orders from your reps and dealers will appear here.'
       }
       canCreate={canCreateOrder}
       renderRecord={order => (
-        <OrderCard order={order} productId={route.params?.filters?.productId} />
+        <OrderCard order={order} filters={route.params?.filters} />
       )}
     />
   );

@@ -1,15 +1,9 @@
 import { useState } from 'react';
 
-import {
-  Button,
-  Card,
-  CardRow,
-  EmptyState,
-  showInfoToast,
-  Tag,
-} from '../../../components';
+import { Button, Card, CardRow, showInfoToast, Tag } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { Checkmark } from '../../records/components/Checkmark';
+import { EmptyPicker } from '../../records/components/EmptyPicker';
 import { PickerScreen } from '../../records/components/PickerScreen';
 import { useCloseModal } from '../../records/hooks/useModalResult';
 import { useProductOptions } from '../hooks/useProductOptions';
@@ -56,13 +50,7 @@ export function ProductPickerScreen({ route }) {
           onToggle={toggleProduct}
         />
       )}
-      empty={
-        <EmptyState
-          icon="cube-outline"
-          title="No products yet"
-          message="An admin adds products under More."
-        />
-      }
+      empty={<EmptyPicker type="product" />}
       footer={
         <Button
           label={

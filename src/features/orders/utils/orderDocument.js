@@ -1,5 +1,5 @@
 import { getDocumentStatus } from '../../documents/utils/documentStatus';
-import { getUnitLabel } from './orderText';
+import { describeQuantity } from './orderText';
 
 /**
  * Returns the content of an order's PDF. An order without a subtotal, as a factory
@@ -33,7 +33,7 @@ export function buildOrderDocument(order, formatters) {
       ],
       rows: order.lines.map(line => [
         line.productName,
-        `${formatQuantity(line.qty)} ${getUnitLabel(line.unit, line.qty)}`,
+        describeQuantity(line, formatQuantity),
         ...(hasAmounts
           ? [formatMoney(line.unitPrice), formatMoney(line.lineTotal)]
           : []),

@@ -81,13 +81,13 @@ export function stepQuantity(text, step) {
     : text;
 }
 
-export function validateQuantity(text, values) {
+export function validateQuantity(text, values, formatLimit = String) {
   const { value, error } = parseQuantity(text);
   if (error) {
     return error;
   }
   if (value > MAX_QUANTITY) {
-    return 'Enter a quantity of 1,000,000 or less';
+    return `Enter a quantity of ${formatLimit(MAX_QUANTITY)} or less`;
   }
   if (value < 0 || (values.shouldSubmit && !value)) {
     return 'Enter a quantity above 0';
@@ -95,7 +95,7 @@ export function validateQuantity(text, values) {
   return true;
 }
 
-export function validateUnitPrice(text) {
+export function validateUnitPrice(text, formatLimit = String) {
   const { value, error } = parseDecimal(text);
   if (error) {
     return error;
@@ -103,7 +103,10 @@ export function validateUnitPrice(text) {
   if (value === null || value < 0) {
     return 'Enter a price of 0 or more';
   }
-  return value <= MAX_UNIT_PRICE || 'Enter a price of 1,000,000 or less';
+  return (
+    value <= MAX_UNIT_PRICE ||
+    `Enter a price of ${formatLimit(MAX_UNIT_PRICE)} or less`
+  );
 }
 
 /** @param {FormLine[]} lines */

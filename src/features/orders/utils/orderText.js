@@ -1,6 +1,7 @@
-/** Returns the unit as it follows `qty`: "1 bag", "20 bags", "20 kg". */
-export function getUnitLabel(unit, qty) {
-  return unit === 'bag' && qty !== 1 ? 'bags' : unit;
+/** Returns "1 bag", "1,200 bags" or "20 kg". */
+export function describeQuantity({ qty, unit }, formatQuantity) {
+  const unitLabel = unit === 'bag' && qty !== 1 ? 'bags' : unit;
+  return `${formatQuantity(qty)} ${unitLabel}`;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -10,7 +11,11 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { addDays } from '../../../utils/dates';
 import { MAX_AMOUNT } from '../../../utils/fieldRules';
+import { parseDecimal } from '../../../utils/parseDecimal';
 import { validateAmount, validateDate } from '../utils/amountAndDateRules';
+
+// The number pad has no comma, and an extra zero is easy to miss among this many digits.
+const UNGROUPED_DIGITS_PATTERN = /\d{5}/;
 
 function isDraft(values) {
   return values.shouldSubmit === false;
@@ -26,6 +31,9 @@ export function AmountAndDateFields({
   const isCompact = useIsCompact();
   const today = getToday();
   const fieldStyle = !isCompact && styles.field;
+  const amountText = useWatch({ name: 'amount' });
+  const ungroupedAmount =
+    UNGROUPED_DIGITS_PATTERN.test(amountText) && parseDecimal(amountText).value;
 
   const amountRules = {
     validate: (text, values) =>
@@ -45,6 +53,11 @@ export function AmountAndDateFields({
       <FormTextField
         name="amount"
         label="Amount"
+        hint={
+          ungroupedAmount
+            ? `That is ${formatTrimmedMoney(ungroupedAmount)}`
+            : undefined
+        }
         prefix={currencySymbol}
         keyboardType={getDecimalKeyboardType()}
         returnKeyType="done"

@@ -25,8 +25,8 @@ export function DealerField({ onChange, children }) {
     openPicker({ selectedId: dealerId });
   }
 
-  const chosenDealer = (
-    <Card>
+  const renderDealer = ({ fieldState }) => (
+    <Card hasError={fieldState.invalid}>
       <CardRow
         icon="storefront-outline"
         title={dealer?.name ?? user.dealerName ?? 'Dealer'}
@@ -44,8 +44,12 @@ export function DealerField({ onChange, children }) {
       {children}
     </Card>
   );
-  const prompt = (
-    <Card accessibilityLabel="Choose a dealer" onPress={pickDealer}>
+  const renderPrompt = ({ fieldState }) => (
+    <Card
+      hasError={fieldState.invalid}
+      accessibilityLabel="Choose a dealer"
+      onPress={pickDealer}
+    >
       <CardRow
         icon="storefront-outline"
         title="Choose a dealer"
@@ -66,7 +70,7 @@ export function DealerField({ onChange, children }) {
           'This dealer has been deactivated',
       }}
     >
-      {() => (dealerId ? chosenDealer : prompt)}
+      {dealerId ? renderDealer : renderPrompt}
     </FormField>
   );
 }

@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { Button, ButtonRow } from '../../../components';
+import { Button, ButtonRow, useGuardedPress } from '../../../components';
 import { useStatusChange } from '../hooks/useStatusChange';
 import { RECORD_TYPES } from '../utils/recordTypes';
 
@@ -38,13 +38,15 @@ export function DecisionButtons({ entityType, record, onReject, onApproved }) {
     }
   }
 
+  const approval = useGuardedPress(approveRecord);
+
   return (
     <ButtonRow>
       <Button
         label="Reject"
         icon="close"
         variant="danger"
-        isDisabled={isDelayed}
+        isDisabled={isDelayed || approval.isPending}
         onPress={onReject}
       />
       <Button
@@ -52,7 +54,7 @@ export function DecisionButtons({ entityType, record, onReject, onApproved }) {
         icon="checkmark"
         variant="approve"
         isDisabled={isDelayed}
-        onPress={approveRecord}
+        onPress={approval.handlePress}
       />
     </ButtonRow>
   );

@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { EmptyState, PagedList, Screen, SearchBar } from '../../../components';
+import {
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchBar,
+  SkeletonList,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { getPagedListProps } from '../utils/pagedListProps';
 import { PinnedBar } from './PinnedBar';
@@ -22,6 +28,8 @@ export function PickerScreen({
       icon="search-outline"
       title="No matches"
       message="Check the spelling, or try fewer letters."
+      actionLabel="Show all"
+      onAction={() => onSearchTextChange('')}
     />
   );
 
@@ -39,6 +47,7 @@ export function PickerScreen({
         {...getPagedListProps(list)}
         items={list.items}
         queryKey={searchText}
+        skeleton={<SkeletonList hasFooter={false} />}
         empty={searchText.trim() ? noMatches : empty}
         {...listProps}
       />

@@ -4,23 +4,21 @@ import { ChipGroup, IconLabel, TextButton } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 import { NO_FILTERS } from '../hooks/useListFilters';
+import { describeDateRange } from '../utils/describeDateRange';
 
 const ALL_STATUSES = 'all';
 
 /** The row of status chips, and a line for filters that no single chip shows. */
 export function RecordFilterChips({ statusOptions, filters, onChange }) {
   const { formatDay } = useFormatters();
-  const { status, from, to } = filters;
+  const { status } = filters;
   const hasSeveralStatuses = status.length > 1;
 
   const statusText = statusOptions
     .filter(option => hasSeveralStatuses && status.includes(option.value))
     .map(option => option.label)
     .join(', ');
-  const dateText = [...new Set([from, to])]
-    .filter(Boolean)
-    .map(date => formatDay(date))
-    .join(' – ');
+  const dateText = describeDateRange(filters, formatDay);
   const summary = [statusText, dateText].filter(Boolean).join(' · ');
 
   return (
@@ -59,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    marginBottom: -spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
   summaryText: { flex: 1 },

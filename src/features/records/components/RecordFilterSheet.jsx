@@ -10,6 +10,7 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { NO_FILTERS } from '../hooks/useListFilters';
+import { describeDateRange } from '../utils/describeDateRange';
 
 /** Edits a copy of the status and date filters, which apply on "Show results". */
 export function RecordFilterSheet({
@@ -19,10 +20,11 @@ export function RecordFilterSheet({
   filters,
   onApply,
 }) {
-  const { getToday } = useFormatters();
+  const { formatDay, getToday } = useFormatters();
   const [changes, setChanges] = useState({});
   const { status, from, to } = { ...filters, ...changes };
   const today = getToday();
+  const dateText = describeDateRange({ from, to }, formatDay);
 
   function closeSheet() {
     setChanges({});
@@ -63,7 +65,7 @@ export function RecordFilterSheet({
           }
         />
       </Field>
-      <Field label="Dates">
+      <Field label={`Dates: ${dateText || 'tap the first and last day'}`}>
         <DateRangeCalendar
           range={{ from, to }}
           today={today}

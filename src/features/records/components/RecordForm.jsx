@@ -1,21 +1,21 @@
-import {
-  Button,
-  ButtonRow,
-  DiscardButton,
-  Form,
-  Screen,
-} from '../../../components';
+import { DiscardButton, Form, Screen } from '../../../components';
 import { spacing } from '../../../theme';
 import { useRecordType } from '../hooks/useRecordType';
+import { RecordFormFooter } from './RecordFormFooter';
 import { RejectionNotice } from './RecordNotices';
 
 /** The screen around the fields of `recordForm`, a result of `useRecordForm`. */
-export function RecordForm({ recordForm, title, footerContent, children }) {
+export function RecordForm({
+  recordForm,
+  title,
+  submitLabel,
+  footerContent,
+  children,
+}) {
   const { entityType, record, form, hasChanges, hasAutosaveFailed } =
     recordForm;
-  const { noun, statuses } = useRecordType(entityType);
+  const { noun } = useRecordType(entityType);
   const isRejected = record?.status === 'rejected';
-  const canSaveDraft = statuses.includes('draft') && !record?.number;
   const autosaveText = hasAutosaveFailed
     ? 'Not saved on this phone'
     : 'Saved on this phone';
@@ -24,26 +24,19 @@ export function RecordForm({ recordForm, title, footerContent, children }) {
     <Screen
       title={title ?? `${record ? 'Edit' : 'New'} ${noun}`}
       subtitle={hasChanges ? autosaveText : record?.number}
+      subtitleColor={hasAutosaveFailed ? 'error' : undefined}
       actions={
-        hasChanges && <DiscardButton onDiscard={recordForm.discardChanges} />
+        hasChanges && (
+          <DiscardButton
+            isAutosaved={!hasAutosaveFailed}
+            onDiscard={recordForm.discardChanges}
+          />
+        )
       }
       footer={
-        <>
+        <RecordFormFooter recordForm={recordForm} submitLabel={submitLabel}>
           {footerContent}
-          <ButtonRow>
-            {canSaveDraft && (
-              <Button
-                label="Save draft"
-                variant="secondary"
-                onPress={recordForm.saveAsDraft}
-              />
-            )}
-            <Button
-              label={isRejected ? `Resubmit ${noun}` : `Submit ${noun}`}
-              onPress={recordForm.submitRecord}
-            />
-          </ButtonRow>
-        </>
+        </RecordFormFooter>
       }
     >
       <Form form={form} gap={spacing.md}>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getStatusLabel, SearchBar, useDisclosure } from '../../../components';
 import { spacing } from '../../../theme';
@@ -6,9 +6,6 @@ import { VoiceSearchBar } from '../../voice/components/VoiceSearchBar';
 import { PinnedBar } from './PinnedBar';
 import { RecordFilterChips } from './RecordFilterChips';
 import { RecordFilterSheet } from './RecordFilterSheet';
-
-// A narrower screen, or larger text, would clip a list's own placeholder.
-const MIN_WIDTH_FOR_PLACEHOLDER = 375;
 
 /** The search bar, status chips and filter sheet over `listFilters`, a result of `useListFilters`. */
 export function RecordListControls({
@@ -18,7 +15,6 @@ export function RecordListControls({
   listFilters,
   shouldShowChips,
 }) {
-  const { width, fontScale } = useWindowDimensions();
   const filterSheet = useDisclosure();
   const { filters, updateFilters } = listFilters;
 
@@ -29,10 +25,7 @@ export function RecordListControls({
   const searchProps = {
     value: listFilters.searchText,
     onChangeText: listFilters.setSearchText,
-    placeholder:
-      width / fontScale < MIN_WIDTH_FOR_PLACEHOLDER
-        ? 'Search'
-        : searchPlaceholder,
+    placeholder: searchPlaceholder,
     filterCount: listFilters.filterCount,
     onFilterPress: filterSheet.open,
   };

@@ -33,7 +33,6 @@ export function RecordNotice({ entityType, record }) {
     return (
       <Banner
         tone="error"
-        icon="alert-circle-outline"
         title={`This ${noun} wasn't sent`}
         message={getErrorMessage(record.syncError)}
         actionLabel="Review"
@@ -44,9 +43,9 @@ export function RecordNotice({ entityType, record }) {
   if (record.syncState === 'waiting') {
     return (
       <Banner
-        tone="warning"
+        tone="neutral"
         icon="cloud-upload-outline"
-        message={`This ${noun} is saved on your phone, and will be sent as soon as there is a connection.`}
+        message={`This ${noun} is saved on this phone, and will be sent once you are connected.`}
       />
     );
   }
@@ -61,7 +60,6 @@ export function RecordNotice({ entityType, record }) {
     return (
       <Banner
         tone="info"
-        icon="information-circle-outline"
         message={`You created this ${noun}, so another admin must decide on it.`}
       />
     );

@@ -1,46 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-
 import {
-  EmptyState,
   ErrorState,
+  NotFoundState,
   Screen,
   ScreenScroll,
-  SkeletonList,
+  SkeletonDetail,
 } from '../../../components';
 import { useRecordType } from '../hooks/useRecordType';
 
 /** The screen shown while `query`, a result of `useRecord`, has no record. */
 export function RecordPlaceholder({ entityType, query, backIcon }) {
-  const { label } = useRecordType(entityType);
+  const { label, icon } = useRecordType(entityType);
+
+  function renderBody() {
+    if (query.isNotFound) {
+      return <NotFoundState icon={icon} label={label} />;
+    }
+    if (query.error) {
+      return <ErrorState error={query.error} onRetry={query.refresh} />;
+    }
+    return <SkeletonDetail />;
+  }
 
   return (
     <Screen title={label} backIcon={backIcon}>
-      <PlaceholderBody entityType={entityType} query={query} />
+      <ScreenScroll>{renderBody()}</ScreenScroll>
     </Screen>
-  );
-}
-
-function PlaceholderBody({ entityType, query }) {
-  const navigation = useNavigation();
-  const { label, icon } = useRecordType(entityType);
-
-  if (query.isNotFound) {
-    return (
-      <EmptyState
-        icon={icon}
-        title={`${label} not found`}
-        message="It may have been deleted, or you may no longer have access to it."
-        actionLabel="Go back"
-        onAction={() => navigation.goBack()}
-      />
-    );
-  }
-  if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refresh} />;
-  }
-  return (
-    <ScreenScroll>
-      <SkeletonList count={3} />
-    </ScreenScroll>
   );
 }

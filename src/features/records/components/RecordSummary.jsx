@@ -4,6 +4,7 @@ import {
   AppText,
   Card,
   getStatusLabel,
+  SplitRow,
   StatusChip,
   StepBar,
 } from '../../../components';
@@ -18,6 +19,22 @@ import {
 // A longer amount doesn't fit beside `aside` on a small phone.
 const MAX_INLINE_AMOUNT_LENGTH = 12;
 
+function describeNextStep(entityType, status) {
+  const { pendingStatus, pendingLabel, rejectedLabel } =
+    RECORD_TYPES[entityType];
+  if (status === 'draft') {
+    return 'Not submitted yet';
+  }
+  if (status === pendingStatus) {
+    return pendingLabel;
+  }
+  if (status === 'rejected') {
+    return rejectedLabel;
+  }
+  const nextStatus = getNextStatus(entityType, status);
+  return nextStatus && `Next: ${getStatusLabel(nextStatus)}`;
+}
+
 /**
  * The first card of a detail: who, how much, and how far the record has come.
  *
@@ -26,11 +43,10 @@ const MAX_INLINE_AMOUNT_LENGTH = 12;
  */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
   const { formatTrimmedMoney } = useFormatters();
-  const { statusSequence, pendingStatus, pendingLabel } =
-    RECORD_TYPES[entityType];
+  const { statusSequence } = RECORD_TYPES[entityType];
   const status = getDisplayStatus(record);
   const completedCount = statusSequence.indexOf(status) + 1;
-  const nextStatus = getNextStatus(entityType, status);
+  const nextStepText = describeNextStep(entityType, status);
   const amountText = amount == null ? '' : formatTrimmedMoney(amount);
   const isAmountInline = amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
   const amountLine = amountText !== '' && (
@@ -51,16 +67,14 @@ export function RecordSummary({ entityType, record, title, amount, aside }) {
         {aside}
       </View>
       {!isAmountInline && amountLine}
-      <View style={[styles.row, styles.statusRow]}>
+      <SplitRow style={styles.statusRow}>
         <StatusChip status={status} />
-        {nextStatus && (
+        {nextStepText && (
           <AppText variant="caption" color="textSecondary">
-            {status === pendingStatus
-              ? pendingLabel
-              : `Next: ${getStatusLabel(nextStatus)}`}
+            {nextStepText}
           </AppText>
         )}
-      </View>
+      </SplitRow>
       {completedCount > 0 && (
         <StepBar
           stepCount={statusSequence.length}
@@ -75,6 +89,6 @@ export function RecordSummary({ entityType, record, title, amount, aside }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.cardGap },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  statusRow: { justifyContent: 'space-between', flexWrap: 'wrap' },
+  statusRow: { rowGap: spacing.sm },
   heading: { flex: 1 },
 });

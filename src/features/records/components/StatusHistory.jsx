@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   AppText,
@@ -6,38 +6,74 @@ import {
   getStatusLabel,
   Icon,
   SectionHeader,
+  SplitRow,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import {
+  createThemedStyles,
+  fonts,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  typography,
+} from '../../../theme';
 import { getStatusSteps } from '../utils/statusSteps';
 
 const MARKER_SIZE = 18;
+// The gutters, card padding and marker column beside a step's text.
+const NON_TEXT_WIDTH = 92;
+const AVERAGE_CHARACTER_WIDTH = 7;
+
+/** A step names an event, and the event that makes a collection pending is its submission. */
+function getStepLabel(status) {
+  return getStatusLabel(status === 'pending' ? 'submitted' : status);
+}
 
 /**
  * @param {object} props
  * @param {import('../utils/recordTypes').WorkflowRecord} props.record
  */
 export function StatusHistory({ entityType, record }) {
-  const steps = getStatusSteps(entityType, record);
+  const { formatDayTime } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
+  const steps = getStatusSteps(entityType, record).map(step => ({
+    ...step,
+    label: getStepLabel(step.status),
+    caption:
+      step.event &&
+      `${step.event.byUserName} · ${formatDayTime(step.event.at)}`,
+  }));
+  const maxLineLength =
+    (width - NON_TEXT_WIDTH) / (AVERAGE_CHARACTER_WIDTH * fontScale);
+  // One caption that doesn't fit beside its label moves all of them below, so that rows match.
+  const isInline = steps.every(
+    ({ label, caption = '' }) => label.length + caption.length <= maxLineLength,
+  );
 
   return (
     <>
       <SectionHeader title="Status history" />
       <Card>
         {steps.map((step, index) => (
-          <StatusStep key={index} step={step} nextStep={steps[index + 1]} />
+          <StatusStep
+            key={index}
+            step={step}
+            nextStep={steps[index + 1]}
+            isInline={isInline}
+          />
         ))}
       </Card>
     </>
   );
 }
 
-function StatusStep({ step, nextStep }) {
+function StatusStep({ step, nextStep, isInline }) {
   const styles = useStyles();
-  const { formatDayTime } = useFormatters();
-  const { event } = step;
-  const label = getStatusLabel(step.status);
-  const caption = event && `${event.byUserName} · ${formatDayTime(event.at)}`;
+  const { event, label, caption } = step;
+  const { fontScale } = useWindowDimensions();
+  const labelHeight =
+    typography.bodyStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const Heading = isInline ? SplitRow : View;
 
   return (
     <View
@@ -47,14 +83,14 @@ function StatusStep({ step, nextStep }) {
         .join(', ')}
       style={styles.step}
     >
-      <View style={styles.track}>
+      <View style={[styles.track, { top: (labelHeight - MARKER_SIZE) / 2 }]}>
         <StepMarker step={step} />
         {nextStep && (
           <View style={[styles.line, nextStep.event && styles.completedLine]} />
         )}
       </View>
       <View style={[styles.text, nextStep && styles.textAboveStep]}>
-        <View style={styles.heading}>
+        <Heading>
           <AppText
             variant="bodyStrong"
             color={event ? 'textPrimary' : 'textSecondary'}
@@ -70,9 +106,11 @@ function StatusStep({ step, nextStep }) {
               {caption}
             </AppText>
           )}
-        </View>
+        </Heading>
         {Boolean(event?.note) && (
-          <AppText color="textSecondary">{event.note}</AppText>
+          <AppText variant="label" style={styles.note}>
+            {event.note}
+          </AppText>
         )}
       </View>
     </View>
@@ -100,7 +138,7 @@ function StepMarker({ step }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   step: { flexDirection: 'row', gap: spacing.md },
-  track: { alignItems: 'center', top: 2 },
+  track: { alignItems: 'center' },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -116,12 +154,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   completedLine: { backgroundColor: colors.brand },
   text: { flex: 1 },
   textAboveStep: { paddingBottom: spacing.cardPadding },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   caption: { flexShrink: 1 },
+  note: { marginTop: 2, fontFamily: fonts.regular },
 }));

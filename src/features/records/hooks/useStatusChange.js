@@ -8,6 +8,11 @@ import { useRecordTransition } from '../../../hooks/useRecordTransition';
 import { useServices } from '../../../services/ServicesContext';
 import { RECORD_TYPES } from '../utils/recordTypes';
 
+const ERROR_DETAILS = {
+  offline: 'Connect, then try again.',
+  stale_record: 'Check its latest status.',
+};
+
 /**
  * Returns a function that sends one transition and tells the user how it went.
  * It resolves to 'changed', 'stale' (someone else was first) or 'failed'.
@@ -20,7 +25,7 @@ export function useStatusChange() {
     try {
       await transitionRecord(entityType, record, transition);
     } catch (error) {
-      showErrorToast(getErrorMessage(error));
+      showErrorToast(getErrorMessage(error), ERROR_DETAILS[error.code]);
       return error.code === 'stale_record' ? 'stale' : 'failed';
     }
 

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { Card, CardRow, EmptyState } from '../../../components';
+import { Card, CardRow } from '../../../components';
 import { useDealers } from '../../../hooks/useMasterData';
 import { useSession } from '../../../hooks/useSession';
+import { EmptyPicker } from '../components/EmptyPicker';
 import { PickerScreen } from '../components/PickerScreen';
 import { useCloseModal } from '../hooks/useModalResult';
 
@@ -37,13 +38,7 @@ export function DealerPickerScreen({ route }) {
           />
         </Card>
       )}
-      empty={
-        <EmptyState
-          icon="storefront-outline"
-          title="No dealers yet"
-          message="An admin adds dealers under More."
-        />
-      }
+      empty={<EmptyPicker type="dealer" />}
     />
   );
 }

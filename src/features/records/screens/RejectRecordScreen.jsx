@@ -10,6 +10,7 @@ import {
   Screen,
   useUnsavedInputGuard,
 } from '../../../components';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useRecord';
 import { countCharacters } from '../../../utils/fieldRules';
 import { RecordPlaceholder } from '../components/RecordPlaceholder';
@@ -35,6 +36,7 @@ export function RejectRecordScreen({ route }) {
 function RejectionForm({ entityType, record }) {
   // The decision applies to the version that the user saw, not to a live update.
   const [reviewedRecord] = useState(record);
+  const { formatTrimmedMoney } = useFormatters();
   const changeStatus = useStatusChange();
   const closeModal = useCloseModal();
   const form = useForm({ defaultValues: { reason: '' } });
@@ -55,9 +57,7 @@ function RejectionForm({ entityType, record }) {
   return (
     <Screen
       title={`Reject ${noun}`}
-      subtitle={[record.number, record.dealerName ?? record.createdByName]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={`${record.number ?? formatTrimmedMoney(record.amount)} · ${record.dealerName ?? record.createdByName}`}
       backIcon="close"
       footer={
         <Button

@@ -74,6 +74,7 @@ export const RECORD_TYPES = {
     pendingLabel: 'Awaiting approval',
     approvedStatus: 'approved',
     approveLabel: 'Approve',
+    rejectedLabel: 'Copy it to claim again',
     rejectionReasons: [
       'Receipt is missing',
       "Amount doesn't match the receipt",
@@ -130,6 +131,15 @@ const SYNC_STATUSES = { waiting: 'waiting_to_sync', failed: 'needs_attention' };
  */
 export function getDisplayStatus(record) {
   return SYNC_STATUSES[record.syncState] ?? record.status;
+}
+
+/**
+ * Returns "By you" or "By Asha Rao".
+ *
+ * @param {WorkflowRecord} record
+ */
+export function describeCreator({ createdBy, createdByName }, user) {
+  return `By ${createdBy === user.id ? 'you' : createdByName}`;
 }
 
 /** Returns the confirmation of a save. `label` names the record type. */
