@@ -37,7 +37,12 @@ export function AuthForm({ form, heading, children, ...heroProps }) {
   return (
     <View style={styles.screen}>
       {isFocused ? <StatusBar style="light" /> : null}
-      <Form form={form} header={header} keyboardMargin={KEYBOARD_MARGIN}>
+      <Form
+        form={form}
+        header={header}
+        topInset={insets.top}
+        keyboardMargin={KEYBOARD_MARGIN}
+      >
         {children}
         <View style={{ height: insets.bottom }} />
       </Form>

@@ -78,9 +78,8 @@ export function SetPasswordScreen({ navigation, route }) {
       />
       {codeType === 'reset' ? (
         <TextButton label="Ask for another code" onPress={navigation.goBack} />
-      ) : (
-        <BackToSignInButton />
-      )}
+      ) : null}
+      <BackToSignInButton />
     </AuthForm>
   );
 }

@@ -1,12 +1,14 @@
 import { useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import {
   Banner,
   Button,
   EmailField,
   FormTextField,
+  SplitRow,
   TextButton,
+  useIsCompact,
 } from '../../../components';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useSession } from '../../../hooks/useSession';
@@ -14,13 +16,19 @@ import { spacing } from '../../../theme';
 import { LockedQueueNotice } from '../../sync/components/LockedQueueNotice';
 import { AuthForm } from '../components/AuthForm';
 
+const TAGLINE_LINES = [
+  'Orders, collections and expenses,',
+  'from the field to head office.',
+];
+
 const SIGN_OUT_MESSAGES = {
-  session_expired: 'Your session has ended. Please sign in again.',
+  session_expired: getErrorMessage({ code: 'unauthenticated' }),
   account_disabled: getErrorMessage({ code: 'account_disabled' }),
 };
 
 export function SignInScreen({ navigation }) {
   const { signIn, signOutReason } = useSession();
+  const isCompact = useIsCompact();
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const submitForm = useFormSubmit(form, ({ email, password }) =>
     signIn({ email: email.trim(), password }),
@@ -32,9 +40,7 @@ export function SignInScreen({ navigation }) {
       form={form}
       heading="Sign in"
       title="Tillbook"
-      message={
-        'Orders, collections and expenses,\nfrom the field to head office.'
-      }
+      message={TAGLINE_LINES.join(isCompact ? ' ' : '\n')}
       heightRatio={0.38}
     >
       {signOutReason && !isSubmitted ? (
@@ -53,7 +59,7 @@ export function SignInScreen({ navigation }) {
         onSubmitEditing={submitForm}
       />
       <Button label="Sign in" isBusy={isSubmitting} onPress={submitForm} />
-      <View style={styles.links}>
+      <SplitRow style={styles.links}>
         <TextButton
           label="I have an invite code"
           onPress={() =>
@@ -71,17 +77,11 @@ export function SignInScreen({ navigation }) {
             })
           }
         />
-      </View>
+      </SplitRow>
     </AuthForm>
   );
 }
 
 const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.lg,
-    marginTop: -spacing.sm,
-  },
+  links: { marginTop: -spacing.sm },
 });

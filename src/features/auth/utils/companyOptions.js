@@ -35,9 +35,16 @@ const COMMON_TIME_ZONES = [
   'America/Chicago',
 ];
 
+// Some platforms report a zone under its former name.
+const CURRENT_ZONE_NAMES = {
+  'Asia/Calcutta': 'Asia/Kolkata',
+  'Asia/Katmandu': 'Asia/Kathmandu',
+};
+
 /** The common zones and the phone's own, so that a company anywhere finds its zone. */
 export function getTimeZoneOptions() {
-  const deviceTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const reportedName = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const deviceTimeZone = CURRENT_ZONE_NAMES[reportedName] ?? reportedName;
   const timeZones = new Set([
     DEFAULT_TIME_ZONE,
     deviceTimeZone,
