@@ -1,6 +1,7 @@
 import { captureScreen } from './captureScreen';
 import { DEVANAGARI_NAME, LARGE_AMOUNT, LONG_NAME } from './extremeContent';
 import { captureListStates, openRecord, stubItems } from './listScenarios';
+import { captureDetailStates, captureFormStates } from './recordScenarios';
 
 const COLLECTION_PATH = /^\/collections\/[\w-]+$/;
 
@@ -34,16 +35,40 @@ async function fillForm({ page, app }, reference = '004512') {
   await page.getByLabel('Cheque number').fill(reference);
 }
 
+async function submitOffline(context) {
+  await fillForm(context);
+  await context.app.goOffline();
+  await context.app.press('Submit collection');
+  await context.page.getByText('Waiting to sync').last().waitFor();
+}
+
+async function openOrderPicker(context) {
+  await fillForm(context);
+  await context.app.press('Link an order');
+}
+
 captureListStates({
   tabName: 'Collections',
   path: '/collections',
   stubExtremeContent: app => stubItems(app, '/collections', withExtremeContent),
+});
+captureScreen('list for an admin', { as: 'admin' }, ({ app }) =>
+  app.openTab('Collections'),
+);
+captureScreen('list offline', { as: 'rep' }, async context => {
+  await submitOffline(context);
+  await context.app.press('Back');
 });
 captureScreen('list for a dealer', { as: 'dealer' }, ({ app }) =>
   app.openTab('Payments'),
 );
 
 captureScreen('form', { as: 'rep' }, fillForm);
+captureFormStates({ path: '/collections', fillForm });
+captureScreen('form after a rejection', { as: 'rep' }, async context => {
+  await openCollection(context, 'Rejected');
+  await context.app.press('Edit and resubmit');
+});
 captureScreen('form errors', { as: 'rep' }, async ({ page, app }) => {
   await openForm({ app });
   await page.getByLabel('Amount').fill('12,50');
@@ -58,18 +83,23 @@ captureScreen('form date sheet', { as: 'rep' }, async ({ app }) => {
   await openForm({ app });
   await app.press(/^Date$/);
 });
-captureScreen('form with a duplicate', { as: 'rep' }, async context => {
-  const { items } = await context.app.api.get(
-    '/collections?q=Green+Valley&status=confirmed',
-  );
-  await fillForm(context, items.find(item => item.reference).reference);
-  await context.page.getByText('Duplicate?').waitFor();
-  await context.app.scrollToEnd();
-});
-captureScreen('order picker', { as: 'rep' }, async context => {
-  await fillForm(context);
-  await context.app.press('Link an order');
-});
+captureScreen(
+  'form with a duplicate',
+  { as: 'rep', scrollTo: page => page.getByText('Cheque number') },
+  async context => {
+    const { items } = await context.app.api.get(
+      '/collections?q=Green+Valley&status=confirmed',
+    );
+    await fillForm(context, items.find(item => item.reference).reference);
+    await context.page.getByText('Duplicate?').waitFor();
+  },
+);
+captureScreen('order picker', { as: 'rep' }, openOrderPicker);
+captureScreen(
+  'order picker empty',
+  { as: 'rep', stub: app => app.emptyList('/orders') },
+  openOrderPicker,
+);
 captureScreen('form with an order', { as: 'rep' }, async context => {
   await fillForm(context);
   await context.page.getByLabel('Amount').fill('99,99,99,999.99');
@@ -82,9 +112,13 @@ for (const statusLabel of ['Pending', 'Confirmed', 'Rejected']) {
     openCollection(context, statusLabel),
   );
 }
-captureScreen('detail for an admin', { as: 'admin' }, context =>
-  openCollection(context, 'Pending'),
-);
+captureDetailStates({
+  label: 'collection',
+  path: '/collections',
+  openList: ({ app }) => app.openTab('Collections'),
+  pendingLabel: 'Pending',
+  approveLabel: 'Confirm',
+});
 captureScreen('detail for a dealer', { as: 'dealer' }, context =>
   openCollection(context, 'Confirmed'),
 );
@@ -92,12 +126,4 @@ captureScreen('detail with extreme content', { as: 'rep' }, async context => {
   await context.app.stubResponse(COLLECTION_PATH, withExtremeContent);
   await openCollection(context, 'Confirmed');
 });
-captureScreen('detail waiting to sync', { as: 'rep' }, async context => {
-  await fillForm(context);
-  await context.app.goOffline();
-  await context.app.press('Submit collection');
-});
-
-captureScreen('list for an admin', { as: 'admin' }, ({ app }) =>
-  app.openTab('Collections'),
-);
+captureScreen('detail waiting to sync', { as: 'rep' }, submitOffline);

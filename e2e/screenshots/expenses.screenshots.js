@@ -1,12 +1,8 @@
 import { RECEIPT_IMAGE } from '../support/paths';
 import { captureScreen } from './captureScreen';
 import { DEVANAGARI_NAME, LONG_NAME } from './extremeContent';
-import {
-  captureListStates,
-  captureStubbedScreen,
-  openRecord,
-  stubItems,
-} from './listScenarios';
+import { captureListStates, openRecord, stubItems } from './listScenarios';
+import { captureDetailStates, captureFormStates } from './recordScenarios';
 
 const EXPENSE_PATH = /^\/expenses\/[\w-]+$/;
 const RECEIPT_PATH = /^\/expenses\/[\w-]+\/receipt$/;
@@ -46,13 +42,24 @@ async function choosePhoto({ page, app }, file = RECEIPT_IMAGE) {
   await fileChooser.setFiles(file);
 }
 
-async function fillFormWithPhoto({ page, app }) {
+async function fillForm({ page, app }) {
   await openForm({ app });
   await page.getByRole('radio', { name: 'Food' }).click();
   await page.getByLabel('Amount').fill('340');
   await page.getByLabel('Description').fill('Lunch on the Sinnar route');
-  await choosePhoto({ page, app });
-  await page.getByLabel('View receipt').waitFor();
+}
+
+async function fillFormWithPhoto(context) {
+  await fillForm(context);
+  await choosePhoto(context);
+  await context.page.getByLabel('View receipt').waitFor();
+}
+
+async function submitOffline(context) {
+  await fillFormWithPhoto(context);
+  await context.app.goOffline();
+  await context.app.press('Submit expense');
+  await context.page.getByText('Waiting to upload').waitFor();
 }
 
 async function openExpense(context, statusLabel) {
@@ -60,9 +67,12 @@ async function openExpense(context, statusLabel) {
   await openRecord(context, statusLabel);
 }
 
-async function openExpenseListAsAdmin({ app }) {
-  await app.openTab('More');
-  await app.press(/^Expenses/);
+/** A rep has the list as a tab, and an admin under More. */
+async function openList({ page, app }) {
+  await app.openTab(/Expenses|More/);
+  if (await page.getByRole('tab', { name: 'More' }).isVisible()) {
+    await app.press(/^Expenses/);
+  }
 }
 
 async function openExpenseWithReceipt({ page }) {
@@ -91,8 +101,14 @@ captureListStates({
   path: '/expenses',
   stubExtremeContent: app => stubItems(app, '/expenses', withExtremeContent),
 });
-captureScreen('list for an admin', { as: 'admin' }, openExpenseListAsAdmin);
+captureScreen('list for an admin', { as: 'admin' }, openList);
+captureScreen('list offline', { as: 'rep' }, async context => {
+  await submitOffline(context);
+  await context.app.press('Back');
+});
 
+captureScreen('form empty', { as: 'rep' }, openForm);
+captureFormStates({ path: '/expenses', fillForm });
 captureScreen('form errors', { as: 'rep' }, async ({ app }) => {
   await openForm({ app });
   await app.press('Submit expense');
@@ -106,9 +122,10 @@ captureScreen('form for maintenance', { as: 'rep' }, async ({ page, app }) => {
   await page.getByLabel('Description').fill('Oil change and one rear tyre');
   await app.press('Submit expense');
 });
-captureStubbedScreen(
+captureScreen(
   'form without a vehicle',
   {
+    as: 'rep',
     stub: app =>
       app.stubResponse('/me', profile => ({ ...profile, vehicle: undefined })),
   },
@@ -122,7 +139,11 @@ captureScreen('photo source sheet', { as: 'rep' }, async ({ app }) => {
   await openForm({ app });
   await app.press('Add receipt photo');
 });
-captureScreen('form with a photo', { as: 'rep' }, fillFormWithPhoto);
+captureScreen(
+  'form with a photo',
+  { as: 'rep', scrollTo: page => page.getByLabel('View receipt') },
+  fillFormWithPhoto,
+);
 captureScreen('form with an unusable photo', { as: 'rep' }, async context => {
   await openForm(context);
   const buffer = Buffer.from('not an image');
@@ -139,30 +160,29 @@ for (const statusLabel of ['Draft', 'Approved', 'Rejected']) {
     openExpense(context, statusLabel),
   );
 }
-captureScreen('detail for an admin', { as: 'admin' }, async context => {
-  await openExpenseListAsAdmin(context);
-  await openRecord(context, 'Submitted');
-});
+captureDetailStates({ label: 'expense', path: '/expenses', openList });
 captureScreen('detail with extreme content', { as: 'rep' }, async context => {
   await context.app.stubResponse(EXPENSE_PATH, withExtremeContent);
   await openExpense(context, 'Approved');
 });
-captureScreen('detail waiting to sync', { as: 'rep' }, async context => {
-  await fillFormWithPhoto(context);
-  await context.app.goOffline();
-  await context.app.press('Submit expense');
-  await context.page.getByText('Waiting to upload').waitFor();
-});
+captureScreen('detail waiting to sync', { as: 'rep' }, submitOffline);
 
 captureUpload('receipt uploading', app => app.holdRequests(RECEIPT_PATH));
 captureUpload('receipt refused', app =>
   app.stubResponse(RECEIPT_PATH, { code: 'too_large', message: 'Stub' }, 413),
 );
-captureScreen('receipt error', { as: 'rep' }, async context => {
-  await context.app.failRequests(RECEIPT_PATH, 503);
-  await context.app.openTab('Expenses');
-  await openExpenseWithReceipt(context);
-});
+captureScreen(
+  'receipt error',
+  {
+    as: 'rep',
+    scrollTo: page => page.getByRole('heading', { name: 'Receipt' }),
+  },
+  async context => {
+    await context.app.failRequests(RECEIPT_PATH, 503);
+    await context.app.openTab('Expenses');
+    await openExpenseWithReceipt(context);
+  },
+);
 captureScreen('receipt viewer', { as: 'rep' }, async context => {
   await context.app.openTab('Expenses');
   await openExpenseWithReceipt(context);
