@@ -12,15 +12,17 @@ import (
 	"tillbook/server/internal/database"
 )
 
-// rowPointer is the Row that points to the struct T.
-type rowPointer[T any] interface {
+// loadableRow is a Row that points to the struct T.
+type loadableRow[T any] interface {
 	*T
 	Row
+	// GetContentColumns returns what LoadRows reads into the fields that are not Record's.
+	GetContentColumns() database.Columns
 }
 
 // LoadRows reads the records among ids that principal may see, in the order of ids, with their display names,
 // status events, allowed actions and approval hints. It is one statement, so all parts of a record have one version.
-func LoadRows[T any, R rowPointer[T]](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID) ([]R, error) {
+func LoadRows[T any, R loadableRow[T]](db *gorm.DB, definition *Definition, principal auth.Principal, ids []uuid.UUID) ([]R, error) {
 	var row R = new(T)
 	record := row.getRecord()
 	columns := definition.getDisplayColumns(principal, record)

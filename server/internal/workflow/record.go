@@ -38,8 +38,6 @@ type Record struct {
 
 // Row is a pointer to a struct that embeds Record.
 type Row interface {
-	// GetContentColumns returns what LoadRows reads into the fields that are not Record's.
-	GetContentColumns() database.Columns
 	getRecord() *Record
 }
 
