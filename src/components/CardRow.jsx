@@ -12,11 +12,16 @@ const CARD_MARGINS_WIDTH = 2 * (spacing.gutter + spacing.cardPadding);
 const LEADING_WIDTH = sizes.iconSquare + spacing.md;
 const AVERAGE_CHARACTER_WIDTH = 9;
 const MIN_TITLE_LINE_LENGTH = 11;
+// Under two, because wrapping at word boundaries leaves the end of a line unused.
+const MAX_TITLE_LINE_COUNT = 1.8;
 
 /** True if `value` leaves `title` enough width for at most two readable lines. */
 function canShareLine({ title, value }, width) {
   const titleLineLength = width / AVERAGE_CHARACTER_WIDTH - value.length;
-  return titleLineLength >= Math.max(title.length / 2, MIN_TITLE_LINE_LENGTH);
+  return (
+    titleLineLength >=
+    Math.max(title.length / MAX_TITLE_LINE_COUNT, MIN_TITLE_LINE_LENGTH)
+  );
 }
 
 /** At large font sizes `icon`, which is decorative, gives its width to the text. */
@@ -70,7 +75,7 @@ function RowText({ title, subtitle, value, valueCaption, isStacked }) {
       variant="heading"
       numberOfLines={1}
       adjustsFontSizeToFit={isStacked}
-      style={[styles.value, isStacked && styles.stackedValue]}
+      style={[styles.value, isStacked && styles.spaced]}
     >
       {value}
     </AppText>
@@ -103,7 +108,7 @@ function RowText({ title, subtitle, value, valueCaption, isStacked }) {
 /** `content` is text, or an element such as a status chip. */
 function Caption({ content, style }) {
   if (isValidElement(content)) {
-    return content;
+    return <View style={styles.spaced}>{content}</View>;
   }
   return content ? (
     <AppText variant="caption" color="textSecondary" style={style}>
@@ -117,5 +122,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
   fill: { flex: 1 },
   value: { fontFamily: fonts.bold },
-  stackedValue: { marginTop: spacing.xs },
+  spaced: { marginTop: spacing.xs },
 });

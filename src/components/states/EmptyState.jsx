@@ -4,7 +4,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 
-const MESSAGE_WIDTH = 280;
+const MESSAGE_WIDTH = 256;
 
 export function EmptyState({
   icon,

@@ -27,7 +27,7 @@ export function PickerScreen({
     <EmptyState
       icon="search-outline"
       title="No matches"
-      message="Check the spelling, or try fewer letters."
+      message="Try other words, or fewer letters."
       actionLabel="Show all"
       onAction={() => onSearchTextChange('')}
     />
