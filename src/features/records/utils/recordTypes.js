@@ -74,7 +74,7 @@ export const RECORD_TYPES = {
     pendingLabel: 'Awaiting approval',
     approvedStatus: 'approved',
     approveLabel: 'Approve',
-    rejectedLabel: 'Copy it to claim again',
+    rejectedLabel: "Can't be resubmitted",
     rejectionReasons: [
       'Receipt is missing',
       "Amount doesn't match the receipt",
