@@ -68,6 +68,7 @@ test("an admin clears the morning's inbox", async ({ page, app, company }) => {
     await app.press('Approve 2 items');
     await expect(page.getByText('2 of 2 approved')).toBeVisible();
     await app.press('Done');
+    await expect(page.getByText('2 of 2 approved')).toBeHidden();
   });
 
   await test.step('reject the duplicate cheque with a swipe', async () => {
@@ -81,12 +82,11 @@ test("an admin clears the morning's inbox", async ({ page, app, company }) => {
 
   await test.step('decide the rest from their details', async () => {
     await app.press('₹600 over credit limit');
+    await app.waitForHeading(overLimitOrder.number);
     await app.press(/^Reject$/);
     await page.getByRole('radio', { name: 'Over the credit limit' }).click();
     await app.press('Reject order');
-    await expect(
-      page.getByRole('heading', { name: collection.number }),
-    ).toBeVisible();
+    await app.waitForHeading(collection.number);
     await app.press(/^Confirm$/);
     await expect(
       page.getByRole('heading', { name: 'All caught up' }),

@@ -48,6 +48,7 @@ test("a rep's visit: the balance, a repeat order, a cheque offline and its recei
 
   await test.step("two taps repeat the last order at today's price", async () => {
     await app.press('Repeat last order');
+    await expect(page.getByLabel(/^Quantity of/)).toHaveValue('100');
     await app.press('Submit order');
 
     await expect(page.getByRole('heading', { name: /-00002$/ })).toBeVisible();
@@ -58,6 +59,7 @@ test("a rep's visit: the balance, a repeat order, a cheque offline and its recei
 
   await test.step('a cheque taken offline prints as unsent', async () => {
     await app.goOffline();
+    await expect(page.getByText(/^Figures as of/)).toBeVisible();
     await app.press('Add collection');
     await page.getByLabel('Amount').fill('10,000');
     await page.getByRole('radio', { name: 'Cheque' }).click();
@@ -140,9 +142,7 @@ test("an admin's credit note appears on the statement", async ({
 }) => {
   await createAccount(company);
   await app.signIn(company.superadmin);
-  await app.openTab('More');
-  await app.press(/^Dealers/);
-  await app.press('₹25,050 outstanding');
+  await app.openFromMore(/^Dealers/, '₹25,050 outstanding');
 
   await app.press('Add adjustment');
   await page.getByRole('radio', { name: 'Credit note' }).click();
@@ -155,4 +155,37 @@ test("an admin's credit note appears on the statement", async ({
     page.getByLabel(/^Credit note, Damaged bags.*balance ₹24,000$/),
   ).toBeVisible();
   await expect(page.getByLabel('Available: ₹26,000')).toBeVisible();
+});
+
+test("an admin's edit of a dealer is saved, and shows on the account", async ({
+  page,
+  app,
+  company,
+}) => {
+  const { dealer } = await createAccount(company);
+  const newRep = await company.createUser({ role: 'rep', name: 'Ravi Menon' });
+  await app.signIn(company.superadmin);
+  await app.openFromMore(
+    /^Dealers/,
+    '₹25,050 outstanding',
+    'More actions',
+    'Edit dealer',
+  );
+
+  await page.getByLabel('Region').fill('Dhule');
+  await page.getByLabel('Credit limit (optional)').fill('75,000');
+  await app.press('Sales representative');
+  await page.getByRole('radio', { name: newRep.name }).click();
+  await app.press('Save changes');
+
+  await expect(page.getByText('Dhule · Rep: Ravi Menon')).toBeVisible();
+  await expect(page.getByLabel('Available: ₹49,950')).toBeVisible();
+  expect(
+    await company.superadmin.api.get(`/dealers/${dealer.id}`),
+  ).toMatchObject({
+    name: dealer.name,
+    region: 'Dhule',
+    creditLimit: 75000,
+    repId: newRep.id,
+  });
 });

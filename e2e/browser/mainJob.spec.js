@@ -6,10 +6,10 @@ function findText(page, text) {
 
 async function switchUser(page, app, user) {
   await app.openTab('Home');
-  await app.press('Profile');
+  await app.press('Open profile');
   await app.press('Sign out');
   // The confirmation's button has the same name as the one that opens it.
-  await expect(page.getByText('Sign out?')).toBeVisible();
+  await app.waitForHeading('Sign out?');
   await app.press('Sign out');
   await app.signIn(user);
 }
@@ -53,7 +53,7 @@ test("a rep's order is numbered, approved and delivered", async ({
     await app.openTab('Orders');
     await app.press('Green Valley Agro');
 
-    await app.press('Approve');
+    await app.press(/^Approve$/);
 
     await expect(findText(page, 'Next: In production')).toBeVisible();
     await app.press('Back');
@@ -63,6 +63,8 @@ test("a rep's order is numbered, approved and delivered", async ({
     await switchUser(page, app, factory);
     await app.openTab('Production');
     await app.press('Green Valley Agro');
+    // The board has a button with the same name as the detail's.
+    await app.waitForHeading(/^ORD-/);
 
     for (const action of [
       'Start production',

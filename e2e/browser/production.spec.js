@@ -26,12 +26,14 @@ test('a factory manager plans from the totals, and dispatches with a note', asyn
       }),
     ).toBeVisible();
     await app.press('Back');
+    await app.waitForHeading('To produce');
     await app.press('Back');
   });
 
   await test.step('the note appears in the history', async () => {
     await app.openTab('Ready 1');
     await app.press(readyOrder.dealerName);
+    await app.waitForHeading(readyOrder.number);
     await app.press('Mark dispatched');
     await page.getByLabel('Note (optional)').fill('MH 15 AB 1234, DN 771');
     await app.press(/^Mark dispatched$/);

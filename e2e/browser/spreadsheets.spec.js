@@ -59,8 +59,7 @@ test('a report row opens a list with the same total, which exports', async ({
   }
   await company.createOrder(rep, { lines: [zincLine] });
   await app.signIn(company.superadmin);
-  await app.openTab('More');
-  await app.press(/^Reports/);
+  await app.openFromMore(/^Reports/);
 
   await app.press(/^Zinc, ₹5,010,/);
 
