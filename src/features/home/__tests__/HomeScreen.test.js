@@ -54,6 +54,16 @@ test('opens the list filtered by the status of the tile', async () => {
   );
 });
 
+test('keeps the shortcuts when the counts fail to load', async () => {
+  await renderHome('rep', reply(500, { code: 'internal_error' }));
+
+  await screen.findByRole('button', { name: 'Try again' });
+
+  expect(
+    screen.getByRole('button', { name: 'Place a new order' }),
+  ).toBeOnTheScreen();
+});
+
 test('shows a skeleton until the counts arrive', async () => {
   await renderHome('rep', () => new Promise(() => {}));
 

@@ -34,7 +34,7 @@ export function QuickActions({ actions }) {
             style={styles.outline}
           >
             <View style={styles.tile}>
-              <Icon name={icon} size={24} color="brand" />
+              <Icon name={icon} size={24} color="brand" isInline />
             </View>
           </LinearGradient>
           <AppText variant="caption" align="center" style={styles.label}>

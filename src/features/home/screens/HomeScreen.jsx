@@ -58,7 +58,12 @@ function HomeContent({ user, onRetry }) {
   const { isAdmin, canSeeAmounts } = usePermissions();
 
   if (error) {
-    return <ErrorState error={error} onRetry={onRetry} />;
+    return (
+      <>
+        <QuickActions actions={getQuickActions(user)} />
+        <ErrorState error={error} onRetry={onRetry} />
+      </>
+    );
   }
   if (!dashboard) {
     return <HomeSkeleton />;

@@ -34,7 +34,7 @@ export function ImportGuide({ resource }) {
       <SectionHeader title="Columns, in any order" />
       <Card>
         <View style={styles.columnGroups}>
-          <ColumnTags label="Needed" titles={requiredColumns} tone="brand" />
+          <ColumnTags label="Required" titles={requiredColumns} tone="brand" />
           <ColumnTags
             label="Optional"
             titles={optionalColumns}

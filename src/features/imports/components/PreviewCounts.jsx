@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, useIsCompact } from '../../../components';
+import { AppText, Card } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
 
 /** A tile for each `{value, label, count, color}` of `sections`. A tile with rows shows them when pressed. */
 export function PreviewCounts({ sections, value, onChange }) {
   const { formatQuantity } = useFormatters();
-  const isCompact = useIsCompact();
 
   return (
-    <View accessibilityRole="tablist" style={!isCompact && styles.row}>
+    <View accessibilityRole="tablist" style={styles.row}>
       {sections.map(section => (
         <Card
           key={section.value}
@@ -20,7 +19,7 @@ export function PreviewCounts({ sections, value, onChange }) {
           disabled={section.count === 0}
           isSelected={section.value === value}
           onPress={() => onChange(section.value)}
-          style={[styles.tile, isCompact ? styles.stacked : styles.fill]}
+          style={styles.tile}
         >
           <AppText
             variant="title"
@@ -38,8 +37,6 @@ export function PreviewCounts({ sections, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.cardGap },
-  tile: { padding: spacing.md },
-  fill: { flex: 1 },
-  stacked: { marginBottom: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
+  tile: { flexGrow: 1, minWidth: '28%', padding: spacing.md },
 });

@@ -6,6 +6,7 @@ import {
   CardRow,
   Divider,
   IconLabel,
+  useIsCompact,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { spacing } from '../../../theme';
@@ -48,21 +49,24 @@ export function ChangeRow({ icon, change }) {
 
 function FieldChange({ field, before, after }) {
   const { formatTrimmedMoney } = useFormatters();
+  const isCompact = useIsCompact();
   const { label, isAmount } = CHANGE_FIELDS[field];
-  const format = value => (isAmount ? formatTrimmedMoney(value) : value);
+  // Non-breaking spaces keep a phone number on one line.
+  const formatValue = value =>
+    isAmount ? formatTrimmedMoney(value) : value.replaceAll(' ', '\u00A0');
 
   return (
-    <View style={styles.field}>
+    <View style={!isCompact && styles.field}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
-      <AppText variant="label" align="right" isTabular style={styles.value}>
+      <AppText variant="label" isTabular style={!isCompact && styles.value}>
         {before !== '' && (
           <AppText variant="caption" color="textSecondary">
-            {`${format(before)} → `}
+            {`${formatValue(before)} → `}
           </AppText>
         )}
-        {format(after)}
+        {formatValue(after)}
       </AppText>
     </View>
   );
@@ -72,5 +76,5 @@ const styles = StyleSheet.create({
   lines: { gap: spacing.xs },
   divider: { marginVertical: spacing.cardGap },
   field: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
-  value: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

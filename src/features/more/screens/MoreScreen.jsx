@@ -28,7 +28,7 @@ const SECTIONS = [
       },
       {
         title: 'Reports',
-        subtitle: 'Sales, collections and expenses',
+        subtitle: 'Totals, trends and exports',
         icon: 'bar-chart-outline',
         routeName: 'Reports',
       },
@@ -39,7 +39,7 @@ const SECTIONS = [
     links: [
       {
         title: 'Dealers',
-        subtitle: 'Accounts, balances and credit limits',
+        subtitle: 'Balances and credit limits',
         icon: 'storefront-outline',
         routeName: 'DealerList',
       },
@@ -51,13 +51,13 @@ const SECTIONS = [
       },
       {
         title: 'Vehicles',
-        subtitle: 'Readings and maintenance history',
+        subtitle: 'Readings and maintenance',
         icon: 'speedometer-outline',
         routeName: 'VehicleList',
       },
       {
         title: 'Users',
-        subtitle: 'Invites, roles and permissions',
+        subtitle: 'Invites and permissions',
         icon: 'people-outline',
         routeName: 'UserList',
       },

@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { getErrorMessage } from '../../../api/errorMessages';
-import { IconSquare, showErrorToast, SwitchRow } from '../../../components';
+import {
+  IconSquare,
+  showErrorToast,
+  SwitchRow,
+  useIsCompact,
+} from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useSession } from '../../../hooks/useSession';
 
 export function DigestSwitch() {
   const { user, refreshUser } = useSession();
+  const isCompact = useIsCompact();
   const { mutate } = useApiMutation();
   const [pendingValue, setPendingValue] = useState(null);
 
@@ -22,7 +28,7 @@ export function DigestSwitch() {
 
   return (
     <SwitchRow
-      leading={<IconSquare icon="mail-outline" />}
+      leading={!isCompact && <IconSquare icon="mail-outline" />}
       label="Email digest"
       description="Notifications still unread after 30 minutes"
       value={pendingValue ?? user.isDigestEnabled}

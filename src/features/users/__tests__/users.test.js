@@ -133,6 +133,17 @@ describe('form', () => {
     });
   });
 
+  test("warns that a rep's dealers lose their rep with the role", async () => {
+    await renderUserDetail(REP);
+    await press('Edit user');
+
+    await press('Factory manager', 'radio');
+
+    expect(
+      screen.getByText('Their dealers will be left without a rep.'),
+    ).toBeOnTheScreen();
+  });
+
   test('explains why the last superadmin keeps the role', async () => {
     await renderUserDetail(buildUser({ role: 'superadmin' }), {
       role: 'superadmin',

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
-import { EmailField, FormChipGroup, FormTextField } from '../../../components';
+import {
+  Banner,
+  EmailField,
+  FormChipGroup,
+  FormTextField,
+} from '../../../components';
 import { useSession } from '../../../hooks/useSession';
 import { createTextRules } from '../../../utils/fieldRules';
 import { getRoleLabel } from '../../../utils/roles';
@@ -111,6 +116,9 @@ function UserForm({ item: user, draft }) {
         hint={ROLE_DESCRIPTIONS[role]}
         options={roleOptions}
       />
+      {user?.role === 'rep' && role !== 'rep' ? (
+        <Banner message="Their dealers will be left without a rep." />
+      ) : null}
       {role === 'dealer' ? <DealerAccessFields /> : null}
       {role === 'rep' ? <VehicleField /> : null}
     </MasterDataForm>
