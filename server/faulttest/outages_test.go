@@ -106,7 +106,7 @@ func TestRedisOutageFailsNoRequestAndLosesNoNotification(t *testing.T) {
 	})
 }
 
-func TestClientsResyncAndHearOtherInstancesAfterARedisOutage(t *testing.T) {
+func TestClientsResyncAndReceiveEventsOfOtherInstancesAfterARedisOutage(t *testing.T) {
 	t.Parallel()
 	s := apitest.StartSupplier(t)
 	proxy, proxyVariables := startRedisProxy(t, s.Server)

@@ -30,7 +30,7 @@ func (n notifier) BuildTransitionStatements(change workflow.Change) []clause.Exp
 // PublishChange does nothing, because nobody is connected before the server listens.
 func (notifier) PublishChange(context.Context, workflow.Change) {}
 
-// settleNotifications leaves the last day's unread, and keeps all of them out of the first digest.
-func (s *seeder) settleNotifications() error {
+// markOldNotificationsRead leaves the last day's unread, and keeps all of them out of the first digest.
+func (s *seeder) markOldNotificationsRead() error {
 	return s.tx.Exec("UPDATE notifications SET is_mailed = true, is_read = created_at < ?", s.now.Add(-unreadPeriod)).Error
 }

@@ -81,7 +81,7 @@ func Run(ctx context.Context, db *gorm.DB, options Options) error {
 		if err := s.runSteps(); err != nil {
 			return err
 		}
-		return s.settleNotifications()
+		return s.markOldNotificationsRead()
 	})
 }
 

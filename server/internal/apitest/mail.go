@@ -7,7 +7,6 @@ import (
 	"net/url"
 	"os"
 	"slices"
-
 	"sync"
 
 	"github.com/google/uuid"

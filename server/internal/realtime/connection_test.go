@@ -35,7 +35,7 @@ func TestInvalidFirstMessageClosesTheSocket(t *testing.T) {
 	}
 }
 
-func TestSocketThatNeverAuthenticatesHearsNothingAndIsClosed(t *testing.T) {
+func TestSocketThatNeverAuthenticatesReceivesNothingAndIsClosed(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	socket := server.NewAnonymousClient().DialSocket()

@@ -13,8 +13,8 @@ import (
 	"tillbook/server/internal/apitest"
 )
 
-// listListeners runs change, and returns the names of the users whose socket hears of the ID that it returns.
-func listListeners(s *apitest.Supplier, change func() uuid.UUID) []string {
+// listRecipients runs change, and returns the names of the users whose socket receives the ID that it returns.
+func listRecipients(s *apitest.Supplier, change func() uuid.UUID) []string {
 	users := map[string]*apitest.Client{
 		"admin": s.Admin, "factory": s.Factory, "rep": s.Rep, "other rep": s.OtherRep,
 		"dealer": s.DealerUser, "other dealer": s.OtherDealerUser,
@@ -40,7 +40,7 @@ func logOut(user *apitest.Client) {
 	user.Post("/auth/logout", nil).RequireStatus(http.StatusNoContent)
 }
 
-func TestOnlyUsersWhoSeeAChangeHearOfIt(t *testing.T) {
+func TestOnlyUsersWhoSeeAChangeReceiveItsEvent(t *testing.T) {
 	t.Parallel()
 	testCases := []struct {
 		name     string
@@ -80,7 +80,7 @@ func TestOnlyUsersWhoSeeAChangeHearOfIt(t *testing.T) {
 			t.Parallel()
 			s := apitest.StartSupplier(t)
 
-			actual := listListeners(s, func() uuid.UUID { return testCase.change(s) })
+			actual := listRecipients(s, func() uuid.UUID { return testCase.change(s) })
 
 			assert.ElementsMatch(t, testCase.expected, actual)
 		})
