@@ -2,11 +2,6 @@
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
--- Every search of orders or collections also searches the dealers.
-CREATE INDEX dealers_search_name_index ON dealers USING gin (search_name gin_trgm_ops) WITH (gin_pending_list_limit = 64);
-
--- The dashboard counts open records from an index alone only once a vacuum has visited their rows. Those are
--- the newest rows, so the record tables are vacuumed after 1% of their rows change, not the default 20%.
 CREATE TABLE orders (
     id                  uuid PRIMARY KEY,
     number              text,
@@ -30,15 +25,13 @@ CREATE TABLE orders (
     ) STORED,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-) WITH (autovacuum_vacuum_scale_factor = 0.01);
+);
 CREATE UNIQUE INDEX orders_number_key ON orders (number) WHERE number IS NOT NULL;
 CREATE INDEX orders_created_at_index ON orders (created_at, id);
 CREATE INDEX orders_created_by_index ON orders (created_by, created_at, id) INCLUDE (status, dealer_id);
 CREATE INDEX orders_dealer_id_index ON orders (dealer_id, created_at, id) INCLUDE (status, created_by);
 CREATE INDEX orders_open_index ON orders (status, created_at, id) INCLUDE (dealer_id, created_by, subtotal)
     WHERE status <> 'delivered';
-CREATE INDEX orders_open_created_by_index ON orders (created_by) WHERE status <> 'delivered';
-CREATE INDEX orders_open_dealer_id_index ON orders (dealer_id) WHERE status <> 'delivered';
 CREATE INDEX orders_pending_index ON orders (submitted_at, id) WHERE status = 'submitted';
 -- Every search reads the whole pending list, so it is kept short.
 CREATE INDEX orders_search_text_index ON orders USING gin (search_text gin_trgm_ops)
@@ -76,33 +69,6 @@ CREATE TABLE record_counters (
     PRIMARY KEY (prefix, year)
 );
 
--- +goose StatementBegin
--- Returns the next number of the company's year at submitted_at, such as ORD-2027-00042.
-CREATE FUNCTION take_record_number(number_prefix text, submitted_at timestamptz) RETURNS text LANGUAGE plpgsql AS $$
-DECLARE
-    counter record_counters;
-    digits text;
-BEGIN
-    INSERT INTO record_counters (prefix, year, last_value)
-    SELECT number_prefix, date_part('year', submitted_at AT TIME ZONE time_zone), 1 FROM company
-    ON CONFLICT (prefix, year) DO UPDATE SET last_value = record_counters.last_value + 1
-    RETURNING * INTO STRICT counter;
-    digits := counter.last_value;
-    RETURN concat_ws('-', counter.prefix, counter.year, lpad(digits, greatest(length(digits), 5), '0'));
-END $$;
-
-CREATE FUNCTION assign_order_number() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    UPDATE orders SET number = take_record_number('ORD', submitted_at) WHERE id = NEW.id AND number IS NULL;
-    RETURN NULL;
-END $$;
--- +goose StatementEnd
-
--- The counter's row lock serializes submissions until their transaction ends. A deferred trigger
--- runs as part of the commit, so the lock is never held while PostgreSQL waits for the server.
-CREATE CONSTRAINT TRIGGER orders_assign_number AFTER INSERT OR UPDATE OF status ON orders DEFERRABLE INITIALLY DEFERRED
-    FOR EACH ROW WHEN (NEW.number IS NULL AND NEW.status <> 'draft') EXECUTE FUNCTION assign_order_number();
-
 -- record_id has no foreign key, because a key outlives a deleted draft.
 CREATE TABLE idempotency_keys (
     user_id      uuid NOT NULL REFERENCES users,
@@ -115,5 +81,4 @@ CREATE TABLE idempotency_keys (
 CREATE INDEX idempotency_keys_created_at_index ON idempotency_keys (created_at);
 
 -- +goose Down
-DROP FUNCTION assign_order_number, take_record_number CASCADE;
 DROP TABLE idempotency_keys, record_counters, order_status_events, order_lines, orders;

@@ -2,7 +2,7 @@
 
 CREATE TABLE collections (
     id                    uuid PRIMARY KEY,
-    -- Null only inside the transaction that inserts the row, whose commit assigns the number.
+    -- Null only inside the transaction that inserts the row, which takes the number last.
     number                text,
     dealer_id             uuid NOT NULL REFERENCES dealers,
     order_id              uuid REFERENCES orders,
@@ -25,7 +25,7 @@ CREATE TABLE collections (
     ) STORED,
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-) WITH (autovacuum_vacuum_scale_factor = 0.01);
+);
 CREATE UNIQUE INDEX collections_number_key ON collections (number) WHERE number IS NOT NULL;
 CREATE INDEX collections_created_at_index ON collections (created_at, id);
 CREATE INDEX collections_created_by_index ON collections (created_by, created_at, id) INCLUDE (status, dealer_id);
@@ -45,17 +45,5 @@ CREATE TABLE collection_status_events (
     FOREIGN KEY (by_user_id) REFERENCES users
 );
 
--- +goose StatementBegin
-CREATE FUNCTION assign_collection_number() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    UPDATE collections SET number = take_record_number('COL', submitted_at) WHERE id = NEW.id;
-    RETURN NULL;
-END $$;
--- +goose StatementEnd
-
-CREATE CONSTRAINT TRIGGER collections_assign_number AFTER INSERT ON collections DEFERRABLE INITIALLY DEFERRED
-    FOR EACH ROW WHEN (NEW.number IS NULL) EXECUTE FUNCTION assign_collection_number();
-
 -- +goose Down
-DROP FUNCTION assign_collection_number CASCADE;
 DROP TABLE collection_status_events, collections;

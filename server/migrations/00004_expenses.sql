@@ -25,7 +25,7 @@ CREATE TABLE expenses (
     CHECK (status = 'draft' OR (category = 'vehicle_maintenance') = (vehicle_id IS NOT NULL AND odometer_km IS NOT NULL)),
     CHECK ((status = 'rejected') = (rejection_reason IS NOT NULL)),
     CHECK (decided_by <> created_by)
-) WITH (autovacuum_vacuum_scale_factor = 0.01);
+);
 CREATE INDEX expenses_created_at_index ON expenses (created_at, id);
 CREATE INDEX expenses_created_by_index ON expenses (created_by, created_at, id);
 CREATE INDEX expenses_vehicle_id_index ON expenses (vehicle_id, created_at, id) WHERE vehicle_id IS NOT NULL;
@@ -39,11 +39,5 @@ CREATE TABLE expense_status_events (
     FOREIGN KEY (by_user_id) REFERENCES users
 );
 
--- The objects that may be in the bucket although no expense refers to them: uploads in progress, and discarded receipts.
-CREATE TABLE unreferenced_receipts (
-    object_key text PRIMARY KEY,
-    created_at timestamptz NOT NULL
-);
-
 -- +goose Down
-DROP TABLE unreferenced_receipts, expense_status_events, expenses;
+DROP TABLE expense_status_events, expenses;

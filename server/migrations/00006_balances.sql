@@ -30,8 +30,6 @@ CREATE INDEX orders_ledger_index ON orders (dealer_id, decided_at) INCLUDE (id, 
     WHERE decided_at IS NOT NULL AND status <> 'rejected';
 CREATE INDEX orders_approval_index ON orders (decided_at) INCLUDE (id, dealer_id, created_by, subtotal)
     WHERE decided_at IS NOT NULL AND status <> 'rejected';
-CREATE INDEX orders_creator_approval_index ON orders (created_by, decided_at)
-    WHERE decided_at IS NOT NULL AND status <> 'rejected';
 CREATE INDEX collections_ledger_index ON collections (dealer_id, status) INCLUDE (id, amount, collected_on, decided_at);
 
 -- The sum of each dealer's ledger_entries. An entry is never changed or removed, so triggers only add to it.
@@ -82,6 +80,6 @@ SELECT rebuild_dealer_balances();
 
 -- +goose Down
 DROP FUNCTION create_dealer_balances, add_to_dealer_balance, rebuild_dealer_balances CASCADE;
-DROP INDEX orders_ledger_index, orders_approval_index, orders_creator_approval_index, collections_ledger_index;
+DROP INDEX orders_ledger_index, orders_approval_index, collections_ledger_index;
 DROP VIEW ledger_entries;
 DROP TABLE dealer_balances, adjustments;
