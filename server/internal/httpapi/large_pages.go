@@ -19,7 +19,8 @@ func queueLargePages() echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c echo.Context) error {
 			// A missing limit parses as 0.
-			if pageSize, _ := strconv.Atoi(c.QueryParam("limit")); pageSize <= maxSmallPageSize {
+			pageSize, _ := strconv.Atoi(c.QueryParam("limit"))
+			if !getOperation(c).isPaged || pageSize <= maxSmallPageSize {
 				return next(c)
 			}
 			if err := slots.Acquire(c.Request().Context(), 1); err != nil {

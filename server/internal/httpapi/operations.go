@@ -20,6 +20,7 @@ type operation struct {
 	isPublic        bool
 	isUpload        bool
 	isDownload      bool
+	isPaged         bool
 	hasJSONResponse bool
 }
 
@@ -44,6 +45,7 @@ func loadOperations() (operationTable, error) {
 				isPublic:        definition.Security != nil && len(*definition.Security) == 0,
 				isUpload:        definition.RequestBody != nil && !hasJSON(definition.RequestBody.Value.Content),
 				isDownload:      success != nil && !hasJSON(success.Value.Content),
+				isPaged:         definition.Parameters.GetByInAndName(openapi3.ParameterInQuery, "limit") != nil,
 				hasJSONResponse: success != nil && hasJSON(success.Value.Content),
 			}
 		}
