@@ -20,17 +20,26 @@ import (
 
 // Create adds an active dealer.
 func (s *Service) Create(ctx context.Context, principal auth.Principal, request api.DealerCreate) (api.Dealer, error) {
+	if err := principal.RequireAdmin(); err != nil {
+		return api.Dealer{}, err
+	}
 	return s.write(ctx, principal, func(*gorm.DB) (before, after api.Dealer, err error) {
 		after = api.Dealer{
 			ID: uuid.New(), Name: request.Name, Region: request.Region, Phone: optional.GetValue(request.Phone),
 			RepID: request.RepID, CreditLimit: request.CreditLimit, Active: true,
 		}
-		return api.Dealer{}, after, principal.RequireAdmin()
+		return api.Dealer{}, after, nil
 	})
 }
 
 // Update changes the fields that request has.
 func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.UUID, request api.DealerUpdate) (api.Dealer, error) {
+	if _, err := s.Get(ctx, principal, id); err != nil {
+		return api.Dealer{}, err
+	}
+	if err := principal.RequireAdmin(); err != nil {
+		return api.Dealer{}, err
+	}
 	return s.write(ctx, principal, func(tx *gorm.DB) (before, after api.Dealer, err error) {
 		if before, err = findDealer(database.LockRows(tx), principal, id); err != nil {
 			return before, after, err
@@ -42,7 +51,7 @@ func (s *Service) Update(ctx context.Context, principal auth.Principal, id uuid.
 		optional.Apply(&after.Active, request.Active)
 		optional.ApplyClearable(&after.RepID, request.RepID)
 		optional.ApplyClearable(&after.CreditLimit, request.CreditLimit)
-		return before, after, principal.RequireAdmin()
+		return before, after, nil
 	})
 }
 
