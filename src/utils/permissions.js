@@ -12,6 +12,7 @@ export function getPermissions(user) {
   return {
     isAdmin,
     isSuperadmin,
+    canBrowseDealers: isAdmin || isRep,
     canCreateOrder: isAdmin || isRep || (isDealer && user.canOrder),
     canCreateCollection: isRep || (isDealer && user.canCollect),
     canCreateExpense: isRep,

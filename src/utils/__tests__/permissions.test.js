@@ -4,6 +4,7 @@ import { getPermissions } from '../permissions';
 const BASE_PERMISSIONS = ['canSeeAmounts', 'canReceiveNotifications'];
 const ADMIN_PERMISSIONS = [
   'isAdmin',
+  'canBrowseDealers',
   'canCreateOrder',
   'canEditPrice',
   ...BASE_PERMISSIONS,
@@ -19,6 +20,7 @@ test.each([
   [
     { role: 'rep' },
     [
+      'canBrowseDealers',
       'canCreateOrder',
       'canCreateCollection',
       'canCreateExpense',

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildCollection,
+  buildDealer,
   buildOrder,
   buildPage,
   buildUser,
@@ -109,4 +110,21 @@ test('the status history names the first step Submitted', async () => {
   await openCollection(buildCollection({ statusEvents: [event] }));
 
   expect(screen.getByLabelText(/^Submitted, Asha Rao/)).toBeOnTheScreen();
+});
+
+test("the dealer's name opens their account", async () => {
+  const dealer = buildDealer({ name: 'Sunrise Seeds' });
+  const collection = buildCollection({
+    dealerId: dealer.id,
+    dealerName: dealer.name,
+  });
+  await openCollection(collection, {
+    routes: { 'GET /dealers': buildPage([dealer]) },
+  });
+
+  await press(dealer.name, 'link');
+
+  expect(
+    await screen.findByRole('header', { name: dealer.name }),
+  ).toBeOnTheScreen();
 });

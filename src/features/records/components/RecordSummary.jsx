@@ -9,12 +9,14 @@ import {
   StepBar,
 } from '../../../components';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePermissions } from '../../../hooks/usePermissions';
 import { spacing } from '../../../theme';
 import {
   getDisplayStatus,
   getNextStatus,
   RECORD_TYPES,
 } from '../utils/recordTypes';
+import { DealerLink } from './DealerLink';
 
 // A longer amount doesn't fit beside `aside` on a small phone.
 const MAX_INLINE_AMOUNT_LENGTH = 12;
@@ -43,6 +45,7 @@ function describeNextStep(entityType, status) {
  */
 export function RecordSummary({ entityType, record, title, amount, aside }) {
   const { formatTrimmedMoney } = useFormatters();
+  const { canBrowseDealers } = usePermissions();
   const { statusSequence } = RECORD_TYPES[entityType];
   const status = getDisplayStatus(record);
   const completedCount = statusSequence.indexOf(status) + 1;
@@ -59,9 +62,13 @@ export function RecordSummary({ entityType, record, title, amount, aside }) {
     <Card style={styles.card}>
       <View style={styles.row}>
         <View style={styles.heading}>
-          <AppText variant={amountLine ? 'bodyStrong' : 'title'}>
-            {title}
-          </AppText>
+          {canBrowseDealers && record.dealerId ? (
+            <DealerLink dealerId={record.dealerId} name={title} />
+          ) : (
+            <AppText variant={amountLine ? 'bodyStrong' : 'title'}>
+              {title}
+            </AppText>
+          )}
           {isAmountInline && amountLine}
         </View>
         {aside}
