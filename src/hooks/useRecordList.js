@@ -37,7 +37,11 @@ function useListRecords(entityType, params, listWindow) {
 }
 
 /** A filtered list: the cached and queued matches at once, then the server's pages. */
-export function useRecordList(entityType, filters) {
+export function useRecordList(
+  entityType,
+  filters,
+  { shouldFetch = true } = {},
+) {
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const revision = useSelector(selectRefreshCount);
@@ -49,7 +53,10 @@ export function useRecordList(entityType, filters) {
       dispatch(loadListWindow({ entityType, params, previousWindow })),
     [dispatch, entityType, params],
   );
-  const loader = useLoader(isOnline ? load : null, { revision, delayMs });
+  const loader = useLoader(isOnline && shouldFetch ? load : null, {
+    revision,
+    delayMs,
+  });
   const records = useListRecords(entityType, params, loader.result);
   const hasMore = Boolean(loader.result?.nextCursor);
 

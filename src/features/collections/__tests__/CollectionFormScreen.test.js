@@ -230,3 +230,13 @@ test("the server's refusal of the order shows at its field, and keeps the input"
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5000');
 });
+
+test('no duplicate is looked up before a dealer is chosen', async () => {
+  const { api } = await openForm();
+
+  const lookups = api
+    .getRequests('GET /collections')
+    .filter(({ query }) => query.from);
+
+  expect(lookups).toEqual([]);
+});
