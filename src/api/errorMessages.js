@@ -6,7 +6,7 @@ const MESSAGES = {
   timeout: 'The server is taking too long. Please try again.',
   unreachable: "Can't reach the server. Check your connection and try again.",
   suspended:
-    "This didn't get through the network. Retry on another connection.",
+    "The server's answer didn't arrive. Retry on another connection instead of entering this again.",
   storage_failed: "Couldn't save on this phone. Free up space and try again.",
   invalid_credentials: 'Wrong email or password.',
   account_disabled: 'This account is disabled. Contact your admin.',

@@ -12,6 +12,7 @@ import {
   retryEntry,
   suspendEntry,
 } from '../queue/recoveryThunks';
+import { deleteRecord } from '../queue/writeThunks';
 
 const FIREWALL_PAGE = reply(403, '<html>', { 'x-tillbook-request-id': false });
 
@@ -82,6 +83,20 @@ test('a suspended order that the server has does not offer deletion', async () =
   await phone.run(suspendEntry(entry));
 
   expect(phone.getOrder('a').allowedActions).toEqual(['edit']);
+});
+
+test('deleting a retried draft that the server has queues a deletion', async () => {
+  const { phone, entry } = await startWithBlockedOrder();
+  phone.api.on('GET /orders/a', buildOrder({ id: 'a', status: 'draft' }));
+  await phone.run(suspendEntry(entry));
+  await phone.setOnline(false);
+  await phone.run(retryEntry(entry.id));
+
+  await phone.run(deleteRecord('order', 'a'));
+
+  expect(phone.getEntries()).toMatchObject([
+    { recordId: 'a', method: 'DELETE' },
+  ]);
 });
 
 test('an entry is not suspended while an attempt may still store it', async () => {

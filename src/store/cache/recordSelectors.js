@@ -1,6 +1,7 @@
 // What screens show: the cached records with the queued writes laid over them.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
+import { isOnlyOnPhone } from '../queue/entries';
 import { selectEntries } from '../slices/queueSlice';
 import { selectCachedRecord, selectTable } from '../slices/recordsSlice';
 import { selectResourcePages } from '../slices/resourcesSlice';
@@ -12,12 +13,11 @@ const ACTIONS_WHILE_WAITING = {
   rejected: ['edit', 'submit'],
 };
 
-function deriveActions({ status, method, preview }, cachedRecord) {
-  if (status === 'failed') {
-    const isOnlyOnPhone = method === 'POST' && !cachedRecord;
-    return isOnlyOnPhone ? ['edit', 'delete'] : ['edit'];
+function deriveActions(entry, cachedRecord) {
+  if (entry.status === 'failed') {
+    return isOnlyOnPhone(entry, cachedRecord) ? ['edit', 'delete'] : ['edit'];
   }
-  return ACTIONS_WHILE_WAITING[preview.status] ?? [];
+  return ACTIONS_WHILE_WAITING[entry.preview.status] ?? [];
 }
 
 // Memoized, so that a row re-renders only when its own entry changes.

@@ -7,6 +7,7 @@ import { buildPreview } from './buildPreview';
 import {
   findRecordEntries,
   findReplaceableEntry,
+  isOnlyOnPhone,
   UNSENT_STATE,
 } from './entries';
 import { dropEntry, removeEntries, storeEntries } from './entryThunks';
@@ -115,7 +116,8 @@ export function enqueueDelete(entityType, recordId) {
   return async (dispatch, getState, { services: { createId } }) => {
     const entries = selectEntries(getState());
     const unsentEntry = findReplaceableEntry(entries, recordId);
-    if (unsentEntry?.method === 'POST') {
+    const cachedRecord = selectCachedRecord(getState(), entityType, recordId);
+    if (unsentEntry && isOnlyOnPhone(unsentEntry, cachedRecord)) {
       await dispatch(dropEntry(unsentEntry));
       return [];
     }

@@ -39,6 +39,11 @@ export function hasInconclusiveFailure({ error }) {
   return error?.status === 500 || error?.code === 'suspended';
 }
 
+/** Reports whether `entry` creates a record that, as far as the cache shows, the server doesn't have. */
+export function isOnlyOnPhone({ kind, method }, cachedRecord) {
+  return kind === 'record' && method === 'POST' && !cachedRecord;
+}
+
 export function findRecordEntries(entries, recordId, kind = 'record') {
   return entries.filter(
     entry => entry.recordId === recordId && entry.kind === kind,

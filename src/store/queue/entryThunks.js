@@ -6,7 +6,7 @@ import {
   entriesWritten,
   selectEntries,
 } from '../slices/queueSlice';
-import { reviseEntry } from './entries';
+import { isOnlyOnPhone, reviseEntry } from './entries';
 import { deleteEntries, writeEntries } from './queueStorage';
 
 /** Writes `entries` to storage, and shows them only once that has succeeded. */
@@ -57,12 +57,12 @@ function unlinkCollections(orderId) {
 /** Removes `entry`, and whatever else cannot be sent without it. */
 export function dropEntry(entry) {
   return async (dispatch, getState) => {
-    const { kind, entityType, recordId, method, preview } = entry;
+    const { entityType, recordId, preview } = entry;
     const cachedRecord = selectCachedRecord(getState(), entityType, recordId);
     if (entityType === 'order' && !(cachedRecord ?? preview).number) {
       await dispatch(unlinkCollections(recordId));
     }
-    const isNewRecord = kind === 'record' && method === 'POST' && !cachedRecord;
+    const isNewRecord = isOnlyOnPhone(entry, cachedRecord);
     const recordEntries = selectEntries(getState()).filter(
       other => other.recordId === recordId,
     );

@@ -146,7 +146,7 @@ test('discard asks first, then removes the entry', async () => {
 });
 
 describe('an order that a firewall blocks', () => {
-  async function openDiscardQuestion(serverResponse) {
+  async function suspendOrder(serverResponse) {
     const { api } = await reconnectWithResponse(
       reply(403, '<html>', { 'x-tillbook-request-id': false }),
     );
@@ -154,8 +154,24 @@ describe('an order that a firewall blocks', () => {
     api.on('GET /orders/:id', serverResponse);
     await press('View');
     await press('Set aside');
+  }
+
+  async function openDiscardQuestion(serverResponse) {
+    await suspendOrder(serverResponse);
     await press('Discard');
   }
+
+  test('shows its number if the server has it', async () => {
+    const number = 'ORD-2026-00077';
+
+    await suspendOrder(({ params }) => buildOrder({ id: params.id, number }));
+
+    expect(
+      await screen.findByText(
+        `Head office received this as ${number}. Don't enter it again.`,
+      ),
+    ).toBeOnTheScreen();
+  });
 
   test('can be set aside and discarded', async () => {
     await openDiscardQuestion(reply(404, { code: 'not_found' }));

@@ -5,6 +5,7 @@ import { useSession } from '../../../hooks/useSession';
 import { hasInconclusiveFailure } from '../../../store/queue/entries';
 import { spacing } from '../../../theme';
 import { useEntryActions } from '../hooks/useEntryActions';
+import { useCachedRecord } from '../hooks/useQueue';
 import { getFailureText } from '../utils/entryText';
 import { EntryRow } from './EntryRow';
 import { PriceChanges } from './PriceChanges';
@@ -13,6 +14,7 @@ import { PriceChanges } from './PriceChanges';
 export function FailedEntryCard({ entry }) {
   const { user } = useSession();
   const actions = useEntryActions(entry);
+  const cachedRecord = useCachedRecord(entry);
   const hasPriceChanges = entry.error.code === 'price_changed';
   const canEdit =
     entry.kind === 'record' &&
@@ -24,7 +26,7 @@ export function FailedEntryCard({ entry }) {
   return (
     <Card style={styles.card}>
       <EntryRow entry={entry} user={user} onPress={actions.openRecord} />
-      <Banner tone="error" message={getFailureText(entry)} />
+      <Banner tone="error" message={getFailureText(entry, cachedRecord)} />
       {hasPriceChanges ? (
         <>
           <PriceChanges

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import {
@@ -14,10 +14,9 @@ import {
   retryEntry,
   suspendEntry,
 } from '../../../store/queue/recoveryThunks';
-import { selectCachedRecord } from '../../../store/slices/recordsSlice';
 import { getSaveMessage, RECORD_TYPES } from '../../records/utils/recordTypes';
 import { getDiscardQuestion } from '../utils/entryText';
-import { useEntries } from './useQueue';
+import { useCachedRecord, useEntries } from './useQueue';
 
 function showError(error) {
   showErrorToast(getErrorMessage(error));
@@ -30,9 +29,7 @@ export function useEntryActions(entry) {
   const confirm = useConfirm();
   const { user } = useSession();
   const entries = useEntries();
-  const isOnServer = useSelector(state =>
-    Boolean(selectCachedRecord(state, entry.entityType, entry.recordId)),
-  );
+  const isOnServer = useCachedRecord(entry) !== null;
   const { detailRoute, formRoute } = RECORD_TYPES[entry.entityType];
   const params = { id: entry.recordId };
 

@@ -4,6 +4,7 @@ import {
   selectEntries,
   selectUploadProgress,
 } from '../../../store/slices/queueSlice';
+import { selectCachedRecord } from '../../../store/slices/recordsSlice';
 import { selectSession } from '../../../store/slices/sessionSlice';
 import { selectUpdateTime } from '../../../store/slices/syncSlice';
 
@@ -22,4 +23,9 @@ export function useLockedQueue() {
 
 export function useLastUpdateTime() {
   return useSelector(state => selectUpdateTime(state, 'order'));
+}
+
+/** The server's copy of an entry's record, or null. */
+export function useCachedRecord({ entityType, recordId }) {
+  return useSelector(state => selectCachedRecord(state, entityType, recordId));
 }

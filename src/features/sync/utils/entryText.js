@@ -1,5 +1,8 @@
 import { getErrorMessage, getFieldErrors } from '../../../api/errorMessages';
-import { findDependency } from '../../../store/queue/entries';
+import {
+  findDependency,
+  hasInconclusiveFailure,
+} from '../../../store/queue/entries';
 import { recordTypes } from '../../../store/recordTypes';
 import {
   EXPENSE_CATEGORIES,
@@ -45,8 +48,16 @@ export function describeEntry(entry, role) {
   };
 }
 
-/** Says why the server refused `entry`, naming the product of a refused line. */
-export function getFailureText({ error, preview }) {
+/** Says why `entry` failed, naming the product of a refused line. `cachedRecord` is the server's copy, if any. */
+export function getFailureText(entry, cachedRecord) {
+  const { kind, method, error, preview } = entry;
+  const isCreation = kind === 'record' && method === 'POST';
+  if (isCreation && cachedRecord && hasInconclusiveFailure(entry)) {
+    const name = cachedRecord.number
+      ? `this as ${cachedRecord.number}`
+      : 'this';
+    return `Head office received ${name}. Don't enter it again.`;
+  }
   if (error.code === 'stale_record') {
     return "This item was already updated, so your change can't be applied.";
   }
