@@ -72,3 +72,14 @@ test('a record that has left the cache is not reported as known', async () => {
   expect(headers['X-Known-Items']).toBe('none');
   expect(headers['If-None-Match']).toBeUndefined();
 });
+
+test('a record that changed outside a refresh is not reported as known', async () => {
+  const phone = await startWithCurrentOrders();
+  phone.api.on('GET /orders/:id', { ...order, dealerName: 'Renamed Agro' });
+  await phone.run(fetchRecord('order', order.id));
+
+  await phone.run(syncNow());
+
+  const [, { headers }] = phone.api.getRequests('GET /orders');
+  expect(headers['X-Known-Items']).toBe('none');
+});

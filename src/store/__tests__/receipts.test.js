@@ -79,6 +79,19 @@ test('sign-out deletes the phone’s copy of an uploaded receipt', async () => {
   });
 });
 
+test('sign-out leaves no file of a downloaded receipt', async () => {
+  const phone = await startWithExpenses();
+  const { fileStorage } = phone.services;
+  const download = fileStorage.createFile({ content: 'bill' });
+  jest.spyOn(fileStorage, 'downloadFile').mockResolvedValue(download);
+  const shownFile = await phone.run(loadReceipt(RECEIPT_URL));
+
+  await phone.run(signOut());
+
+  expect(() => fileStorage.readFile(download)).toThrow('No file');
+  expect(() => fileStorage.readFile(shownFile)).toThrow('No file');
+});
+
 test('a receipt waits while its expense is unanswered', async () => {
   const phone = await startWithExpenses({
     'POST /expenses': createNetworkError,

@@ -4,7 +4,7 @@
 // foreign or half-written section is recognized and ignored.
 
 const KEY_PREFIX = 'cache:';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, which keeps a value under 1 MB.
 const CHUNK_LENGTH = 300_000;
 const HIGH_SURROGATE = /[\ud800-\udbff]/;

@@ -24,6 +24,11 @@ export function loadReceipt(receiptUrl) {
       downloadFile({ path: receiptUrl, name, type: 'image/jpeg' }),
     );
     await dispatch(cacheReceipt(receiptUrl, file));
-    return file;
+    const copy = await fileStorage.findCachedFile(name);
+    if (copy) {
+      // Sign-out deletes only the copy.
+      await fileStorage.deleteFile(file);
+    }
+    return copy ?? file;
   };
 }

@@ -32,7 +32,19 @@ function hasChangedSince(table, id, startSequence) {
   return table.changeSequences[id] > startSequence;
 }
 
+/** Makes the next refresh fetch a record whose cached copy no longer has the hash that the server sent. */
+function clearHash(state, entityType, id) {
+  const { items } = original(state).tables[entityType].workingSet;
+  const index = items.findIndex(item => item.id === id);
+  if (index >= 0) {
+    const { workingSet } = state.tables[entityType];
+    workingSet.items[index].hash = null;
+    workingSet.etag = null;
+  }
+}
+
 function setRecord(state, entityType, id, record) {
+  clearHash(state, entityType, id);
   const table = state.tables[entityType];
   state.sequence += 1;
   table.changeSequences[id] = state.sequence;
