@@ -50,7 +50,14 @@ function AdjustmentForm({ dealer, draft }) {
       title="New adjustment"
       subtitle={dealer.name}
       backIcon="close"
-      actions={hasChanges && <DiscardButton onDiscard={discardChanges} />}
+      actions={
+        hasChanges && (
+          <DiscardButton
+            isAutosaved={!draft.hasAutosaveFailed}
+            onDiscard={discardChanges}
+          />
+        )
+      }
       footer={<Button label="Add adjustment" onPress={submitForm} />}
     >
       <Form form={form}>

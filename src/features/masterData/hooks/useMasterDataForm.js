@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { showSuccessToast } from '../../../components';
 import { useApiMutation } from '../../../hooks/useApiMutation';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useServices } from '../../../services/ServicesContext';
+import { useAutosave } from '../../records/hooks/useAutosave';
 import { MASTER_DATA_TYPES } from '../utils/masterDataTypes';
 
 function getChangedEntries(before, after) {
@@ -33,28 +34,15 @@ export function useMasterDataForm({
   const { haptics } = useServices();
   const { mutate } = useApiMutation();
   const { path, label } = MASTER_DATA_TYPES[type];
-  const { draftValues, saveDraft, clearDraft } = draft;
   const [initialValues] = useState(defaultValues);
-  const [hasChanges, setHasChanges] = useState(
-    Object.keys(draftValues ?? {}).length > 0,
+  const form = useForm({
+    defaultValues: { ...initialValues, ...draft.draftValues },
+  });
+  const getChanges = useCallback(
+    values => getChangedEntries(initialValues, values),
+    [initialValues],
   );
-  const form = useForm({ defaultValues: { ...initialValues, ...draftValues } });
-
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ name, values }) => {
-          if (name) {
-            const changes = getChangedEntries(initialValues, values);
-            saveDraft(changes);
-            setHasChanges(Object.keys(changes).length > 0);
-          }
-        },
-      }),
-    [initialValues, saveDraft, subscribe],
-  );
+  const { hasChanges, closeDraft } = useAutosave(form, draft, getChanges);
 
   const submitForm = useFormSubmit(form, async values => {
     const body = buildBody(values);
@@ -67,7 +55,7 @@ export function useMasterDataForm({
           }
         : { method: 'post', url: path, data: body },
     );
-    await clearDraft();
+    await closeDraft();
     haptics.notifySuccess();
     showSuccessToast(item ? 'Changes saved' : `${label} added`);
     // The user may have left while the request was in flight.
@@ -81,5 +69,13 @@ export function useMasterDataForm({
     }
   });
 
-  return { type, item, form, hasChanges, submitForm, clearDraft };
+  return {
+    type,
+    item,
+    form,
+    hasChanges,
+    hasAutosaveFailed: draft.hasAutosaveFailed,
+    submitForm,
+    discardChanges: closeDraft,
+  };
 }

@@ -208,3 +208,16 @@ test.each([
     );
   },
 );
+
+test('closing the form asks first when the input could not be autosaved', async () => {
+  const { services } = await renderProductList();
+  jest
+    .spyOn(services.storage, 'setItem')
+    .mockRejectedValue(new Error('database or disk is full'));
+  await fillNewProduct();
+  await screen.findByText('Not saved on this phone');
+
+  await press('Back');
+
+  expect(await screen.findByText(/so it will be lost/)).toBeOnTheScreen();
+});

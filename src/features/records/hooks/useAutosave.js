@@ -6,16 +6,19 @@ import { useConfirmDiscard } from '../../../components';
 const UNSAVED_MESSAGE =
   "It couldn't be saved on this phone, so it will be lost.";
 
+const getAllValues = values => values;
+const hasValues = values => Object.keys(values ?? {}).length > 0;
+
 /**
  * Saves each change of the react-hook-form `form` to `draft`, a result of
  * `useFormDraft`, until `closeDraft` deletes the draft. After a failed save,
- * closing the form asks first.
+ * closing the form asks first. `getDraftValues` selects the values to save.
  */
-export function useAutosave(form, draft) {
+export function useAutosave(form, draft, getDraftValues = getAllValues) {
   const { draftValues, hasAutosaveFailed, saveDraft, clearDraft } = draft;
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
-  const [hasChanges, setHasChanges] = useState(Boolean(draftValues));
+  const [hasChanges, setHasChanges] = useState(hasValues(draftValues));
   const isClosedRef = useRef(false);
   const { subscribe } = form;
 
@@ -25,12 +28,13 @@ export function useAutosave(form, draft) {
         formState: { values: true },
         callback: ({ name, values }) => {
           if (name && name !== 'shouldSubmit' && !isClosedRef.current) {
-            saveDraft(values);
-            setHasChanges(true);
+            const savedValues = getDraftValues(values);
+            saveDraft(savedValues);
+            setHasChanges(hasValues(savedValues));
           }
         },
       }),
-    [saveDraft, subscribe],
+    [getDraftValues, saveDraft, subscribe],
   );
 
   usePreventRemove(hasAutosaveFailed, async ({ data }) => {
