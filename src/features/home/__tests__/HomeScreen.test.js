@@ -250,7 +250,7 @@ describe('needs your attention', () => {
   test('says so when nothing waits', async () => {
     await renderOrders('rep', []);
 
-    expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
   });
 });
 

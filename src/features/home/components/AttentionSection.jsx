@@ -31,7 +31,7 @@ export function AttentionSection({ role }) {
           <CardRow
             icon="checkmark-done-outline"
             tone="success"
-            title="You're all caught up"
+            title="All caught up"
             subtitle="Anything that waits for you appears here."
           />
         </Card>

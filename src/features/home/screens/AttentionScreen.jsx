@@ -22,7 +22,7 @@ export function AttentionScreen() {
         empty={
           <EmptyState
             icon="checkmark-done-outline"
-            title="You're all caught up"
+            title="All caught up"
             message="Rejected orders and payments appear here."
           />
         }
