@@ -64,6 +64,15 @@ test('keeps the shortcuts when the counts fail to load', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says offline when the counts were updated', async () => {
+  const phone = await renderHome('rep');
+  await screen.findByRole('button', { name: 'Draft orders: 2' });
+
+  await phone.setOnline(false);
+
+  expect(await screen.findByText(/^Updated /)).toBeOnTheScreen();
+});
+
 test('shows a skeleton until the counts arrive', async () => {
   await renderHome('rep', () => new Promise(() => {}));
 

@@ -8,6 +8,8 @@ import {
   Touchable,
 } from '../../../components';
 import { useDashboard } from '../../../hooks/useDashboard';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { usePermissions } from '../../../hooks/usePermissions';
 import { useSession } from '../../../hooks/useSession';
 import { getRoleLabel } from '../../../utils/roles';
@@ -24,16 +26,28 @@ import { useSyncNow } from '../../sync/hooks/useSyncNow';
 import { getQuickActions } from '../utils/quickActions';
 import { getWorkTiles } from '../utils/workTiles';
 
+/** Offline, the age of the figures replaces the user's role or shop. */
+function useSubtitle(user, updatedAt) {
+  const isOnline = useIsOnline();
+  const { formatRelativeTime } = useFormatters();
+  if (!isOnline && updatedAt) {
+    return `Updated ${formatRelativeTime(updatedAt)}`;
+  }
+  return user.dealerName ?? getRoleLabel(user.role);
+}
+
 export function HomeScreen({ navigation }) {
   const { user } = useSession();
   const { canReceiveNotifications } = usePermissions();
   const { syncNow, isSyncing } = useSyncNow();
+  const { dashboard, error, updatedAt } = useDashboard();
+  const subtitle = useSubtitle(user, updatedAt);
   const [firstName] = user.name.split(' ');
 
   return (
     <Screen
       title={`Hi, ${firstName}`}
-      subtitle={user.dealerName ?? getRoleLabel(user.role)}
+      subtitle={subtitle}
       leading={
         <Touchable
           accessibilityLabel="Open profile"
@@ -46,15 +60,19 @@ export function HomeScreen({ navigation }) {
       banner={<SyncBanner />}
     >
       <ScreenScroll isRefreshing={isSyncing} onRefresh={syncNow}>
-        <HomeContent user={user} onRetry={syncNow} />
+        <HomeContent
+          user={user}
+          dashboard={dashboard}
+          error={error}
+          onRetry={syncNow}
+        />
       </ScreenScroll>
     </Screen>
   );
 }
 
-function HomeContent({ user, onRetry }) {
+function HomeContent({ user, dashboard, error, onRetry }) {
   const navigation = useNavigation();
-  const { dashboard, error } = useDashboard();
   const { isAdmin, canSeeAmounts } = usePermissions();
 
   if (error) {
