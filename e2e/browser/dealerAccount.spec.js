@@ -66,7 +66,7 @@ test("a rep's visit: the balance, a repeat order, a cheque offline and its recei
     await page.getByLabel('Cheque number').fill('004512');
     await app.press('Submit collection');
 
-    const html = await readSharedDocument({ page, app }, 'Share as PDF');
+    const html = await readSharedDocument({ page, app }, 'Share receipt');
 
     expect(html).toContain('Not yet sent');
     await app.press('Back');

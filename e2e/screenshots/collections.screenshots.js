@@ -91,7 +91,7 @@ captureScreen(
       '/collections?q=Green+Valley&status=confirmed',
     );
     await fillForm(context, items.find(item => item.reference).reference);
-    await context.page.getByText('Duplicate?').waitFor();
+    await context.page.getByText(/^Possible duplicate/).waitFor();
   },
 );
 captureScreen('order picker', { as: 'rep' }, openOrderPicker);

@@ -36,7 +36,7 @@ function shareRecord(tabName, cardName) {
   return async app => {
     await app.openTab(tabName);
     await app.press(cardName);
-    await app.press('Share as PDF');
+    await app.press(/^Share (as PDF|receipt)$/);
   };
 }
 

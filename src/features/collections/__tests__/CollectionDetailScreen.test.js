@@ -25,8 +25,8 @@ async function openCollection(collection, { user = buildUser(), routes } = {}) {
   return phone;
 }
 
-async function shareReceipt({ services }, buttonName = 'Share as PDF') {
-  await press(buttonName);
+async function shareReceipt({ services }) {
+  await press('Share receipt');
   await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
   return services.printing.documents[0].html;
 }
@@ -94,7 +94,7 @@ test('the receipt of a confirmed payment is made offline', async () => {
 test("a pending collection's main action shares its receipt", async () => {
   const phone = await openCollection(buildCollection());
 
-  const html = await shareReceipt(phone, 'Share receipt');
+  const html = await shareReceipt(phone);
 
   expect(html).toContain('Amount to be confirmed');
 });

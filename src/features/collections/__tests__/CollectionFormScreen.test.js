@@ -171,6 +171,18 @@ test('the form shows what the dealer owes', async () => {
   expect(await screen.findByText('₹3,76,000')).toBeOnTheScreen();
 });
 
+test('an amount above what the dealer owes shows the excess', async () => {
+  await openFilledForm({
+    'GET /balances': buildPage([
+      buildBalance({ dealerId: dealer.id, outstandingAmount: 499.9 }),
+    ]),
+  });
+
+  expect(
+    await screen.findByText(/₹4,500.10 more than is outstanding/),
+  ).toBeOnTheScreen();
+});
+
 test('a repeated reference shows a warning, offline too', async () => {
   const earlier = buildCollection({ dealerId: dealer.id, reference: '004512' });
   const phone = await openFilledForm({
@@ -182,7 +194,9 @@ test('a repeated reference shows a warning, offline too', async () => {
   await fillField('Cheque number', '004512');
 
   expect(
-    await screen.findByText('Duplicate? Same reference as COL-2026-00017'),
+    await screen.findByText(
+      'Possible duplicate. Same reference as COL-2026-00017',
+    ),
   ).toBeOnTheScreen();
 });
 
@@ -195,7 +209,7 @@ test('a duplicate that is too old for the cache is found on the server', async (
 
   await fillField('Receipt number (optional)', '004512');
 
-  expect(await screen.findByText(/^Duplicate\?/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Possible duplicate/)).toBeOnTheScreen();
 });
 
 test('a likely duplicate can still be submitted', async () => {

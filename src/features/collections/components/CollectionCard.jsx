@@ -31,7 +31,7 @@ export function CollectionCard({ collection, filters = {} }) {
       }
     : {
         title: collection.dealerName,
-        summary: reference ? `${label} · ${reference}` : label,
+        summary: `${label} · ${reference || describeCreator(collection, user)}`,
       };
 
   return (

@@ -15,7 +15,7 @@ export function DuplicateWarning({ duplicate: { collection, match } }) {
   return (
     <Banner
       icon="copy-outline"
-      message={`Duplicate? ${MATCH_TEXTS[match]}\nas ${name}`}
+      message={`Possible duplicate.\n${MATCH_TEXTS[match]} as ${name}`}
       actionLabel="View"
       onAction={() =>
         navigation.navigate('CollectionDetail', { id: collection.id })

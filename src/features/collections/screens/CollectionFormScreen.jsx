@@ -8,6 +8,7 @@ import { useRecordForm } from '../../records/hooks/useRecordForm';
 import { DuplicateWarning } from '../components/DuplicateWarning';
 import { LinkedOrderField } from '../components/LinkedOrderField';
 import { OutstandingRow } from '../components/OutstandingRow';
+import { OverpaymentWarning } from '../components/OverpaymentWarning';
 import { PaymentFields } from '../components/PaymentFields';
 import { useDuplicate } from '../hooks/useDuplicate';
 import { buildCollectionInput, getFormValues } from '../utils/collectionForm';
@@ -57,6 +58,7 @@ function CollectionForm({ record, draft, dealerId, orderId }) {
         <OutstandingRow />
       </DealerField>
       <AmountAndDateFields dateName="collectedOn" />
+      <OverpaymentWarning />
       <PaymentFields />
       {duplicate && <DuplicateWarning duplicate={duplicate} />}
       <LinkedOrderField />
