@@ -72,7 +72,10 @@ function StatementEntries({ statement }) {
         ))}
         {from &&
           !hasMore &&
-          renderBalance(`Before ${formatDate(from)}`, data.openingBalance)}
+          renderBalance(
+            `Balance before ${formatDate(from)}`,
+            data.openingBalance,
+          )}
       </CardList>
       {hasMore && (
         <Button

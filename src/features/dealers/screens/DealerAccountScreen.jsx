@@ -1,6 +1,5 @@
 import {
   AppText,
-  Banner,
   Button,
   ButtonRow,
   EmptyState,
@@ -14,6 +13,7 @@ import { useResource } from '../../../hooks/useResource';
 import { useSession } from '../../../hooks/useSession';
 import { SyncBanner } from '../../sync/components/SyncBanner';
 import { AccountFigures } from '../components/AccountFigures';
+import { AccountNotices } from '../components/AccountNotices';
 import { AccountSkeleton } from '../components/AccountSkeleton';
 import { DealerActions } from '../components/DealerActions';
 import { LastOrderCard } from '../components/LastOrderCard';
@@ -100,12 +100,7 @@ function DealerAccount({ dealer }) {
             {dealer.name}
           </AppText>
         )}
-        {!dealer.active && (
-          <Banner
-            icon="ban-outline"
-            message="This account is deactivated, so it takes no new orders or payments."
-          />
-        )}
+        <AccountNotices dealer={dealer} />
         <AccountFigures dealer={dealer} balances={balances} />
         {isOwnAccount && buttons}
         <LastOrderCard dealer={dealer} />

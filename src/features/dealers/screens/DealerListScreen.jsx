@@ -34,7 +34,9 @@ export function DealerListScreen() {
       canCreate={isAdmin}
       actions={isAdmin && <ImportButton resource="dealers" />}
       searchAction={
-        <ExportButton resource="balances" filters={filter.params} />
+        list.items.length > 0 && (
+          <ExportButton resource="balances" filters={filter.params} />
+        )
       }
       searchPlaceholder="Name or region"
       header={list.items.length > 0 && <DealerTotals list={list} />}

@@ -23,8 +23,8 @@ export function CreditSummary() {
   const value = isOverLimit
     ? `by ${formatTrimmedMoney(-availableCredit)}`
     : `${formatTrimmedMoney(availableCredit)} of ${formatTrimmedMoney(creditLimit)}`;
-  const usedShare =
-    availableCredit > 0 ? Math.max(1 - availableCredit / creditLimit, 0) : 1;
+  const availableShare =
+    availableCredit > 0 ? Math.min(availableCredit / creditLimit, 1) : 0;
 
   return (
     <>
@@ -38,9 +38,9 @@ export function CreditSummary() {
         </AppText>
       </SplitRow>
       <ProgressBar
-        progress={usedShare}
+        progress={isOverLimit ? 1 : availableShare}
         color={isOverLimit ? 'error' : 'brand'}
-        accessibilityLabel="Credit used"
+        accessibilityLabel={label}
       />
     </>
   );
