@@ -162,7 +162,7 @@ test("an admin removes a rep's vehicle", async () => {
   await press(/^Asha Rao/);
   await press('Edit user');
   await press('Vehicle (optional)');
-  await press('Remove vehicle');
+  await press('Unassign vehicle');
 
   await press('Save changes');
 

@@ -4,7 +4,7 @@ import { openOrder, press } from '../../test/userActions';
 import { startCompany } from '../support/company';
 import { launchApp } from './launchApp';
 
-const PRICE_CHANGE_LABEL = 'Zinc sulphate: was ₹250.50, now ₹260.00';
+const PRICE_CHANGE_LABEL = 'Price of Zinc sulphate: was ₹250.50, now ₹260.00';
 
 /** Opens a rep's draft of 10 × ₹250.50, then raises the price to ₹260. */
 async function openOutdatedDraft() {

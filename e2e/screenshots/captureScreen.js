@@ -49,7 +49,7 @@ function waitForRender(page, idleMs = VARIANT_IDLE_MS) {
   return page.evaluate(waitForIdleDom, { idleMs, timeoutMs: MAX_IDLE_WAIT_MS });
 }
 
-async function waitForScenario({ page, app }) {
+export async function waitForScenario({ page, app }) {
   do {
     await waitForRender(page, SCENARIO_IDLE_MS);
   } while (app.hasPendingRequests());

@@ -9,7 +9,11 @@ const MINUTE_MS = 60_000;
 
 function buildSamplePage() {
   const samples = [
-    { status: 'rejected', note: 'Clear the overdue payments first' },
+    {
+      status: 'rejected',
+      number: 'ORD-2026-00041',
+      note: 'Clear the overdue payments first',
+    },
     {
       entityType: 'collection',
       status: 'confirmed',
@@ -19,7 +23,8 @@ function buildSamplePage() {
     {
       status: 'dispatched',
       subject: LONG_NAME,
-      actorName: 'Imran Sheikh',
+      number: 'ORD-2026-00036',
+      actorName: 'Imran Khan',
       note: 'MH 15 GV 4821, delivery note 1182',
       isRead: true,
     },
@@ -29,7 +34,12 @@ function buildSamplePage() {
       subject: 'vehicle_maintenance',
       isRead: true,
     },
-    { status: 'in_production', actorName: 'Imran Sheikh', isRead: true },
+    {
+      status: 'in_production',
+      number: 'ORD-2026-00031',
+      actorName: 'Imran Khan',
+      isRead: true,
+    },
   ];
   return buildNotificationPage(
     samples.map((sample, index) =>

@@ -227,6 +227,11 @@ captureScreen(
       version: order.version + 1,
       createdBy: user.id,
       createdByName: user.name,
+      statusEvents: order.statusEvents.map(event => ({
+        ...event,
+        byUserId: user.id,
+        byUserName: user.name,
+      })),
       allowedActions: [],
     }));
     await openOrder(context, 'Submitted');
@@ -259,7 +264,7 @@ captureScreen(
   'detail with payments',
   {
     as: 'admin',
-    scrollTo: page => page.getByRole('heading', { name: 'Payments' }),
+    scrollTo: page => page.getByRole('heading', { name: 'Collections' }),
   },
   async ({ page, app }) => {
     const { items } = await app.api.get('/collections?limit=500');

@@ -1,4 +1,9 @@
-import { captureScreen, disconnect, pullToRefresh } from './captureScreen';
+import {
+  captureScreen,
+  disconnect,
+  pullToRefresh,
+  waitForScenario,
+} from './captureScreen';
 import { openRecord } from './listScenarios';
 
 /** Keeps a toast on screen, and a form waiting for its response, through all variants. */
@@ -86,6 +91,14 @@ export function captureDetailStates({
       409,
     );
     await openPendingRecord(context);
+    await waitForScenario(context);
+    await context.app.stubResponse(recordPath, record => ({
+      ...record,
+      version: record.version + 1,
+      status: 'rejected',
+      rejectionReason: 'Entered twice',
+      allowedActions: [],
+    }));
     await pressApprove(context);
   });
   captureScreen('reject', { as: 'admin' }, async context => {

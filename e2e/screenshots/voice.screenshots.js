@@ -40,7 +40,7 @@ captureVoiceSearch(
 captureVoiceSearch(
   'language unavailable',
   { errorCode: 'language_unavailable' },
-  'Choose another',
+  'voice search language',
 );
 
 captureScreen('playing a summary', { as: 'rep' }, async ({ app }) => {

@@ -11,7 +11,7 @@ const MESSAGES = {
   invalid_credentials: 'Wrong email or password.',
   account_disabled: 'This account is disabled. Contact your admin.',
   unauthenticated: 'Your session has ended. Please sign in again.',
-  forbidden: "You don't have permission to do this.",
+  forbidden: "You don't have permission to do this. Contact your admin.",
   own_record: 'Another admin must decide on what you created.',
   not_found: 'This item is no longer available.',
   stale_record: 'This item was already updated',
@@ -25,7 +25,8 @@ const MESSAGES = {
   unsupported_file: "This kind of file isn't supported.",
   file_missing: 'The photo is no longer on this phone. Attach it again.',
   update_required: 'Update Tillbook to continue.',
-  invalid_code: 'This code is wrong or has expired.',
+  invalid_code:
+    'This code is wrong or has expired. Check it, or ask for a new one.',
   last_superadmin: 'The company needs at least one active superadmin.',
   too_many_attempts: 'Too many attempts. Try again in a few minutes.',
   internal_error: 'The server had a problem. Please try again.',

@@ -59,7 +59,7 @@ export function Banner({
       <View style={styles.body}>
         <View accessible accessibilityRole="alert" style={styles.text}>
           {title ? (
-            <AppText variant="label" color={text}>
+            <AppText variant="bodyStrong" color={text}>
               {title}
             </AppText>
           ) : null}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Sheet } from './Sheet';
@@ -34,6 +35,7 @@ export function DateRangeSheet({
   onApply,
 }) {
   const [editedRange, setEditedRange] = useState(null);
+  const shownRange = editedRange ?? range;
 
   function closeSheet() {
     setEditedRange(null);
@@ -41,21 +43,26 @@ export function DateRangeSheet({
   }
 
   function applyRange() {
-    onApply(editedRange ?? range);
+    onApply(shownRange);
     closeSheet();
   }
 
   const footer = (
     <ButtonRow>
       <Button label="Cancel" variant="secondary" onPress={closeSheet} />
-      <Button label="Apply" onPress={applyRange} />
+      <Button
+        label="Apply"
+        isDisabled={!shownRange.from}
+        onPress={applyRange}
+      />
     </ButtonRow>
   );
 
   return (
     <Sheet isOpen={isOpen} onClose={closeSheet} title={title} footer={footer}>
+      <AppText color="textSecondary">Tap the first day, then the last.</AppText>
       <DateRangeCalendar
-        range={editedRange ?? range}
+        range={shownRange}
         onChange={setEditedRange}
         today={today}
         maxDate={maxDate}

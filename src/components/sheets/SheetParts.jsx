@@ -100,7 +100,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,

@@ -18,14 +18,21 @@ function listDealersOverLimit(items, balancesByDealerId) {
   });
 }
 
+function describeFlaggedItems(items) {
+  const [{ entityType, record }] = items;
+  const name = `the ${entityType} of ${record.dealerName ?? record.createdByName}`;
+  return items.length === 1
+    ? `1 item has a warning: ${name}.`
+    : `${items.length} items have a warning, among them ${name}.`;
+}
+
 /** Returns what to tell an admin who is about to approve `items` together. */
 export function getBatchWarning(items, balancesByDealerId) {
-  const warningCount = items.filter(hasWarning).length;
+  const flaggedItems = items.filter(hasWarning);
   const dealerNames = listDealersOverLimit(items, balancesByDealerId);
 
   return [
-    warningCount > 0 &&
-      `${warningCount} ${warningCount === 1 ? 'item has' : 'items have'} a warning.`,
+    flaggedItems.length > 0 && describeFlaggedItems(flaggedItems),
     dealerNames.length > 0 &&
       `Together, these orders go over the credit limit of ${dealerNames.join(', ')}.`,
     "This can't be undone.",

@@ -12,6 +12,9 @@ import {
 import { spacing } from '../../../theme';
 import { ReceiptCard } from './ReceiptCard';
 
+// Sending the same file again can't succeed after these.
+const FILE_ERROR_CODES = ['too_large', 'unsupported_file', 'file_missing'];
+
 /** A receipt that is still on this phone. The props are the result of `useReceiptUpload`. */
 export function QueuedReceipt({ upload, retryUpload, discardUpload }) {
   return (
@@ -20,7 +23,11 @@ export function QueuedReceipt({ upload, retryUpload, discardUpload }) {
         <UploadStatus upload={upload} />
       </View>
       {upload.status !== 'uploading' && upload.error && (
-        <RecoveryButtons onRetry={retryUpload} onDiscard={discardUpload} />
+        <RecoveryButtons
+          canRetry={!FILE_ERROR_CODES.includes(upload.error.code)}
+          onRetry={retryUpload}
+          onDiscard={discardUpload}
+        />
       )}
     </ReceiptCard>
   );
@@ -60,7 +67,7 @@ function UploadStatus({ upload: { status, progress, error } }) {
   );
 }
 
-function RecoveryButtons({ onRetry, onDiscard }) {
+function RecoveryButtons({ canRetry, onRetry, onDiscard }) {
   const confirm = useConfirm();
 
   function showError(error) {
@@ -86,11 +93,13 @@ function RecoveryButtons({ onRetry, onDiscard }) {
         variant="secondary"
         onPress={() => discardAfterConfirmation().catch(showError)}
       />
-      <Button
-        label="Retry upload"
-        variant="tonal"
-        onPress={() => onRetry().catch(showError)}
-      />
+      {canRetry && (
+        <Button
+          label="Retry upload"
+          variant="tonal"
+          onPress={() => onRetry().catch(showError)}
+        />
+      )}
     </ButtonRow>
   );
 }

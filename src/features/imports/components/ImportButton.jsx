@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { TextButton } from '../../../components';
-import { spacing } from '../../../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../../../theme';
 
 /** @param {{resource: 'dealers'|'products'}} props */
 export function ImportButton({ resource }) {
@@ -11,6 +11,7 @@ export function ImportButton({ resource }) {
     <TextButton
       label="Import"
       accessibilityLabel={`Import ${resource}`}
+      textProps={{ maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE }}
       onPress={() => navigation.navigate('Import', { resource })}
       style={styles.button}
     />

@@ -45,9 +45,7 @@ test('only confirmed payments for the order count as collected', async () => {
   expect(
     await screen.findByText('₹5,000.30 of ₹18,400 collected'),
   ).toBeOnTheScreen();
-  expect(
-    screen.getByText('₹2,000 more is not confirmed yet'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('₹2,000 is not confirmed yet')).toBeOnTheScreen();
 });
 
 test('the collected amount covers every page', async () => {

@@ -102,7 +102,7 @@ test("the picker lists the dealer's usual products first", async () => {
   await press('Add products');
 
   const [firstOption] = await screen.findAllByRole('checkbox');
-  expect(firstOption).toHaveAccessibleName(/^Zinc sulphate, .*Usual$/);
+  expect(firstOption).toHaveAccessibleName(/^Zinc sulphate, .*Ordered before$/);
 });
 
 test("usual products rank by the dealer's own placed orders", () => {

@@ -17,6 +17,7 @@ import { useSession } from '../../../hooks/useSession';
 import { spacing } from '../../../theme';
 import { sumAmounts } from '../../../utils/money';
 import { PAYMENT_MODES } from '../../collections/utils/paymentModes';
+import { useRecordType } from '../../records/hooks/useRecordType';
 import { useRemainingPages } from '../../records/hooks/useRemainingPages';
 import { getDisplayStatus } from '../../records/utils/recordTypes';
 
@@ -27,7 +28,8 @@ import { getDisplayStatus } from '../../records/utils/recordTypes';
  */
 export function OrderPayments({ order }) {
   const navigation = useNavigation();
-  const { formatMoney, formatDay } = useFormatters();
+  const { formatTrimmedMoney, formatDay } = useFormatters();
+  const { noun, pluralLabel } = useRecordType('collection');
   const list = useRecordList('collection', {
     orderId: order.id,
     status: ['pending', 'confirmed'],
@@ -43,7 +45,7 @@ export function OrderPayments({ order }) {
 
   return (
     <>
-      <SectionHeader title="Payments" />
+      <SectionHeader title={pluralLabel} />
       {list.error && collections.length === 0 ? (
         <Banner
           tone="neutral"
@@ -54,7 +56,7 @@ export function OrderPayments({ order }) {
       ) : (
         <CardList>
           {collections.length === 0 ? (
-            <AppText color="textSecondary">No payment is linked yet.</AppText>
+            <AppText color="textSecondary">No {noun} is linked yet.</AppText>
           ) : (
             <CollectedAmount order={order} collections={collections} />
           )}
@@ -65,7 +67,7 @@ export function OrderPayments({ order }) {
               subtitle={[collection.number, formatDay(collection.collectedOn)]
                 .filter(Boolean)
                 .join(' · ')}
-              value={formatMoney(collection.amount)}
+              value={formatTrimmedMoney(collection.amount)}
               valueCaption={
                 <StatusChip status={getDisplayStatus(collection)} />
               }
@@ -107,7 +109,7 @@ function CollectedAmount({ order, collections }) {
       />
       {pendingAmount > 0 && (
         <AppText variant="caption" color="textSecondary">
-          {formatTrimmedMoney(pendingAmount)} more is not confirmed yet
+          {formatTrimmedMoney(pendingAmount)} is not confirmed yet
         </AppText>
       )}
     </View>

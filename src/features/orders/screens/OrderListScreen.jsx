@@ -10,6 +10,16 @@ const EMPTY_MESSAGES = {
   factory: 'Orders will appear here once head office approves them.',
 };
 
+function getEmptyMessage(role, canCreateOrder) {
+  if (role === 'dealer' && !canCreateOrder) {
+    return 'Ask your sales representative to place an order, and it will appear here.';
+  }
+  return (
+    EMPTY_MESSAGES[role] ??
+    'Orders from your reps and dealers will appear here.'
+  );
+}
+
 export function OrderListScreen({ route }) {
   const { user } = useSession();
   const { canCreateOrder } = usePermissions();
@@ -21,10 +31,7 @@ export function OrderListScreen({ route }) {
       searchPlaceholder={
         user.role === 'dealer' ? 'Order or product' : 'Order, dealer or product'
       }
-      emptyMessage={
-        EMPTY_MESSAGES[user.role] ??
-        'Orders from your reps and dealers will appear here.'
-      }
+      emptyMessage={getEmptyMessage(user.role, canCreateOrder)}
       canCreate={canCreateOrder}
       renderRecord={order => (
         <OrderCard order={order} filters={route.params?.filters} />

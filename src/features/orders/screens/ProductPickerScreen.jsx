@@ -69,7 +69,7 @@ export function ProductPickerScreen({ route }) {
 function ProductOption({ product, isUsual, isAdded, isSelected, onToggle }) {
   const { formatMoney } = useFormatters();
   const priceText = `${formatMoney(product.unitPrice)} per ${product.unit}`;
-  const subtitle = isUsual ? `${priceText} · Usual` : priceText;
+  const subtitle = isUsual ? `${priceText} · Ordered before` : priceText;
 
   return (
     <Card

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  Banner,
   Button,
   Card,
   Divider,
@@ -87,11 +88,12 @@ export function StageChangeScreen({ route }) {
           <Divider />
           <QuantityRows lines={order.lines} maxRowCount={5} />
         </Card>
+        <Banner message="An order can't move back a step." />
         <FormTextField
           name="note"
           label="Note (optional)"
           placeholder={notePlaceholder}
-          hint="The rep and the dealer see this in the order's history. An order can't move back a step."
+          hint="The rep and the dealer see this in the order's history."
           returnKeyType="done"
           rules={createOptionalTextRules(MAX_NOTE_LENGTH)}
         />

@@ -52,14 +52,12 @@ export function GroupRow({
             {amount}
           </AppText>
         </View>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              { width: `${getBarPercent(group.amount, maxAmount)}%` },
-            ]}
-          />
-        </View>
+        <View
+          style={[
+            styles.bar,
+            { width: `${getBarPercent(group.amount, maxAmount)}%` },
+          ]}
+        />
         <View style={styles.captions}>
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
             {caption}
@@ -80,7 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexGrow: 1, flexBasis: 105 },
   amount: { fontFamily: fonts.bold },
-  track: { borderRadius: radii.full, backgroundColor: colors.divider },
   bar: {
     minWidth: 2,
     height: 8,

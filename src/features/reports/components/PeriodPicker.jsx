@@ -36,7 +36,7 @@ export function PeriodPicker({ periods, period, onChange }) {
         range={period.value === CUSTOM.value ? period.range : NO_RANGE}
         today={today}
         maxDate={today}
-        onApply={range => range.from && onChange({ ...CUSTOM, range })}
+        onApply={range => onChange({ ...CUSTOM, range })}
       />
     </View>
   );

@@ -208,10 +208,10 @@ describe('a changed price', () => {
     await openRefusedOrder(PRICE_CHANGED);
 
     expect(
-      screen.getByLabelText('Zinc sulphate: was ₹250.50, now ₹260.00'),
+      screen.getByLabelText('Price of Zinc sulphate: was ₹250.50, now ₹260.00'),
     ).toBeOnTheScreen();
     expect(
-      screen.getByLabelText('Subtotal: was ₹2,505.00, now ₹2,600.00'),
+      screen.getByLabelText('Order subtotal: was ₹2,505.00, now ₹2,600.00'),
     ).toBeOnTheScreen();
   });
 

@@ -19,14 +19,14 @@ export function PriceChanges({ lines, priceChanges }) {
       {priceChanges.map(change => (
         <PriceRow
           key={change.productId}
-          label={change.productName}
+          label={`Price of ${change.productName}`}
           previousAmount={change.previousPrice}
           currentAmount={change.currentPrice}
         />
       ))}
       <Divider style={styles.divider} />
       <PriceRow
-        label="Subtotal"
+        label="Order subtotal"
         previousAmount={calculateSubtotal(lines)}
         currentAmount={calculateSubtotal(currentLines)}
       />

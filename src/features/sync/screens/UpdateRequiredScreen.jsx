@@ -23,7 +23,7 @@ export function UpdateRequiredScreen() {
         <EmptyState
           icon="arrow-up-circle-outline"
           title="Update Tillbook"
-          message={`Your company needs a newer version than ${appVersion}. Install the update over this one. Don't uninstall first, or unsent work is lost.`}
+          message={`Your company needs a newer version than ${appVersion}. Get it from your app store or your admin. Don't uninstall first, or unsent work is lost.`}
         />
         <View style={styles.footer}>
           {entries.length > 0 ? (

@@ -17,7 +17,7 @@ export function RepPickerScreen() {
       list={reps}
       title="Choose a representative"
       searchPlaceholder="Search by name"
-      clearLabel="Remove representative"
+      clearLabel="Unassign representative"
       getOption={rep => ({
         icon: 'person-outline',
         label: rep.name,

@@ -21,7 +21,7 @@ export function VehiclePickerScreen() {
       list={vehicles}
       title="Choose a vehicle"
       searchPlaceholder="Search vehicles"
-      clearLabel="Remove vehicle"
+      clearLabel="Unassign vehicle"
       getOption={getVehicleOption}
       empty={
         <EmptyState

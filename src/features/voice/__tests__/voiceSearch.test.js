@@ -206,7 +206,7 @@ test.each([
   ['no_speech', "Didn't catch that"],
   ['network_required', /needs a connection/],
   ['unavailable', /isn't available on this phone/],
-  ['language_unavailable', /Choose another in your profile/],
+  ['language_unavailable', /can't recognise your voice search language/],
 ])('explains the error %s', async (errorCode, expected) => {
   const recognizer = await startListening(await openOrders());
 

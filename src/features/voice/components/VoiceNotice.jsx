@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Banner, useAnnouncement } from '../../../components';
 import { useServices } from '../../../services/ServicesContext';
 
@@ -10,12 +11,13 @@ const ERROR_MESSAGES = {
   unavailable:
     "Voice search isn't available on this phone. You can still type.",
   language_unavailable:
-    "This phone can't recognise your voice search language. Choose another in your profile.",
+    "This phone can't recognise your voice search language.",
   failed: 'Voice search stopped unexpectedly.',
 };
 
 /** Says why voice search found nothing, and offers the next step. */
 export function VoiceNotice({ errorCode, suggestion, onRetry, onSearch }) {
+  const navigation = useNavigation();
   const { openSettings } = useServices();
   const message = suggestion
     ? `Did you mean ${suggestion}?`
@@ -39,6 +41,10 @@ export function VoiceNotice({ errorCode, suggestion, onRetry, onSearch }) {
     no_speech: retryAction,
     failed: retryAction,
     permission_denied: { actionLabel: 'Settings', onAction: openSettings },
+    language_unavailable: {
+      actionLabel: 'Change',
+      onAction: () => navigation.navigate('Profile'),
+    },
   };
   return (
     <Banner icon="mic-off-outline" message={message} {...actions[errorCode]} />
