@@ -15,7 +15,7 @@ export function DuplicateWarning({ duplicate: { collection, match } }) {
   return (
     <Banner
       icon="copy-outline"
-      message={`Possible duplicate.\n${MATCH_TEXTS[match]} as ${name}`}
+      message={`Possible duplicate. ${MATCH_TEXTS[match]} as\n${name}`}
       actionLabel="View"
       onAction={() =>
         navigation.navigate('CollectionDetail', { id: collection.id })
